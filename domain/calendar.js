@@ -1,0 +1,80 @@
+// A "date" is YYYY-MM-DD in the club's zone. An "instant" is a Date or milliseconds since 1970.
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** Every zone's offset and clock change falls on a quarter of an hour. */
+const QUARTER_MS = 15 * 60_000;
+const QUARTERS_IN_LONGEST_DAY = 27 * 4;
+
+/** Midday in the device's own zone: no clock change moves it to another day. */
+export const noonOf = (date) => parseISO(`${date}T12:00`);
+
+/** The date that a Date has in the device's own zone. */
+export const dateOf = (day) => lightFormat(day, 'yyyy-MM-dd');
+
+/**
+ * A Date whose UTC fields read as the club's wall clock. Only the offset is taken from date-fns-tz,
+ * since its other fields pass through the device's zone and slip an hour when that one changes.
+ */
+export function clubWallClock(instant, timeZone) {
+  const offset = formatInTimeZone(instant, timeZone, 'xxx');
+  return new Date(2 * instant - Date.parse(new Date(instant).toISOString().replace('Z', offset)));
+}
+
+const wallDate = (instant, timeZone) => clubWallClock(instant, timeZone).toISOString().slice(0, 10);
+
+/** Searches for the change of date, since some days have no 00:00 to convert. */
+function findDay(instant, timeZone) {
+  const date = wallDate(instant, timeZone);
+  let inside = Math.floor(instant / QUARTER_MS);
+  let beyond = inside + QUARTERS_IN_LONGEST_DAY;
+  while (beyond - inside > 1) {
+    const middle = Math.floor((inside + beyond) / 2);
+    if (wallDate(middle * QUARTER_MS, timeZone) === date) inside = middle;
+    else beyond = middle;
+  }
+  return { date, from: instant, endsAt: beyond * QUARTER_MS };
+}
+
+const latestDayByZone = new Map();
+
+function dayAt(instant, timeZone) {
+  const known = latestDayByZone.get(timeZone);
+  if (known && instant >= known.from && instant < known.endsAt) return known;
+  const day = findDay(instant, timeZone);
+  latestDayByZone.set(timeZone, day);
+  return day;
+}
+
+export const clubDate = (instant, timeZone) => dayAt(+instant, timeZone).date;
+
+/** The first instant of the club's next day, as a Date. */
+export const dayEndsAt = (instant, timeZone) => new Date(dayAt(+instant, timeZone).endsAt);
+
+export const shiftDate = (date, days) => dateOf(addDays(noonOf(date), days));
+
+export const daysBetween = (from, to) => differenceInCalendarDays(noonOf(to), noonOf(from));
+
+/** The seven dates, Monday to Sunday, of the week that holds `date`. */
+export function weekOf(date) {
+  const monday = startOfISOWeek(noonOf(date));
+  return Array.from({ length: 7 }, (_, day) => dateOf(addDays(monday, day)));
+}
+
+export const isCalendarDate = (text) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && isValid(noonOf(text));
+
+/** An IANA name. A bare offset is refused, as it would never change its clocks. */
+export function isTimeZone(name) {
+  if (!/^[A-Za-z][\w+/-]{1,63}$/.test(name)) return false;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}

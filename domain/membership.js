@@ -1,0 +1,47 @@
+import { daysBetween, shiftDate, weekOf } from './calendar.js';
+import { LIMITS } from './limits.js';
+
+const NOTICE_AT_VISITS = 2;
+const NOTICE_AT_DAYS = 3;
+
+/** A membership is good through the whole of its last day, and for ever without one. */
+export const needsRenewal = ({ visitsRemaining, expiresOn }, today) =>
+  visitsRemaining === 0 || (expiresOn !== null && expiresOn < today);
+
+export const renewalIsNear = ({ visitsLeft, expiresOn }, today) =>
+  visitsLeft <= NOTICE_AT_VISITS ||
+  (expiresOn !== null && daysBetween(today, expiresOn) <= NOTICE_AT_DAYS);
+
+/** "Already" comes before "renew", so whoever spent their last visit today is not asked to pay. */
+export function checkInOutcome({ member, visitedToday, today }) {
+  if (!member) return 'not_found';
+  if (visitedToday) return 'already_today';
+  return needsRenewal(member, today) ? 'needs_renewal' : 'ok';
+}
+
+export const weeklyGoalOf = (member, club) => member.weeklyGoal ?? club.defaultWeeklyGoal;
+
+/** `goalReached` says that the count equals the goal; it is news only on the visit just made. */
+export function weekProgress({ visitDates, today, goal }) {
+  const weekDates = weekOf(today).filter((date) => visitDates.includes(date));
+  return { weekDates, weekCount: weekDates.length, goalReached: weekDates.length === goal };
+}
+
+/** The earliest date whose visit can count towards a streak. */
+export const streakStart = (today) => shiftDate(weekOf(today)[0], -7 * (LIMITS.streakWeeks - 1));
+
+/** The weeks in a row, this one included, with at least `goal` visits. */
+export function streakWeeks({ visitDates, today, goal }) {
+  const visited = new Set(visitDates);
+  const metGoal = (weeksAgo) =>
+    weekOf(shiftDate(today, -7 * weeksAgo)).filter((date) => visited.has(date)).length >= goal;
+  let weeks = 0;
+  while (weeks < LIMITS.streakWeeks && metGoal(weeks)) weeks += 1;
+  return weeks;
+}
+
+/** The balance once a package is paid for, before any visit is spent from it. */
+export const renewedBalance = (member, { visits, validityDays }, today) => ({
+  visitsRemaining: member.visitsRemaining + visits,
+  expiresOn: shiftDate(today, validityDays),
+});
