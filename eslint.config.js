@@ -1,0 +1,75 @@
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+// Imports run down this list only.
+const LAYERS = [
+  ['App.js', 'index.js'],
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['services'],
+  ['redux'],
+  ['utils', 'constants', 'locales'],
+  ['domain'],
+];
+const APP = LAYERS.flat();
+const TOOLING = ['__tests__', 'test-utils', 'e2e', 'bench', 'scripts', 'plugins'];
+
+const zones = [
+  ...LAYERS.map((layer, depth) => ({
+    target: layer,
+    from: [...LAYERS.slice(0, depth).flat(), 'server', ...TOOLING],
+    message: 'Imports run down the layers only: see LAYERS in eslint.config.js.',
+  })),
+  {
+    target: 'server',
+    from: APP.filter((name) => name !== 'domain'),
+    message: 'The server shares only domain/ with the app.',
+  },
+];
+
+// Node and Chromium have these and Hermes does not: every test would pass and a tablet crash.
+const { MISSING_INTL, MISSING_INTL_METHODS } = require('./test-utils/hermesGaps');
+const message = 'Hermes, the engine on the tablets, lacks this.';
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.expo', 'coverage', 'ios', 'android']),
+  expo,
+  prettier,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      // These three parse every library that is imported, and trip over Flow and export maps.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    ignores: ['{domain,server}/test/**'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] },
+  },
+  {
+    files: APP.map((name) => (name.endsWith('.js') ? name : `${name}/**/*.{js,jsx}`)),
+    ignores: ['domain/test/**'],
+    rules: {
+      'import/no-nodejs-modules': ['error', { allow: [] }],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_INTL.map((property) => ({ object: 'Intl', property, message })),
+        ...MISSING_INTL_METHODS.map((property) => ({ property, message })),
+      ],
+    },
+  },
+  {
+    files: ['*.config.js', '{server,domain/test}/**/*.js', `{${TOOLING}}/**/*.{js,jsx,mjs,cjs}`],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['{__tests__,test-utils}/**/*.{js,jsx}'],
+    languageOptions: { globals: globals.jest },
+  },
+]);

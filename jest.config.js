@@ -1,0 +1,30 @@
+// These ship ES modules or JSX, which Node cannot require as they are.
+const UNTRANSPILED = [
+  '(@|jest-)?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@bugsnag',
+  '@noble',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/test-utils/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test-utils/betweenTests.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -1,0 +1,66 @@
+// Draws the app's icons from the Ionicons leaf, and synthesises the chime.
+import { readFile, writeFile } from 'node:fs/promises';
+import { launchBrowser } from '../e2e/support/browser.mjs';
+import { inRoot } from './lib/project.mjs';
+
+const TEAL = '#0A4149';
+const MINT = '#2BDFB1';
+
+// `leaf` is its share of the side, small enough for the masks that launchers cut.
+const ICONS = [
+  { file: 'assets/images/icon.png', side: 1024, leaf: 0.6, ground: TEAL },
+  { file: 'assets/images/leaf.png', side: 1024, leaf: 0.44, ground: 'transparent' },
+  { file: 'public/icons/icon-512.png', side: 512, leaf: 0.56, ground: TEAL },
+  { file: 'public/icons/icon-192.png', side: 192, leaf: 0.6, ground: TEAL },
+  { file: 'public/icons/icon-64.png', side: 64, leaf: 0.75, ground: TEAL },
+];
+
+async function drawIcons() {
+  const font = await readFile(inRoot('assets/fonts/Ionicons.ttf'), 'base64');
+  const glyphs = JSON.parse(await readFile(inRoot('constants/glyphs.json'), 'utf8'));
+  const browser = await launchBrowser();
+  for (const { file, side, leaf, ground } of ICONS) {
+    const page = await browser.newPage({ viewport: { width: side, height: side } });
+    await page.setContent(`<style>
+      @font-face { font-family: icons; src: url(data:font/ttf;base64,${font}) }
+      body { margin: 0; height: 100vh; display: grid; place-items: center;
+        background: ${ground}; color: ${MINT}; font: ${side * leaf}px/1 icons }
+    </style><body>&#${glyphs.leaf};`);
+    await page.evaluate(() => document.fonts.ready);
+    await page.screenshot({ path: inRoot(file), omitBackground: true });
+  }
+  await browser.close();
+}
+
+// A rising major arpeggio of soft bells: G5, C6, E6, G6.
+function chimeSamples(rate, seconds) {
+  const bell = (hertz, t) => {
+    if (t < 0) return 0;
+    const partial = (times, decay) =>
+      Math.sin(2 * Math.PI * hertz * times * t) / Math.exp(decay * t);
+    return Math.min(1, t / 0.004) * (partial(1, 6) + 0.25 * partial(2, 12));
+  };
+  return Int16Array.from({ length: rate * seconds }, (_, index) => {
+    const t = index / rate;
+    const notes = [783.99, 1046.5, 1318.51, 1567.98].map((hz, turn) => bell(hz, t - turn * 0.09));
+    const fadeOut = Math.min(1, (seconds - t) / 0.15);
+    return 9000 * fadeOut * notes.reduce((sum, note) => sum + note);
+  });
+}
+
+async function writeChime() {
+  const rate = 16_000;
+  const sound = Buffer.from(chimeSamples(rate, 1).buffer);
+  const words = (...values) => Buffer.from(Uint32Array.from(values).buffer);
+  const PCM_MONO = 0x0001_0001;
+  const TWO_BYTES_16_BITS = 0x0010_0002;
+  const wav = [
+    [Buffer.from('RIFF'), words(36 + sound.length), Buffer.from('WAVE')],
+    [Buffer.from('fmt '), words(16, PCM_MONO, rate, rate * 2, TWO_BYTES_16_BITS)],
+    [Buffer.from('data'), words(sound.length), sound],
+  ];
+  await writeFile(inRoot('assets/sounds/chime.wav'), Buffer.concat(wav.flat()));
+}
+
+await drawIcons();
+await writeChime();

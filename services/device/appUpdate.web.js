@@ -1,0 +1,51 @@
+import { onPageEvents } from './pageEvents';
+import { quietly } from './quietly';
+
+const CHECK_EVERY_MS = 15 * 60_000;
+
+let registration;
+let outdated = false;
+let mayReload = false;
+
+/** Installs the offline copy of the app, and keeps fetching new versions beside it. Call once. */
+export async function watchForUpdate() {
+  const workers = navigator.serviceWorker;
+  // Browsers offer no service workers over plain HTTP, and the development server has none.
+  if (!workers || __DEV__) return;
+
+  // Nothing is on the screen to lose before the first touch. That is how a device that is never
+  // a kiosk, like the operator's phone, takes a new version: when the page is opened.
+  mayReload = true;
+  onPageEvents(['pointerdown', 'keydown', 'click'], () => (mayReload = false));
+
+  let controlled = Boolean(workers.controller);
+  workers.addEventListener('controllerchange', () => {
+    outdated = controlled;
+    controlled = true;
+    if (outdated && mayReload) location.reload();
+  });
+
+  async function check() {
+    registration = await workers.register('/sw.js');
+    await registration.update();
+  }
+  setInterval(() => quietly(check), CHECK_EVERY_MS);
+  onPageEvents(['online'], () => quietly(check));
+
+  await quietly(check);
+  if (mayReload && registration?.installing) {
+    registration.installing.addEventListener('statechange', () => mayReload && activateWaiting());
+  }
+  if (mayReload) activateWaiting();
+}
+
+function activateWaiting() {
+  registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
+}
+
+/** Reloads into a new version if there is one, unless somebody touches the screen first. */
+export function applyWaitingUpdate() {
+  mayReload = true;
+  if (outdated) location.reload();
+  else activateWaiting();
+}

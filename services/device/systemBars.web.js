@@ -1,0 +1,20 @@
+import { onPageEvents } from './pageEvents';
+import { quietly } from './quietly';
+
+/**
+ * Fills the screen until the returned function is called. A browser allows that only just after
+ * a touch, so after a reload or an Escape the next touch restores it.
+ */
+export function hideSystemBars() {
+  function fillScreen() {
+    if (document.fullscreenElement) return;
+    quietly(() => document.documentElement.requestFullscreen({ navigationUI: 'hide' }));
+  }
+
+  fillScreen();
+  const stopListening = onPageEvents(['pointerup'], fillScreen);
+  return () => {
+    stopListening();
+    quietly(() => document.exitFullscreen());
+  };
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setUpTests } from 'react-native-reanimated';
+import { entries } from './fakeKeychain';
+import { setConnected } from './fakeNetInfo';
+
+setUpTests();
+
+// Each test starts on a new tablet.
+beforeEach(async () => {
+  entries.clear();
+  setConnected(true);
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
+
+afterEach(() => jest.useRealTimers());

@@ -1,0 +1,60 @@
+// Stands in for what only a tablet has. Everything written in JavaScript runs as it is.
+import { MISSING_INTL, MISSING_INTL_METHODS } from './hermesGaps';
+
+MISSING_INTL.forEach((name) => delete Intl[name]);
+MISSING_INTL_METHODS.forEach((name) => {
+  delete Intl.DateTimeFormat.prototype[name];
+  delete Intl.NumberFormat.prototype[name];
+});
+
+jest.mock('react-native-keychain', () => require('./fakeKeychain'));
+jest.mock('@react-native-community/netinfo', () => require('./fakeNetInfo'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: { expoConfig: { version: '1.0.0', extra: { apiUrl: 'http://kiosk.test' } } },
+}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomBytes, randomUUID, webcrypto } = require('node:crypto');
+  return {
+    randomUUID,
+    getRandomBytes: (count) => new Uint8Array(randomBytes(count)),
+    getRandomValues: (array) => webcrypto.getRandomValues(array),
+    CryptoDigestAlgorithm: { SHA1: 'sha1' },
+    digestStringAsync: async (kind, text) => createHash(kind).update(text).digest('hex'),
+  };
+});
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-haptics', () => ({
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
+}));
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(async () => {}), play: jest.fn() };
+  return { createAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };
+});
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
+
+// Jest lays nothing out, so FlashList is told the size of a tablet and of a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(1180, 820),
+    measureFirstChildLayout: box(1180, 820),
+    measureItemLayout: box(100, 100),
+  };
+});
