@@ -67,6 +67,8 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', '{server,domain/test}/**/*.js', `{${TOOLING}}/**/*.{js,jsx,mjs,cjs}`],
     languageOptions: { globals: globals.node },
+    // These are about the settings that Metro writes into the app.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['{__tests__,test-utils}/**/*.{js,jsx}'],

@@ -14,7 +14,7 @@ if (existsSync(target) && readdirSync(target).length && !existsSync(path.join(ta
 installIfMissing({ sqlite: false });
 const { finishWebBuild } = await import('./lib/webBuild.mjs');
 
-console.log('Building the web app…');
+console.error('Building the web app…');
 const sources = hashWebSources();
 // Built beside the target, so that a failed build leaves the last good one in place.
 await mkdir(path.dirname(target), { recursive: true });
@@ -26,7 +26,7 @@ try {
   await writeFile(path.join(draft, STAMP), sources);
   await rm(target, { recursive: true, force: true });
   await rename(draft, target);
-  console.log(`Built ${target}`);
+  console.error(`Built ${target}`);
 } catch (error) {
   console.error(error.message, error.stdout ?? '');
   process.exitCode = 1;

@@ -52,11 +52,11 @@ const npm = (command) => runOrExit(`npm ${command}`, [], { shell: true });
 /** Installs the locked libraries. Only SQLite's install script is needed, so only it runs. */
 export function installIfMissing({ sqlite = true } = {}) {
   if (!isInstalled()) {
-    console.log('Installing the libraries…');
+    console.error('Installing the libraries…');
     npm('ci --ignore-scripts --include=dev --no-audit --no-fund --loglevel=error');
   }
   if (sqlite && !sqliteLoads()) {
-    console.log('Setting up SQLite, which takes a minute or two if it has to be compiled…');
+    console.error('Setting up SQLite, which takes a minute or two if it has to be compiled…');
     npm('rebuild better-sqlite3');
   }
 }

@@ -1,0 +1,50 @@
+// What a browser test imports. Whatever is opened with a test's `t` is closed when it ends.
+import { after } from 'node:test';
+import { launchBrowser } from './browser.mjs';
+import { seedClub } from './club.mjs';
+import { signInOperator, startKiosk } from './controls.mjs';
+import { startServer } from './server.mjs';
+import { newTablet } from './tablet.mjs';
+
+export * from './club.mjs';
+export * from './controls.mjs';
+
+const browser = await launchBrowser();
+after(() => browser.close());
+
+export async function openServer(t, options) {
+  const server = await startServer(options);
+  t.after(() => server.close());
+  return server;
+}
+
+/**
+ * Opens `url` on a new tablet. `prepare(page)` runs first, to install `page.clock` or a route.
+ * The test fails if the page throws an error that nothing catches.
+ */
+export async function openTablet(t, url, { prepare, ...options } = {}) {
+  const page = await newTablet(browser, options);
+  page.on('pageerror', (error) => {
+    throw error;
+  });
+  t.after(() => page.context().close());
+  await prepare?.(page);
+  await page.goto(url);
+  return page;
+}
+
+/** A seeded club whose operator has signed in on a tablet: `{ server, api, club, members, page }`. */
+export async function openOperator(t, { now, env, club, members, tablet } = {}) {
+  const server = await openServer(t, { now, env });
+  const seeded = await seedClub(server, { club, members });
+  const page = await openTablet(t, server.url, tablet);
+  await signInOperator(page, server);
+  return { server, page, ...seeded };
+}
+
+/** The same, with the kiosk started and showing welcome. */
+export async function openKiosk(t, options) {
+  const opened = await openOperator(t, options);
+  await startKiosk(opened.page);
+  return opened;
+}

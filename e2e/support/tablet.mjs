@@ -1,0 +1,18 @@
+import { CLUB } from './club.mjs';
+
+/**
+ * A touch tablet with storage of its own. Options besides `size` are Playwright's: `colorScheme`,
+ * `locale`, `timezoneId`, `reducedMotion`, `serviceWorkers` and so on.
+ */
+export async function newTablet(browser, { size = [1180, 820], ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: size[0], height: size[1] },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: CLUB.timeZone,
+    permissions: ['screen-wake-lock'],
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  return context.newPage();
+}
