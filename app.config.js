@@ -11,6 +11,7 @@ if (!/^https?:\/\/[^/\s]+\/?$/.test(API_URL)) {
   throw new Error('API_URL must be the address of your server, like https://kiosk.example.com');
 }
 const apiUrl = API_URL.replace(/\/$/, '');
+const isPlainHttp = apiUrl.startsWith('http:');
 
 module.exports = {
   name: 'Club Kiosk',
@@ -25,6 +26,7 @@ module.exports = {
     supportsTablet: true,
     // Split View would put another app beside the kiosk.
     requireFullScreen: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: isPlainHttp } },
   },
   android: {
     package: APP_ID,
@@ -57,7 +59,7 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: { ios: ['en', 'es', 'pt'] } }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: apiUrl.startsWith('http:') } }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: isPlainHttp } }],
     ['./plugins/withLockTask', { homeApp: KIOSK_HOME_APP === 'true' }],
   ],
   extra: { apiUrl, bugsnag: { apiKey: BUGSNAG_API_KEY } },

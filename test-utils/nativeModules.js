@@ -48,6 +48,17 @@ jest.mock('expo-audio', () => {
 });
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 
+// Android's date dialog. A test answers it through `open` of NativeModuleDatePicker.
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`,
+    () => ({
+      open: jest.fn(async () => ({ action: 'dismissedAction' })),
+      dismiss: jest.fn(async () => true),
+    }),
+  );
+}
+
 // Jest lays nothing out, so FlashList is told the size of a tablet and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (width, height) => () => ({ x: 0, y: 0, width, height });

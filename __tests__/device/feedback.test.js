@@ -1,0 +1,37 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { feelKey, feelOutcome, playChime } from '../../services/device/feedback';
+
+test('a key and each outcome have their own feel', async () => {
+  await feelKey();
+  await feelOutcome('success');
+  await feelOutcome('warning');
+
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(notificationAsync.mock.calls).toEqual([['success'], ['warning']]);
+});
+
+test('the chime respects silent mode, and replays from the start on one player', async () => {
+  await playChime();
+  await playChime();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: false }),
+  );
+  expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+  const player = createAudioPlayer.mock.results[0].value;
+  expect(player.seekTo.mock.calls).toEqual([[0], [0]]);
+  expect(player.play).toHaveBeenCalledTimes(2);
+});
+
+test('a tablet with no motor or no speaker carries on', async () => {
+  const broken = () => {
+    throw new Error('Not available');
+  };
+  selectionAsync.mockImplementationOnce(broken);
+  notificationAsync.mockRejectedValueOnce(new Error('Not available'));
+  createAudioPlayer().play.mockImplementationOnce(broken);
+
+  const results = await Promise.all([feelKey(), feelOutcome('success'), playChime()]);
+  expect(results).toEqual([false, false, false]);
+});

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
+import { describe, test } from 'node:test';
+import { expo } from '../lib/expo.mjs';
+import { inRoot } from '../lib/project.mjs';
+
+const UNSET = { API_URL: undefined, BUGSNAG_API_KEY: undefined, KIOSK_HOME_APP: undefined };
+const nameOf = ({ $ }) => $['android:name'].split('.').pop();
+
+/** What a native build would be made from, with these settings. */
+async function introspect(settings) {
+  const args = ['config', '--type', 'introspect', '--json'];
+  const { extra, ios, _internal } = JSON.parse(await expo(args, { ...UNSET, ...settings }));
+  const { manifest } = _internal.modResults.android.manifest;
+  const [application] = manifest.application;
+  const [activity] = application.activity;
+  const categories = activity['intent-filter'].map(({ category }) => category.map(nameOf));
+  const { infoPlist } = _internal.modResults.ios;
+  return { extra, ios, manifest, application, activity, categories, infoPlist };
+}
+
+/** Gradle merges each library's own manifest into the app's, which introspection does not show. */
+function permissionsOfLibraries() {
+  const { packages } = JSON.parse(readFileSync(inRoot('package-lock.json'), 'utf8'));
+  return Object.keys(packages)
+    .map((folder) => inRoot(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*\.(\w+)"/g)])
+    .map(([, name]) => name);
+}
+
+describe('a build for an HTTPS server', async () => {
+  const build = await introspect({ API_URL: 'https://kiosk.example.com/' });
+
+  test('is marked for lock-task mode, and is not a home app', () => {
+    assert.equal(build.activity.$['android:lockTaskMode'], 'if_whitelisted');
+    assert.deepEqual(build.categories, [['LAUNCHER']]);
+  });
+
+  test('asks Android only for the network, vibration and sound', () => {
+    const declared = build.manifest['uses-permission'];
+    const blocked = declared.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+    const asked = new Set([...declared.map(nameOf), ...permissionsOfLibraries()]);
+
+    assert.deepEqual([...asked].filter((name) => !blocked.includes(name)).sort(), [
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'VIBRATE',
+    ]);
+    assert.equal(build.application.service, undefined);
+  });
+
+  test('asks iOS for no permission and no background mode', () => {
+    const keys = Object.keys(build.infoPlist);
+    assert.deepEqual(
+      keys.filter((key) => /UsageDescription|BackgroundModes/.test(key)),
+      [],
+    );
+  });
+
+  test('fills a tablet in any orientation', () => {
+    assert.equal(build.ios.supportsTablet, true);
+    assert.equal(build.infoPlist.UIRequiresFullScreen, true);
+    assert.equal(build.infoPlist.UISupportedInterfaceOrientations.length, 4);
+    assert.equal(build.activity.$['android:screenOrientation'], 'unspecified');
+  });
+
+  test('has its server, no crash reports, no plain HTTP and no cloud backup', () => {
+    assert.deepEqual(build.extra, { apiUrl: 'https://kiosk.example.com', bugsnag: {} });
+    assert.equal(build.application.$['android:usesCleartextTraffic'], 'false');
+    assert.equal(build.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+    assert.equal(build.application.$['android:allowBackup'], 'false');
+  });
+});
+
+test('settings make it the home app, allow a plain HTTP server and turn on Bugsnag', async () => {
+  const build = await introspect({
+    API_URL: 'http://192.168.1.20:3000',
+    BUGSNAG_API_KEY: 'key',
+    KIOSK_HOME_APP: 'true',
+  });
+
+  assert.deepEqual(build.categories, [['LAUNCHER'], ['HOME', 'DEFAULT']]);
+  assert.equal(build.application.$['android:usesCleartextTraffic'], 'true');
+  assert.equal(build.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, true);
+  assert.equal(build.extra.bugsnag.apiKey, 'key');
+});
+
+test('a server address that is not one stops the build, and names the setting', async () => {
+  await assert.rejects(expo(['config'], { API_URL: 'kiosk.example.com' }), /API_URL must be/);
+});
