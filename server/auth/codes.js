@@ -1,0 +1,112 @@
+import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
+import { LIMITS } from '../../domain/limits.js';
+import { Refusal } from '../http/refusal.js';
+import { digest } from '../ids.js';
+import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
+
+const CODE_MINUTES = 10;
+const RESEND_PAUSE = 30 * SECOND;
+const MOST_MISSES = LIMITS.codeTries;
+const HOURLY_PER_NUMBER = 5;
+const HOURLY_PER_ADDRESS = 30;
+const DAILY_WITHOUT_CLUB = 200;
+
+const hashCode = (phoneE164, code) => digest(`${phoneE164} ${code}`);
+
+export const codeMessage = (code) =>
+  `${code} is your Club Kiosk security code. It lasts ${CODE_MINUTES} minutes.`;
+
+const codesOf = (trx, phoneE164) =>
+  trx.selectFrom('codes').where('phoneE164', '=', phoneE164).orderBy('serial', 'desc').selectAll();
+
+const updateCode = (trx, { phoneE164, serial }, changes) =>
+  trx
+    .updateTable('codes')
+    .set(changes)
+    .where('phoneE164', '=', phoneE164)
+    .where('serial', '=', serial)
+    .execute();
+
+async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
+  const since = (span) => trx.selectFrom('codes').where('createdAt', '>', timestamp(-span));
+  // A gateway's outage must not use up an operator's codes, but guesses at an unsent one do.
+  const counts = (eb) => eb('status', '!=', 'failed').or('misses', '>', 0);
+  const limits = [
+    [
+      since(HOUR).where('phoneE164', '=', phoneE164).where(counts),
+      HOURLY_PER_NUMBER,
+      'Too many codes were sent to this number. Try again in an hour.',
+    ],
+    [
+      since(HOUR).where('address', '=', address),
+      HOURLY_PER_ADDRESS,
+      'Too many codes were asked for from this network. Try again in an hour.',
+    ],
+  ];
+  if (!hasClub) {
+    limits.push([
+      since(DAY).where('hasClub', '=', sql.lit(0)).where(counts),
+      DAILY_WITHOUT_CLUB,
+      'Too many new numbers asked for a code today. Try again tomorrow.',
+    ]);
+  }
+  for (const [codes, most, message] of limits) {
+    const { count } = await codes.select(({ fn }) => fn.countAll().as('count')).executeTakeFirst();
+    if (Number(count) >= most) throw new Refusal('rate_limited', message);
+  }
+}
+
+/** Stores a new code and resolves to it, or to null while the last one is fresh. */
+export function issueCode(database, phoneE164, address) {
+  return database.write(async (trx) => {
+    // The limits span numbers and addresses, so no one row can serve as the lock.
+    await database.takeTurn(trx, 'codes');
+    const last = await codesOf(trx, phoneE164).limit(1).executeTakeFirst();
+    const usable = last?.status === 'sent' && last.misses < MOST_MISSES;
+    if (usable && last.createdAt > timestamp(-RESEND_PAUSE)) return null;
+
+    const operator = await trx
+      .selectFrom('operators')
+      .select('clubId')
+      .where('phoneE164', '=', phoneE164)
+      .executeTakeFirst();
+    const row = { phoneE164, address, hasClub: operator?.clubId ? 1 : 0 };
+    await refuseOverLimits(trx, row);
+
+    const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
+    const serial = (last?.serial ?? 0) + 1;
+    const codeHash = hashCode(phoneE164, code);
+    await trx
+      .insertInto('codes')
+      .values({ ...row, serial, codeHash, status: 'sent', createdAt: timestamp() })
+      .execute();
+    return { phoneE164, serial, code };
+  });
+}
+
+export const markUnsent = (database, issued) =>
+  database.write((trx) => updateCode(trx, issued, { status: 'failed' }));
+
+/** Spends the code, or gives the name of the refusal. It must not throw: a miss has to commit. */
+export async function spendCode(trx, { takeTurn }, phoneE164, code) {
+  await takeTurn(trx, 'codes');
+  const last = await codesOf(trx, phoneE164)
+    .where('status', '!=', 'failed')
+    .limit(1)
+    .executeTakeFirst();
+  if (last?.status !== 'sent') return 'code_incorrect';
+  if (last.misses >= MOST_MISSES) return 'too_many_attempts';
+
+  const fresh = last.createdAt > timestamp(-CODE_MINUTES * MINUTE);
+  if (fresh && last.codeHash === hashCode(phoneE164, code)) {
+    await updateCode(trx, last, { status: 'used' });
+    return null;
+  }
+  const misses = last.misses + 1;
+  await updateCode(trx, last, { misses });
+  return misses < MOST_MISSES ? 'code_incorrect' : 'too_many_attempts';
+}
+
+export const forgetOldCodes = (trx) =>
+  trx.deleteFrom('codes').where('createdAt', '<', timestamp(-DAY)).execute();

@@ -1,0 +1,101 @@
+import { findClub } from '../clubs/clubs.js';
+import { statement } from '../db/statement.js';
+import { Refusal } from '../http/refusal.js';
+import { digest, newId, newSecret } from '../ids.js';
+import { DAY, HOUR, timestamp } from '../time.js';
+import { spendCode } from './codes.js';
+
+const TOKEN_LIFE = HOUR;
+const REFRESH_LIFE = 180 * DAY;
+
+export async function ensureOperator(trx, phoneE164) {
+  await trx
+    .insertInto('operators')
+    .values({ id: newId(), authSubject: newId(), phoneE164, createdAt: timestamp() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return trx
+    .selectFrom('operators')
+    .selectAll()
+    .where('phoneE164', '=', phoneE164)
+    .executeTakeFirstOrThrow();
+}
+
+async function issueToken(trx, deviceId) {
+  const token = newSecret();
+  await trx
+    .insertInto('tokens')
+    .values({ tokenHash: digest(token), deviceId, expiresAt: timestamp(TOKEN_LIFE) })
+    .execute();
+  return token;
+}
+
+/** Trades a security code for a new device's pair of tokens. */
+export async function signInDevice(database, phoneE164, code) {
+  const { refusal, ...session } = await database.write(async (trx) => {
+    const refusal = await spendCode(trx, database, phoneE164, code);
+    if (refusal) return { refusal };
+    const operator = await ensureOperator(trx, phoneE164);
+    const id = newId();
+    const refreshToken = newSecret();
+    await trx
+      .insertInto('devices')
+      .values({
+        id,
+        operatorId: operator.id,
+        refreshHash: digest(refreshToken),
+        expiresAt: timestamp(REFRESH_LIFE),
+      })
+      .execute();
+    const club = operator.clubId && (await findClub(trx, operator.clubId));
+    return { token: await issueToken(trx, id), refreshToken, operator, club };
+  });
+  if (refusal) throw new Refusal(refusal);
+  return session;
+}
+
+/** Earlier tokens run out their hour, so two tabs of one device never undo each other. */
+export function refreshDevice(database, refreshToken) {
+  return database.write(async (trx) => {
+    const device = await trx
+      .updateTable('devices')
+      .set({ expiresAt: timestamp(REFRESH_LIFE) })
+      .where('refreshHash', '=', digest(refreshToken))
+      .where('expiresAt', '>', timestamp())
+      .returning('id')
+      .executeTakeFirst();
+    if (!device) throw new Refusal('session_expired');
+    return issueToken(trx, device.id);
+  });
+}
+
+export const signOutDevice = (database, refreshToken) =>
+  database.write((trx) =>
+    trx.deleteFrom('devices').where('refreshHash', '=', digest(refreshToken)).execute(),
+  );
+
+const selectCaller = statement((db, $) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('devices', 'devices.id', 'tokens.deviceId')
+    .innerJoin('operators', 'operators.id', 'devices.operatorId')
+    .leftJoin('clubs', 'clubs.id', 'operators.clubId')
+    .select(['tokens.deviceId', 'devices.operatorId', 'operators.clubId'])
+    .select(['clubs.timeZone', 'clubs.region', 'clubs.defaultWeeklyGoal'])
+    .where('tokens.tokenHash', '=', $.tokenHash)
+    .where('tokens.expiresAt', '>', $.now),
+);
+
+/** Who holds this token, with the few club settings that most calls need; null if nobody. */
+export async function findCaller(db, token) {
+  const [row] = await selectCaller(db, { tokenHash: digest(token), now: timestamp() });
+  if (!row) return null;
+  const { deviceId, operatorId, clubId, timeZone, region, defaultWeeklyGoal } = row;
+  const club = clubId && { id: clubId, timeZone, region, defaultWeeklyGoal };
+  return { deviceId, operatorId, club };
+}
+
+export async function forgetExpiredTokens(trx) {
+  await trx.deleteFrom('tokens').where('expiresAt', '<', timestamp()).execute();
+  await trx.deleteFrom('devices').where('expiresAt', '<', timestamp()).execute();
+}

@@ -1,0 +1,80 @@
+import { LIMITS } from '../../domain/limits.js';
+import { digits, object, orNull, phoneField, plainText, storedPhone } from '../http/fields.js';
+import { clubRecord, noContent, operatorRecord, record, responses, text } from '../http/records.js';
+import { Refusal } from '../http/refusal.js';
+import { codeMessage, issueCode, markUnsent } from './codes.js';
+import { refreshDevice, signInDevice, signOutDevice } from './devices.js';
+import { addressOf } from './guard.js';
+
+const config = { access: 'public' };
+const refreshBody = object({ refreshToken: plainText(200) }, ['refreshToken']);
+
+export async function authRoutes(app, { database, sendSms }) {
+  app.post('/auth/code', {
+    config,
+    schema: {
+      summary: 'Send a security code by SMS',
+      body: object({ phoneE164: phoneField }, ['phoneE164']),
+      response: responses({ 204: noContent }, 'rate_limited', 'sms_failed'),
+    },
+    async handler(request, reply) {
+      const to = storedPhone(request.body.phoneE164);
+      const issued = await issueCode(database, to, addressOf(request));
+      try {
+        if (issued) await sendSms({ to, text: codeMessage(issued.code) });
+      } catch (error) {
+        request.log.error({ err: error }, 'The SMS gateway did not accept a message.');
+        await markUnsent(database, issued);
+        throw new Refusal('sms_failed');
+      }
+      reply.code(204);
+    },
+  });
+
+  app.post('/auth/verify', {
+    config,
+    schema: {
+      summary: 'Trade the code for tokens',
+      body: object({ phoneE164: phoneField, code: digits(LIMITS.codeDigits) }, [
+        'phoneE164',
+        'code',
+      ]),
+      response: responses(
+        {
+          200: record({
+            token: text,
+            refreshToken: text,
+            operator: operatorRecord,
+            club: orNull(clubRecord),
+          }),
+        },
+        'code_incorrect',
+        'too_many_attempts',
+      ),
+    },
+    handler: async ({ body }) => signInDevice(database, storedPhone(body.phoneE164), body.code),
+  });
+
+  app.post('/auth/refresh', {
+    config,
+    schema: {
+      summary: 'Get a new token for this device',
+      body: refreshBody,
+      response: responses({ 200: record({ token: text }) }, 'session_expired'),
+    },
+    handler: async ({ body }) => ({ token: await refreshDevice(database, body.refreshToken) }),
+  });
+
+  app.post('/auth/signout', {
+    config,
+    schema: {
+      summary: "End this device's session",
+      body: refreshBody,
+      response: responses({ 204: noContent }),
+    },
+    async handler({ body }, reply) {
+      await signOutDevice(database, body.refreshToken);
+      reply.code(204);
+    },
+  });
+}

@@ -1,0 +1,40 @@
+import { escapeMarkup, fillTemplate } from '../template.js';
+import { SECOND } from '../time.js';
+
+const GATEWAY_TIMEOUT = 8 * SECOND;
+
+const escapeJson = (text) => JSON.stringify(text).slice(1, -1);
+
+function escapeFor(contentType) {
+  if (/json/i.test(contentType)) return escapeJson;
+  if (/xml/i.test(contentType)) return escapeMarkup;
+  if (/x-www-form-urlencoded/i.test(contentType)) return encodeURIComponent;
+  return String;
+}
+
+function gatewaySender({ url, body, headers: given }) {
+  const headers = {
+    ...(body && { 'content-type': 'application/x-www-form-urlencoded' }),
+    ...given,
+  };
+  return async ({ to, text }) => {
+    const response = await fetch(fillTemplate(url, { to, text }, encodeURIComponent), {
+      method: body ? 'POST' : 'GET',
+      headers,
+      body: body && fillTemplate(body, { to, text }, escapeFor(headers['content-type'])),
+      // Following a redirect would hand the code and the credentials to another address.
+      redirect: 'manual',
+      signal: AbortSignal.timeout(GATEWAY_TIMEOUT),
+    });
+    await response.body?.cancel();
+    if (!response.ok)
+      throw Object.assign(new Error('Refused'), { code: `HTTP_${response.status}` });
+  };
+}
+
+async function consoleSender({ to, text }) {
+  console.log(`SMS to ${to}: ${text}`);
+}
+
+/** Gives `sendSms({ to, text })`, which rejects if the message was not accepted. */
+export const smsSender = (gateway) => (gateway ? gatewaySender(gateway) : consoleSender);

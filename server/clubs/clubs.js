@@ -1,0 +1,90 @@
+import { clubDate } from '../../domain/calendar.js';
+import { LIMITS } from '../../domain/limits.js';
+import { cleanName } from '../../domain/names.js';
+import { regionOfPhone } from '../../domain/phone.js';
+import { hashPin } from '../../domain/pin.js';
+import { invalidInput } from '../http/refusal.js';
+import { newId, newSecret } from '../ids.js';
+import { timestamp } from '../time.js';
+import { closeEarlierDays } from '../visits/midnight.js';
+
+export const clubToday = (club) => clubDate(Date.now(), club.timeZone);
+
+export async function findClub(db, id) {
+  const row = await db
+    .selectFrom('clubs')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return {
+    ...row,
+    package: {
+      name: row.packageName,
+      visits: row.packageVisits,
+      validityDays: row.packageValidityDays,
+      priceMinor: row.packagePriceMinor,
+      currency: row.packageCurrency,
+    },
+  };
+}
+
+function columnsFrom({ name, kioskPin, package: terms, ...plain }) {
+  return {
+    ...plain,
+    ...(name && { name: cleanName(name) }),
+    ...(kioskPin && { kioskPinHash: hashPin(kioskPin, newSecret(12)) }),
+    ...(terms && {
+      packageName: cleanName(terms.name),
+      packageVisits: terms.visits,
+      packageValidityDays: terms.validityDays,
+      packagePriceMinor: terms.priceMinor,
+      packageCurrency: terms.currency,
+    }),
+  };
+}
+
+async function createClub(trx, operator, fields) {
+  const missing = ['name', 'timeZone', 'package'].filter((field) => !fields[field]);
+  if (missing.length > 0) {
+    throw invalidInput(Object.fromEntries(missing.map((field) => [field, 'is required'])));
+  }
+  const id = newId();
+  await trx
+    .insertInto('clubs')
+    .values({
+      id,
+      region: regionOfPhone(operator.phoneE164),
+      defaultWeeklyGoal: LIMITS.weeklyGoal.default,
+      idleTimeoutSec: LIMITS.idleTimeoutSec.default,
+      createdAt: timestamp(),
+      ...columnsFrom(fields),
+    })
+    .execute();
+  await trx.updateTable('operators').set({ clubId: id }).where('id', '=', operator.id).execute();
+  return id;
+}
+
+async function updateClub(trx, id, fields) {
+  if (fields.timeZone) {
+    // A move west can turn the date back, which must not reopen what midnight has closed.
+    await closeEarlierDays(trx, [id], clubToday(await findClub(trx, id)));
+  }
+  if (Object.keys(fields).length > 0) {
+    await trx.updateTable('clubs').set(columnsFrom(fields)).where('id', '=', id).execute();
+  }
+  return id;
+}
+
+/** Sets up the operator's club or changes it. Two first calls at once still make one club. */
+export async function saveClub(trx, operatorId, fields) {
+  const operator = await trx
+    .updateTable('operators')
+    .set((eb) => ({ clubId: eb.ref('clubId') }))
+    .where('id', '=', operatorId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const id = operator.clubId
+    ? await updateClub(trx, operator.clubId, fields)
+    : await createClub(trx, operator, fields);
+  return findClub(trx, id);
+}

@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { open, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { newSecret } from '../ids.js';
+import { PlainError } from '../plain-error.js';
+import { DAY, timestamp } from '../time.js';
+import { backupFolder, createPrivateFile, databaseFile } from './data-folder.js';
+
+const DAILY_COPIES = 14;
+const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.sqlite$/;
+
+async function syncToDisk(file) {
+  const handle = await open(file, 'r+');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Copies a database that may be in use. `to` appears only when it is whole and on disk. */
+export async function copyDatabase(from, to) {
+  const partial = `${to}.${newSecret(6)}.partial`;
+  createPrivateFile(partial);
+  try {
+    const workerData = { from, to: partial };
+    const script = new URL('./copy-worker.js', import.meta.url);
+    await once(new Worker(script, { workerData, execArgv: [] }), 'exit');
+    await syncToDisk(partial);
+    await rename(partial, to);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+export async function backUpTo(dataDir, file) {
+  const from = databaseFile(dataDir);
+  if (!existsSync(from)) throw new PlainError(`There is no database in ${dataDir} (DATA_DIR).`);
+  if (existsSync(file)) throw new PlainError(`${file} already exists. Choose a new name.`);
+  await copyDatabase(from, file);
+}
+
+export function backUpBeforeUpgrade(dataDir, format) {
+  const file = path.join(backupFolder(dataDir), `format-${format}-before-upgrade.sqlite`);
+  return copyDatabase(databaseFile(dataDir), file);
+}
+
+/** Makes today's copy if there is none. Old ones go by count, so a long stop never empties them. */
+export async function keepDailyCopies(dataDir) {
+  const folder = backupFolder(dataDir);
+  const today = path.join(folder, `daily-${timestamp().slice(0, 10)}.sqlite`);
+  if (existsSync(today)) return;
+  await copyDatabase(databaseFile(dataDir), today);
+
+  const names = (await readdir(folder)).sort();
+  const spent = names.filter((name) => DAILY_NAME.test(name)).slice(0, -DAILY_COPIES);
+  for (const name of names.filter((it) => it.includes('.partial'))) {
+    const { mtimeMs } = await stat(path.join(folder, name));
+    if (mtimeMs < Date.now() - DAY) spent.push(name);
+  }
+  await Promise.all(spent.map((name) => rm(path.join(folder, name), { force: true })));
+}

@@ -1,0 +1,40 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { PlainError } from '../plain-error.js';
+
+export const databaseFile = (dataDir) => path.join(dataDir, 'club-kiosk.sqlite');
+export const backupFolder = (dataDir) => path.join(dataDir, 'backups');
+
+/** Makes an empty file that only its owner can read. SQLite gives its side files the same mode. */
+export function createPrivateFile(file) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  try {
+    writeFileSync(file, '', { flag: 'wx', mode: 0o600 });
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  }
+}
+
+/**
+ * Locks the data folder until the returned function is called: shared among servers, or exclusive
+ * for a restore. The lock is SQLite's own on an empty file, so the system drops it if the process
+ * dies, and it works when the real database is damaged.
+ */
+export function lockDataFolder(dataDir, { exclusive }) {
+  const file = path.join(dataDir, 'in-use.lock');
+  createPrivateFile(file);
+  const lock = new Database(file, { timeout: 0 });
+  try {
+    lock.exec(exclusive ? 'begin exclusive' : 'begin; select count(*) from sqlite_master');
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new PlainError(
+      exclusive
+        ? `A server is using the data in ${dataDir}. Stop it, then restore.`
+        : `A restore is running in ${dataDir}. Start again when it has finished.`,
+    );
+  }
+  return () => lock.close();
+}

@@ -1,0 +1,65 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver, sql } from 'kysely';
+import { backUpBeforeUpgrade } from './backup.js';
+import { createPrivateFile, databaseFile, lockDataFolder } from './data-folder.js';
+import { migrate } from './migrate.js';
+import { shareCommits } from './shared-commits.js';
+
+const BEGIN = CompiledQuery.raw('begin immediate');
+
+// A plain `begin` that reads first fails at once, with no wait, if another process then writes.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(BEGIN);
+  }
+}
+
+/** Kysely prepares every query afresh; this keeps the statements, whose number is bounded. */
+class CachingDatabase extends Database {
+  #statements = new Map();
+
+  prepare(text) {
+    if (!this.#statements.has(text)) this.#statements.set(text, super.prepare(text));
+    return this.#statements.get(text);
+  }
+}
+
+function connect(file) {
+  createPrivateFile(file);
+  const database = new CachingDatabase(file, { timeout: 4000 });
+  database.pragma('journal_mode = WAL');
+  // Anything less acknowledges commits that a power cut can lose. macOS needs fullfsync for it.
+  database.pragma('synchronous = FULL');
+  database.pragma('fullfsync = ON');
+  database.pragma('foreign_keys = ON');
+  // A deleted member's name must not linger in free pages.
+  database.pragma('secure_delete = ON');
+  database.pragma('temp_store = MEMORY');
+  database.pragma('journal_size_limit = 67108864');
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new ImmediateDriver({ database });
+  return new Kysely({ dialect });
+}
+
+export async function openSqlite({ dataDir }, migrations) {
+  const unlock = lockDataFolder(dataDir, { exclusive: false });
+  let db;
+  const close = async () => {
+    await db?.destroy();
+    unlock();
+  };
+  // A write transaction already has the whole database to itself.
+  const takeTurn = async () => {};
+  try {
+    db = connect(databaseFile(dataDir));
+    await migrate(db, migrations, {
+      takeTurn,
+      textType: sql`text`,
+      backUp: (format) => backUpBeforeUpgrade(dataDir, format),
+    });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { db, write: shareCommits(db), takeTurn, close };
+}

@@ -1,0 +1,26 @@
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
+
+/**
+ * A Kysely query that is built and compiled once for each engine, for the paths that run on every
+ * call. `build(db, $)` uses `$.name` wherever a value goes; the result is called as
+ * `run(db, { name })` and resolves to the rows.
+ */
+export function statement(build) {
+  const compiledFor = new WeakMap();
+  return async (db, values) => {
+    const { adapter } = db.getExecutor();
+    if (!compiledFor.has(adapter)) compiledFor.set(adapter, build(db, slots).compile());
+    const compiled = compiledFor.get(adapter);
+    const parameters = compiled.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
+    return (await db.executeQuery({ ...compiled, parameters })).rows;
+  };
+}
+
+/** The `values` of an insert whose slots are named after their columns. */
+export const slotsFor = ($, columns) => Object.fromEntries(columns.map((name) => [name, $[name]]));

@@ -1,0 +1,104 @@
+// JSON Schemas for what the routes give. A column that is not listed here never leaves the server.
+import { object, orNull } from './fields.js';
+import { REFUSALS } from './refusal.js';
+
+export const text = { type: 'string' };
+export const count = { type: 'integer' };
+export const date = { type: 'string', description: "YYYY-MM-DD in the club's zone" };
+export const instant = { type: 'string', description: 'ISO 8601 in UTC' };
+export const oneOf = (...values) => ({ type: 'string', enum: values });
+export const listOf = (items) => ({ type: 'array', items });
+export const record = (properties) => object(properties, Object.keys(properties));
+export const noContent = { type: 'null', description: 'Done' };
+
+export const operatorRecord = record({
+  id: text,
+  authSubject: text,
+  phoneE164: text,
+  clubId: orNull(text),
+  createdAt: instant,
+});
+
+export const clubRecord = record({
+  id: text,
+  name: text,
+  timeZone: text,
+  region: text,
+  defaultWeeklyGoal: count,
+  idleTimeoutSec: count,
+  kioskPinHash: orNull(text),
+  package: record({
+    name: text,
+    visits: count,
+    validityDays: count,
+    priceMinor: count,
+    currency: text,
+  }),
+  createdAt: instant,
+});
+
+export const memberRecord = record({
+  id: text,
+  clubId: text,
+  firstName: text,
+  lastName: text,
+  phoneE164: text,
+  visitsRemaining: count,
+  expiresOn: orNull(date),
+  weeklyGoal: orNull(count),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const visitRecord = record({
+  id: text,
+  clubId: text,
+  memberId: text,
+  localDate: date,
+  signedInAt: instant,
+  signedOutAt: orNull(instant),
+  source: oneOf('kiosk', 'renewal'),
+  status: oneOf('open', 'closed', 'autoClosed'),
+});
+
+export const checkInAnswer = object(
+  {
+    outcome: oneOf('not_found', 'already_today', 'needs_renewal', 'ok'),
+    firstName: text,
+    visitsLeft: count,
+    expiresOn: orNull(date),
+    weekCount: count,
+    weeklyGoal: count,
+    memberId: text,
+    visitId: text,
+    lastInitial: text,
+    localDate: date,
+    weekDates: listOf(date),
+    goalReached: { type: 'boolean' },
+    streakWeeks: count,
+  },
+  ['outcome'],
+);
+
+export const errorRecord = {
+  $id: 'Error',
+  ...object(
+    {
+      error: oneOf(...Object.keys(REFUSALS)),
+      message: text,
+      fields: { type: 'object', additionalProperties: text },
+      member: memberRecord,
+    },
+    ['error', 'message'],
+  ),
+};
+
+/** A route's `response` schema: its successes, its own refusals by name, and the common ones. */
+export function responses(successes, ...refusals) {
+  const failure = (description) => ({ $ref: 'Error#', description });
+  const response = { ...successes, default: failure('An error that any call may give') };
+  for (const status of new Set(refusals.map((name) => REFUSALS[name][0]))) {
+    response[status] = failure(refusals.filter((name) => REFUSALS[name][0] === status).join(', '));
+  }
+  return response;
+}

@@ -1,0 +1,123 @@
+import { LIMITS } from '../../domain/limits.js';
+import {
+  byId,
+  dateField,
+  formatted,
+  nameField,
+  object,
+  orNull,
+  phoneField,
+  plainText,
+  storedPhone,
+  uuidField,
+  wholeNumber,
+} from '../http/fields.js';
+import { pageFields, readPageQuery } from '../http/paging.js';
+import {
+  listOf,
+  memberRecord,
+  noContent,
+  record,
+  responses,
+  text,
+  visitRecord,
+} from '../http/records.js';
+import { visitHistory } from '../visits/visits.js';
+import { addMember, deleteMember, editMember, findMember } from './members.js';
+import { searchMembers } from './search.js';
+
+const memberFields = {
+  firstName: nameField,
+  lastName: orNull(formatted('optional-name', `a name of up to ${LIMITS.nameLength} characters`)),
+  phoneE164: phoneField,
+  visitsRemaining: wholeNumber(LIMITS.visitsRemaining),
+  expiresOn: orNull(dateField),
+  weeklyGoal: orNull(wholeNumber(LIMITS.weeklyGoal)),
+};
+
+// Renewals can lift a balance above the most that may be typed.
+const expected = object({
+  visitsRemaining: { type: 'integer', minimum: 0, description: 'the balance that was read' },
+  expiresOn: memberFields.expiresOn,
+});
+
+const withStoredPhone = (body, { region }) =>
+  'phoneE164' in body ? { ...body, phoneE164: storedPhone(body.phoneE164, region) } : body;
+
+export async function memberRoutes(app, { database }) {
+  app.get('/members', {
+    preValidation: readPageQuery,
+    schema: {
+      summary: 'List or search members, by name',
+      querystring: object({ search: plainText(2 * LIMITS.nameLength + 1), ...pageFields }),
+      response: responses({
+        200: record({ members: listOf(memberRecord), nextCursor: orNull(text) }),
+      }),
+    },
+    handler: ({ caller, query }) => searchMembers(database.db, caller.club, query),
+  });
+
+  app.post('/members', {
+    schema: {
+      summary: 'Add a member',
+      body: object({ id: uuidField, ...memberFields }, ['firstName', 'phoneE164']),
+      response: responses({ 201: memberRecord }, 'phone_taken', 'club_full'),
+    },
+    async handler({ caller: { club }, body }, reply) {
+      const fields = withStoredPhone(body, club);
+      reply.code(201);
+      return database.write((trx) => addMember(trx, club.id, fields));
+    },
+  });
+
+  app.get('/members/:id', {
+    schema: {
+      summary: 'Read a member',
+      params: byId,
+      response: responses({ 200: memberRecord }, 'not_found'),
+    },
+    handler: ({ caller, params }) => findMember(database.db, caller.club.id, params.id),
+  });
+
+  app.get('/members/:id/visits', {
+    preValidation: readPageQuery,
+    schema: {
+      summary: "List a member's visits, newest first",
+      params: byId,
+      querystring: object(pageFields),
+      response: responses(
+        { 200: record({ visits: listOf(visitRecord), nextCursor: orNull(text) }) },
+        'not_found',
+      ),
+    },
+    async handler({ caller: { club }, params, query }) {
+      const member = await findMember(database.db, club.id, params.id);
+      return visitHistory(database.db, club, member.id, query);
+    },
+  });
+
+  app.put('/members/:id', {
+    schema: {
+      summary: 'Change some fields of a member',
+      params: byId,
+      body: object({ ...memberFields, expected }),
+      response: responses({ 200: memberRecord }, 'not_found', 'phone_taken', 'balance_changed'),
+    },
+    async handler({ caller: { club }, params, body }) {
+      const changes = withStoredPhone(body, club);
+      return database.write((trx) => editMember(trx, club.id, params.id, changes));
+    },
+  });
+
+  app.delete('/members/:id', {
+    schema: {
+      summary: 'Delete a member and their open visit',
+      params: byId,
+      response: responses({ 204: noContent }, 'not_found'),
+    },
+    async handler({ caller, params }, reply) {
+      await database.write((trx) => deleteMember(trx, caller.club, params.id));
+      reply.code(204);
+    },
+  });
+}

@@ -1,0 +1,118 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { formatPrice } from '../../domain/money.js';
+import { escapeMarkup } from '../template.js';
+import { CHECKOUT_TEXTS } from './checkout-texts.js';
+
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+}
+
+const sourceOf = (value) => (value instanceof Markup ? value.source : escapeMarkup(value || ''));
+
+/** A template whose values stay text, unless they were themselves made by it. */
+const markup = (parts, ...values) =>
+  new Markup(String.raw({ raw: parts }, ...values.map(sourceOf)));
+
+const STYLE = readFileSync(new URL('./checkout.css', import.meta.url), 'utf8');
+
+/** The page runs no script and loads nothing; its one style sheet is allowed by its hash. */
+export const CHECKOUT_POLICY = [
+  "default-src 'none'",
+  `style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,
+  'img-src data:',
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const ICONS = {
+  leaf: 'M4 5c8-1 14 1 15 8 0 4-3 6-6 6C7 19 4 13 4 5Zm5 5c3 4 7 7 12 10',
+  good: 'm5 13 4.5 4.5L19 7',
+  warn: 'M12 5v9m0 4.5v.1',
+};
+
+const icon = (name) =>
+  markup`<svg class="${name}" viewBox="0 0 24 24" aria-hidden="true"><path d="${ICONS[name]}"/></svg>`;
+
+const notice = (title, detail) => markup`<p class="notice"><strong>${title}</strong> ${detail}</p>`;
+
+const packageCard = ({ renewal, language }, t) => markup`
+  <section class="card">
+    <h2 dir="auto">${renewal.packageName}</h2>
+    <p class="quiet">${t.visits(renewal.visits)} · ${t.validity(renewal.validityDays)}</p>
+    <p class="total">${t.total}
+      <strong>${formatPrice(renewal.amountMinor, renewal.currency, `${language}-${renewal.region}`)}</strong>
+    </p>
+  </section>`;
+
+const testCardForm = ({ declined }, t) => markup`
+  ${notice(t.test, t.testDetail)}
+  <form method="post">
+    <div>
+      <label for="card">${t.cardNumber}</label>
+      <input id="card" name="cardNumber" inputmode="numeric" autocomplete="off" required
+        ${declined && markup`aria-invalid="true" aria-describedby="declined" autofocus`}>
+      ${declined && markup`<p id="declined" class="wrong" role="alert"><strong>${t.declined}</strong> ${t.declinedDetail}</p>`}
+    </div>
+    <button class="action">${t.pay}</button>
+  </form>
+  <p class="quiet note">${t.signsYouIn}</p>`;
+
+const handOver = ({ processorUrl, renewal }, t) => markup`
+  <a class="action" href="${processorUrl}">${t.continue}</a>
+  <p class="quiet note">${t.signsYouIn}</p>
+  <p class="quiet note">${t.alreadyPaid}<br><a href="/checkout/${renewal.secret}">${t.checkAgain}</a></p>`;
+
+function wayToPay(view, t) {
+  if (view.processorUrl) return handOver(view, t);
+  return view.testCards ? testCardForm(view, t) : notice(t.desk, t.deskDetail);
+}
+
+const offer = (view, t) => markup`
+  <main>
+    <header>
+      ${icon('leaf')}
+      <p class="quiet" dir="auto">${view.renewal.clubName}</p>
+      <h1>${t.title}</h1>
+    </header>
+    ${packageCard(view, t)}
+    ${wayToPay(view, t)}
+  </main>`;
+
+function outcome(view, t) {
+  const [title, detail] = t[view.state];
+  const credited = view.state === 'paid' || view.state === 'paidLate';
+  return markup`
+  <main class="outcome">
+    <header>
+      ${icon(credited ? 'good' : 'warn')}
+      <h1>${title}</h1>
+      <p class="quiet">${detail}</p>
+    </header>
+    ${credited && packageCard(view, t)}
+  </main>`;
+}
+
+/** `view.state` is `pending` or the name of an outcome in the texts. No member's name is passed. */
+export function renderCheckout(view) {
+  const t = CHECKOUT_TEXTS[view.language];
+  const pending = view.state === 'pending';
+  const title = [pending ? t.title : t[view.state][0], view.renewal?.clubName].filter(Boolean);
+  return markup`<!doctype html>
+<html lang="${view.language}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="robots" content="noindex">
+  <title>${title.join(' – ')}</title>
+  <link rel="icon" href="data:,">
+  <style>${new Markup(STYLE)}</style>
+</head>
+<body>${pending ? offer(view, t) : outcome(view, t)}
+</body>
+</html>
+`.source;
+}

@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { needsRenewal } from '../../domain/membership.js';
+import { clubToday, findClub } from '../clubs/clubs.js';
+import { statement } from '../db/statement.js';
+import { orNotFound, Refusal } from '../http/refusal.js';
+import { newId, newSecret } from '../ids.js';
+import { livingMember, lockMember } from '../members/lock.js';
+import { MINUTE, timestamp } from '../time.js';
+import { withNames } from '../visits/arrival.js';
+
+const LINK_LIFE = 15 * MINUTE;
+const REUSED_WITH = 5 * MINUTE;
+const PENDING = sql.lit('pending');
+
+/** Readers go by this, so a link ends on time whether or not the sweep has run. */
+export const renewalStatus = ({ status, expiresAt }) =>
+  status === 'pending' && expiresAt <= timestamp() ? 'expired' : status;
+
+export async function startRenewal(trx, clubId, memberId) {
+  const member = livingMember(await lockMember(trx, clubId, memberId));
+  const club = await findClub(trx, clubId);
+  if (!needsRenewal(member, clubToday(club))) throw new Refusal('not_needed');
+
+  const current = await trx
+    .selectFrom('renewals')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('status', '=', 'pending')
+    .where('expiresAt', '>=', timestamp(REUSED_WITH))
+    .executeTakeFirst();
+  if (current) return current;
+
+  const now = Date.now();
+  const { name, visits, validityDays, priceMinor, currency } = club.package;
+  const renewal = {
+    id: newId(),
+    clubId,
+    memberId,
+    // Short enough for a coarse QR code, which scans from further away.
+    secret: newSecret(18),
+    packageName: name,
+    visits,
+    validityDays,
+    amountMinor: priceMinor,
+    currency,
+    status: 'pending',
+    createdAt: new Date(now).toISOString(),
+    expiresAt: new Date(now + LINK_LIFE).toISOString(),
+  };
+  await trx.insertInto('renewals').values(renewal).execute();
+  return renewal;
+}
+
+const withMember = (db) =>
+  db
+    .selectFrom('renewals')
+    .innerJoin('members', 'members.id', 'renewals.memberId')
+    .selectAll('renewals');
+
+const selectProgress = statement((db, $) =>
+  withMember(db)
+    .select(['members.firstName', 'members.lastName'])
+    .where('renewals.id', '=', $.id)
+    .where('renewals.clubId', '=', $.clubId),
+);
+
+export async function renewalProgress(db, clubId, id) {
+  const renewal = orNotFound((await selectProgress(db, { clubId, id }))[0]);
+  const welcome = renewal.answer && withNames(JSON.parse(renewal.answer), renewal);
+  return { id, status: renewalStatus(renewal), welcome };
+}
+
+export const findCheckout = (db, secret) =>
+  withMember(db)
+    .innerJoin('clubs', 'clubs.id', 'renewals.clubId')
+    .select(['clubs.name as clubName', 'clubs.region', 'members.deletedAt as memberDeletedAt'])
+    .where('renewals.secret', '=', secret)
+    .executeTakeFirst();
+
+export async function forgetMemberRenewals(trx, memberId) {
+  const theirs = trx.updateTable('renewals').where('memberId', '=', memberId);
+  await theirs.set({ status: 'expired' }).where('status', '=', 'pending').execute();
+  await theirs.set({ answer: null }).execute();
+}
+
+export const expireOldRenewals = (trx) =>
+  trx
+    .updateTable('renewals')
+    .set({ status: 'expired' })
+    .where('status', '=', PENDING)
+    .where('expiresAt', '<=', timestamp())
+    .execute();

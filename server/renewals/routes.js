@@ -1,0 +1,42 @@
+import { byId, idField, object, orNull } from '../http/fields.js';
+import { checkInAnswer, instant, oneOf, record, responses, text } from '../http/records.js';
+import { checkoutUrl } from './checkout-routes.js';
+import { renewalProgress, startRenewal } from './renewals.js';
+
+export async function renewalRoutes(app, { database }) {
+  app.post('/renewals', {
+    schema: {
+      summary: 'Get a checkout link for a member',
+      body: object({ memberId: idField }, ['memberId']),
+      response: responses(
+        { 200: record({ id: text, checkoutUrl: text, expiresAt: instant }) },
+        'not_found',
+        'not_needed',
+      ),
+    },
+    async handler({ caller, body }) {
+      const renewal = await database.write((trx) =>
+        startRenewal(trx, caller.club.id, body.memberId),
+      );
+      return { ...renewal, checkoutUrl: checkoutUrl(app, renewal) };
+    },
+  });
+
+  app.get('/renewals/:id', {
+    schema: {
+      summary: 'Read the state of a renewal',
+      params: byId,
+      response: responses(
+        {
+          200: record({
+            id: text,
+            status: oneOf('pending', 'paid', 'failed', 'expired'),
+            welcome: orNull(checkInAnswer),
+          }),
+        },
+        'not_found',
+      ),
+    },
+    handler: ({ caller, params }) => renewalProgress(database.db, caller.club.id, params.id),
+  });
+}

@@ -1,0 +1,7 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The stored form of a time, `offset` ms from now. These strings sort in time order. */
+export const timestamp = (offset = 0) => new Date(Date.now() + offset).toISOString();

@@ -1,0 +1,107 @@
+import { slotsFor, statement } from '../db/statement.js';
+import { Refusal } from '../http/refusal.js';
+import { digest } from '../ids.js';
+import { lockMember, saveBalance } from '../members/lock.js';
+import { DAY, timestamp } from '../time.js';
+import { changeHolders, withNames } from './arrival.js';
+
+const REMEMBERED_FOR = 31 * DAY;
+const FORGOTTEN_PER_COMMIT = 1000;
+
+const BLANK = { numberHash: null, memberId: null, visitId: null, answer: null, withdrawnAt: null };
+
+const insertAttempt = statement((db, $) =>
+  db
+    .insertInto('attempts')
+    .values(slotsFor($, ['clubId', 'id', 'createdAt', ...Object.keys(BLANK)]))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
+
+/** The primary key decides between a check-in, its copies and its withdrawal. True if first. */
+async function claim(trx, attempt) {
+  const inserted = await insertAttempt(trx, { ...BLANK, ...attempt, createdAt: timestamp() });
+  return inserted.length > 0;
+}
+
+const selectAttempt = (trx, { clubId, id }) =>
+  trx
+    .selectFrom('attempts')
+    .leftJoin('members', 'members.id', 'attempts.memberId')
+    .selectAll('attempts')
+    .select(['members.firstName', 'members.lastName'])
+    .where('attempts.clubId', '=', clubId)
+    .where('attempts.id', '=', id)
+    .executeTakeFirstOrThrow();
+
+/** Remembers a new attempt's answer and gives null, or gives the answer that this id got before. */
+export async function rememberAttempt(trx, { phoneE164, answer, ...attempt }) {
+  const numberHash = digest(`${attempt.id} ${phoneE164}`);
+  if (await claim(trx, { ...attempt, numberHash, answer: JSON.stringify(answer) })) return null;
+
+  const first = await selectAttempt(trx, attempt);
+  if (first.withdrawnAt) throw new Refusal('attempt_withdrawn');
+  if (first.numberHash && first.numberHash !== numberHash) throw new Refusal('attempt_mismatch');
+  return withNames(JSON.parse(first.answer), first);
+}
+
+/** Takes back an attempt whose answer the member never saw. */
+export async function withdrawAttempt(trx, clubId, id) {
+  const now = timestamp();
+  if (await claim(trx, { clubId, id, withdrawnAt: now })) return;
+
+  const { memberId } = await selectAttempt(trx, { clubId, id });
+  const member = memberId && (await lockMember(trx, clubId, memberId));
+  const attempt = await trx
+    .updateTable('attempts')
+    .set({ withdrawnAt: now })
+    .where('clubId', '=', clubId)
+    .where('id', '=', id)
+    .where('withdrawnAt', 'is', null)
+    .returning('visitId')
+    .executeTakeFirst();
+  if (!attempt?.visitId) return;
+
+  const [visit] = await changeHolders(trx, { id: attempt.visitId, change: -1 });
+  // Signing out proves that the member was there.
+  if (visit.holders > 0 || visit.status === 'closed') return;
+  await trx.deleteFrom('visits').where('id', '=', attempt.visitId).execute();
+  await saveBalance(trx, {
+    ...member,
+    visitsRemaining: member.visitsRemaining + 1,
+    updatedAt: now,
+  });
+}
+
+/** Even a hash gives a phone number away, as there are so few to try. */
+export const forgetMemberAttempts = (trx, memberId) =>
+  trx
+    .updateTable('attempts')
+    .set({
+      numberHash: null,
+      memberId: null,
+      visitId: null,
+      answer: JSON.stringify({ outcome: 'not_found' }),
+    })
+    .where('memberId', '=', memberId)
+    .execute();
+
+export async function forgetOldAttempts(database) {
+  const forgetSome = (trx) =>
+    trx
+      .deleteFrom('attempts')
+      .where(({ eb, refTuple, selectFrom }) =>
+        eb(
+          refTuple('clubId', 'id'),
+          'in',
+          selectFrom('attempts')
+            .select(['clubId', 'id'])
+            .where('createdAt', '<', timestamp(-REMEMBERED_FOR))
+            .limit(FORGOTTEN_PER_COMMIT),
+        ),
+      )
+      .executeTakeFirst();
+  let forgotten;
+  do forgotten = Number((await database.write(forgetSome)).numDeletedRows);
+  while (forgotten === FORGOTTEN_PER_COMMIT);
+}

@@ -1,0 +1,37 @@
+import { checkInOutcome } from '../../domain/membership.js';
+import { clubToday } from '../clubs/clubs.js';
+import { lockMemberByPhone } from '../members/lock.js';
+import { admit, answerFor, changeHolders, readArrival, welcomeFor, withNames } from './arrival.js';
+import { rememberAttempt } from './attempts.js';
+
+async function decide(trx, arrival) {
+  const { member, today, visitId } = arrival;
+  const outcome = checkInOutcome({ member, today, visitedToday: Boolean(visitId) });
+  if (outcome === 'not_found') return { outcome };
+  if (outcome === 'ok') return welcomeFor(trx, arrival);
+  const answer = answerFor(outcome, arrival);
+  return outcome === 'needs_renewal' ? { ...answer, memberId: member.id } : answer;
+}
+
+/** Decides under the member's lock, claims the attempt's id, and only then changes anything. */
+export async function checkIn(trx, club, { phoneE164, attemptId }) {
+  const member = await lockMemberByPhone(trx, club.id, phoneE164);
+  const arrival = member ? await readArrival(trx, club, member, clubToday(club)) : {};
+  const answer = await decide(trx, arrival);
+
+  if (attemptId) {
+    const firstAnswer = await rememberAttempt(trx, {
+      clubId: club.id,
+      id: attemptId,
+      phoneE164,
+      memberId: member?.id ?? null,
+      visitId: answer.visitId ?? arrival.visitId ?? null,
+      answer,
+    });
+    if (firstAnswer) return firstAnswer;
+  }
+
+  if (answer.outcome === 'ok') await admit(trx, arrival, answer, 'kiosk');
+  else if (arrival.visitId) await changeHolders(trx, { id: arrival.visitId, change: 1 });
+  return withNames(answer, member);
+}

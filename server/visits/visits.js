@@ -1,0 +1,100 @@
+import { clubDate, dayEndsAt } from '../../domain/calendar.js';
+import { initialOf, sortRoster } from '../../domain/names.js';
+import { clubToday } from '../clubs/clubs.js';
+import { statement } from '../db/statement.js';
+import { readPage } from '../http/paging.js';
+import { orNotFound } from '../http/refusal.js';
+import { OPEN, statusOn } from './midnight.js';
+
+const NEWEST_FIRST = { columns: ['localDate'], direction: 'desc' };
+
+const visitsOfDay = (db, $) =>
+  db
+    .selectFrom('visits')
+    .innerJoin('members', 'members.id', 'visits.memberId')
+    .select(['members.firstName', 'members.lastName'])
+    .where('visits.clubId', '=', $.clubId)
+    .where('visits.localDate', '=', $.date);
+
+const selectOpen = statement((db, $) =>
+  visitsOfDay(db, $)
+    .select('visits.id')
+    .where('visits.status', '=', OPEN)
+    .orderBy('visits.signedInAt')
+    .orderBy('visits.id'),
+);
+
+const selectDay = statement((db, $) =>
+  visitsOfDay(db, $)
+    .selectAll('visits')
+    .orderBy('visits.signedInAt', 'desc')
+    .orderBy('visits.id', 'desc'),
+);
+
+export async function roster(db, club) {
+  const now = Date.now();
+  const date = clubDate(now, club.timeZone);
+  const rows = await selectOpen(db, { clubId: club.id, date });
+  const visits = rows.map(({ id, firstName, lastName }) => ({
+    id,
+    firstName,
+    lastInitial: initialOf(lastName),
+  }));
+  return {
+    date,
+    dayEndsAt: dayEndsAt(now, club.timeZone).toISOString(),
+    visits: sortRoster(visits),
+  };
+}
+
+/** Both counts come from the one list, so they cannot disagree with it. */
+export async function todaysVisits(db, club) {
+  const date = clubToday(club);
+  const visits = await selectDay(db, { clubId: club.id, date });
+  const openCount = visits.filter(({ status }) => status === 'open').length;
+  return { date, count: visits.length, openCount, visits };
+}
+
+export async function visitHistory(db, club, memberId, page) {
+  const today = clubToday(club);
+  const query = db.selectFrom('visits').selectAll().where('memberId', '=', memberId);
+  const { rows, nextCursor } = await readPage(query, NEWEST_FIRST, page);
+  return {
+    visits: rows.map((visit) => ({ ...visit, status: statusOn(visit, today) })),
+    nextCursor,
+  };
+}
+
+const lockVisit = statement((db, $) =>
+  db
+    .updateTable('visits')
+    .set((eb) => ({ holders: eb.ref('holders') }))
+    .where('id', '=', $.id)
+    .where('clubId', '=', $.clubId)
+    .returningAll(),
+);
+
+const markClosed = statement((db, $) =>
+  db
+    .updateTable('visits')
+    .set({ status: 'closed', signedOutAt: $.signedOutAt })
+    .where('id', '=', $.id),
+);
+
+/** `tappedAt`, in ms, comes from the tablet's clock, so it is kept between the start and now. */
+export async function closeVisit(trx, club, id, tappedAt = Infinity) {
+  const visit = orNotFound((await lockVisit(trx, { id, clubId: club.id }))[0]);
+  const status = statusOn(visit, clubToday(club));
+  if (status !== 'open') return { id, status };
+  const at = Math.max(Date.parse(visit.signedInAt), Math.min(tappedAt, Date.now()));
+  await markClosed(trx, { id, signedOutAt: new Date(at).toISOString() });
+  return { id, status: 'closed' };
+}
+
+export const removeOpenVisit = (trx, memberId, today) =>
+  trx
+    .deleteFrom('visits')
+    .where('memberId', '=', memberId)
+    .where('localDate', '>=', today)
+    .where('status', '=', OPEN)
+    .execute();
