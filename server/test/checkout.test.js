@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CHECKOUT_TEXTS } from '../renewals/checkout-texts.js';
+import { MINUTE } from '../time.js';
+import { expectStatus, PACKAGE, sendPayment } from './support/client.js';
+import { clubTest, everythingIn } from './support/in-process.js';
+
+const FORM = { 'content-type': 'application/x-www-form-urlencoded' };
+const TEST_CARDS = { env: { TEST_CARDS: 'true' } };
+
+function pageTest(title, options, body) {
+  clubTest(title, options, async (world) => {
+    const { server, club } = world;
+    const member = await club.addMember({ firstName: 'Zelda', visitsRemaining: 0 });
+    const renewal = await club.startRenewal(member);
+    const link = new URL(renewal.checkoutUrl).pathname;
+    const page = async (headers) => expectStatus(await server.get(link, headers), 200);
+    const payWith = (card) => server.post(link, `cardNumber=${encodeURIComponent(card)}`, FORM);
+    await body({ ...world, member, renewal, link, page, payWith });
+  });
+}
+
+pageTest('by default the page says to pay at the desk and takes no card', {}, async (world) => {
+  const { club, member, page, payWith } = world;
+  const html = await page();
+  assert.match(html, /10-visit pass[^]*\$45\.00[^]*pay at the desk/);
+  assert.doesNotMatch(html, /<form|Zelda|Martins/);
+  assert.ok((await payWith('4242424242424242')).status >= 400);
+  assert.deepEqual(await club.account(member), [0, 0]);
+});
+
+pageTest('a declined test card can be followed by the good one', TEST_CARDS, async (world) => {
+  const { server, club, member, page, payWith } = world;
+  assert.match(await page(), /Test checkout/);
+  const declined = expectStatus(await payWith('4000 0000 0000 0002'), 200);
+  assert.match(declined, /Card declined/);
+  assert.doesNotMatch(declined + (await everythingIn(server.db)), /4000 ?0000/);
+
+  for (const card of ['4242 4242 4242 4242', '4242424242424242'])
+    expectStatus(await payWith(card), 303);
+  assert.match(await page(), /Payment received[^]*you are signed in/);
+  assert.deepEqual(await club.account(member), [9, 1]);
+});
+
+pageTest('an expired link takes no card, but shows a late payment', TEST_CARDS, async (world) => {
+  const { server, club, clock, member, renewal, page, payWith } = world;
+  clock.pass(15 * MINUTE);
+  await payWith('4242424242424242');
+  assert.match(await page(), /This link has expired/);
+  assert.deepEqual(await club.account(member), [0, 0]);
+  await sendPayment(server, renewal.id);
+  assert.match(await page(), /Payment received[^]*Sign in at the kiosk/);
+});
+
+const PROCESSOR = {
+  PUBLIC_URL: 'https://kiosk.example',
+  PAYMENT_URL:
+    'https://pay.example/{clubId}?id={renewalId}&sum={amountMinor}{currency}&back={returnUrl}',
+};
+
+pageTest("the hand-over fills in the processor's address", { env: PROCESSOR }, async (world) => {
+  const { server, club, renewal, page } = world;
+  assert.match(renewal.checkoutUrl, /^https:\/\/kiosk\.example\/checkout\/[\w-]{24}$/);
+  const [, href] = /href="([^"]+)">Continue to payment/.exec(await page());
+  const url = new URL(href.replaceAll('&#38;', '&'));
+  assert.equal(url.pathname, `/${club.club.id}`);
+  assert.deepEqual(Object.fromEntries(url.searchParams), {
+    id: renewal.id,
+    sum: '4500USD',
+    back: renewal.checkoutUrl,
+  });
+  assert.match(expectStatus(await server.get(`/checkout/${renewal.id}`), 404), /not valid/);
+});
+
+const HOSTILE = '</title><script>alert("x")</script>$&';
+
+pageTest(
+  'names stay text, and the page can run no script',
+  { fields: { name: HOSTILE, package: { ...PACKAGE, name: HOSTILE } } },
+  async ({ server, link }) => {
+    const { body, headers } = await server.get(link);
+    assert.doesNotMatch(body, /<script/);
+    assert.equal(body.split('&#60;script&#62;alert(&#34;x&#34;)&#60;/script&#62;$&#38;').length, 4);
+    assert.match(headers.get('content-security-policy'), /^default-src 'none'/);
+    assert.equal(headers.get('referrer-policy'), 'no-referrer');
+    assert.equal(headers.get('cache-control'), 'no-store');
+  },
+);
+
+pageTest("the page speaks the phone's language", {}, async ({ page }) => {
+  for (const [header, text] of [
+    ['es-MX,es;q=0.9,en;q=0.8', /lang="es"[^]*Renueva/],
+    ['fr-FR, PT;q=0.5', /lang="pt"[^]*Renove/],
+    ['constructor, de', /lang="en"[^]*Renew/],
+  ]) {
+    assert.match(await page({ 'accept-language': header }), text);
+  }
+});
+
+test('every language has every text', () => {
+  for (const texts of Object.values(CHECKOUT_TEXTS)) {
+    assert.deepEqual(Object.keys(texts), Object.keys(CHECKOUT_TEXTS.en));
+  }
+});
