@@ -14,4 +14,20 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Imports inside libraries that bring in far more than they use: [library, asks for, gets].
+const LIGHTER_IMPORTS = [
+  // All of date-fns, for one function.
+  ['date-fns-tz', 'date-fns', 'date-fns/getDefaultOptions'],
+  // A CSS parser, for a logo inside the QR code. The library's plainer variant has none.
+  ['react-native-qrcode-svg', './LogoSVG', './LogoSVG/index.js'],
+];
+
+config.resolver.resolveRequest = (context, request, platform) => {
+  const lighter = LIGHTER_IMPORTS.find(
+    ([library, asked]) =>
+      asked === request && context.originModulePath.split(path.sep).includes(library),
+  );
+  return context.resolveRequest(context, lighter?.[2] ?? request, platform);
+};
+
 module.exports = config;
