@@ -9,7 +9,10 @@ import { newTablet } from './tablet.mjs';
 export * from './club.mjs';
 export * from './controls.mjs';
 
-const browser = await launchBrowser();
+/** Loopback under a name that the browser does not trust, as a server on the club's Wi-Fi is. */
+export const PLAIN_HTTP_HOST = 'kiosk.test';
+
+const browser = await launchBrowser([`--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`]);
 after(() => browser.close());
 
 export async function openServer(t, options) {
