@@ -6,6 +6,7 @@ const touchDatabase = statement((db) => db.selectFrom('formats').select('format'
 
 export async function healthRoute(app, { database }) {
   app.get('/health', {
+    config: { access: 'public' },
     schema: {
       summary: "Check the database and read the server's clock",
       response: responses({ 200: record({ now: instant }) }, 'unavailable'),
