@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver, sql } from 'kysely';
 import { backUpBeforeUpgrade } from './backup.js';
@@ -24,10 +25,21 @@ class CachingDatabase extends Database {
   }
 }
 
-function connect(file) {
+/** SQLite does not wait for this lock, which two servers that start on a new file both want. */
+async function enterWalMode(database, triesLeft = 100) {
+  try {
+    database.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    await sleep(20);
+    await enterWalMode(database, triesLeft - 1);
+  }
+}
+
+async function connect(file) {
   createPrivateFile(file);
   const database = new CachingDatabase(file, { timeout: 4000 });
-  database.pragma('journal_mode = WAL');
+  await enterWalMode(database);
   // Anything less acknowledges commits that a power cut can lose. macOS needs fullfsync for it.
   database.pragma('synchronous = FULL');
   database.pragma('fullfsync = ON');
@@ -51,7 +63,7 @@ export async function openSqlite({ dataDir }, migrations) {
   // A write transaction already has the whole database to itself.
   const takeTurn = async () => {};
   try {
-    db = connect(databaseFile(dataDir));
+    db = await connect(databaseFile(dataDir));
     await migrate(db, migrations, {
       takeTurn,
       textType: sql`text`,

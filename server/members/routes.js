@@ -37,7 +37,7 @@ const memberFields = {
 
 // Renewals can lift a balance above the most that may be typed.
 const expected = object({
-  visitsRemaining: { type: 'integer', minimum: 0, description: 'the balance that was read' },
+  visitsRemaining: wholeNumber({ min: 0, max: 2 ** 31 - 1 }),
   expiresOn: memberFields.expiresOn,
 });
 

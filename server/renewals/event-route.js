@@ -1,5 +1,6 @@
 import { Webhook } from 'standardwebhooks';
-import { idField, object, orNull } from '../http/fields.js';
+import { LIMITS } from '../../domain/limits.js';
+import { idField, object, orNull, wholeNumber } from '../http/fields.js';
 import { noContent, responses } from '../http/records.js';
 import { invalidInput, Refusal } from '../http/refusal.js';
 import { receivePayment } from './payments.js';
@@ -14,10 +15,7 @@ const eventBody = object(
     data: object(
       {
         renewalId: idField,
-        amountMinor: {
-          type: 'integer',
-          description: "a whole number in the currency's minor unit",
-        },
+        amountMinor: wholeNumber(LIMITS.priceMinor),
         currency: { type: 'string', pattern: '^[A-Za-z]{3}$', description: 'an ISO 4217 code' },
         paymentId: orNull(idField),
       },

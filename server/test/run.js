@@ -12,5 +12,7 @@ const files = readdirSync(new URL('.', import.meta.url))
 if (files.length === 0) throw new Error('No test file in server/test/ matches.');
 
 const options = ['--test', '--test-reporter=spec', '--test-concurrency=2'];
-const { status } = spawnSync(process.execPath, [...options, ...files], { stdio: 'inherit' });
+// Node 20 warns in every file that its mock clock is experimental.
+const env = { ...process.env, NODE_NO_WARNINGS: '1' };
+const { status } = spawnSync(process.execPath, [...options, ...files], { env, stdio: 'inherit' });
 process.exitCode = status ?? 1;

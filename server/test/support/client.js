@@ -85,8 +85,8 @@ export function deviceOf(server, session) {
   const api = clientOf(server, session.token);
   const read = async (path) => expectStatus(await api.get(path), 200);
   return {
-    ...api,
     ...session,
+    ...api,
     read,
     async addMember(fields) {
       const member = {

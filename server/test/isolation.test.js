@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { clientOf, expectRefusal, openClub, signIn } from './support/client.js';
+import { onEachEngine } from './support/engines.js';
+import { everyRoute } from './support/every-route.js';
+import { everythingIn } from './support/in-process.js';
+
+const call = (client, { method, pathWith, query, body }, id) =>
+  client.send(method, `${pathWith(id)}?${new URLSearchParams(query)}`, body);
+
+onEachEngine("another club's token gets nothing from any route", async (t, store) => {
+  const { server, club, member, renewal, visitId, routes } = await everyRoute(t, store);
+  const stranger = await openClub(server);
+  const secrets = ['Private', club.club.id, member.id, member.phoneE164, visitId, renewal.id];
+  const theirRows = async () =>
+    (await everythingIn(server.db))
+      .split('\n')
+      .filter((row) => secrets.some((secret) => row.includes(secret)));
+  const before = await theirRows();
+
+  for (const route of routes.filter(({ isPublic }) => !isPublic)) {
+    const reply = await call(stranger, route);
+    const leaked = secrets.filter((secret) => JSON.stringify(reply.body).includes(secret));
+    assert.deepEqual(leaked, [], route.name);
+    if (route.name.includes(':id')) {
+      const unknown = await call(stranger, route, randomUUID());
+      assert.deepEqual(expectRefusal(reply, 404, 'not_found'), unknown.body, route.name);
+    }
+  }
+  assert.deepEqual(await theirRows(), before);
+  await stranger.addMember({ phoneE164: member.phoneE164 });
+});
+
+onEachEngine('only the sign-in, health and payment routes need no token', async (t, store) => {
+  const { server, club, routes } = await everyRoute(t, store);
+  const newcomer = await signIn(server);
+  for (const route of routes) {
+    assert.equal(route.isPublic, /\/(auth|health|payments)/.test(route.name), route.name);
+    if (route.isPublic) continue;
+    for (const token of [undefined, 'made-up', club.refreshToken]) {
+      expectRefusal(await call(clientOf(server, token), route), 401, 'unauthorized');
+    }
+    if (route.name !== 'PUT /club') expectRefusal(await call(newcomer, route), 404, 'no_club');
+  }
+});

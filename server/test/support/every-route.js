@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { CLUB, newNumber, openClub, PACKAGE } from './client.js';
+import { holdClock, startServer } from './in-process.js';
+
+/**
+ * A server with one busy club, and a valid call for every API route, aimed at that club's records.
+ * A route that is missing here fails the tests that walk them all.
+ */
+export async function everyRoute(t, store) {
+  holdClock(t);
+  const declared = new Map();
+  const prepare = (app) =>
+    app.addHook('onRoute', ({ method, url, schema, config }) => {
+      if (!schema.hide && method !== 'HEAD') declared.set(`${method} ${url}`, config?.access);
+    });
+  const env = { ...store, RATE_LIMIT: '1000000', TEST_CARDS: 'true' };
+  const server = await startServer(t, env, { prepare });
+  const club = await openClub(server, { name: 'Private Club' });
+  const member = await club.addMember({ firstName: 'Private', visitsRemaining: 1 });
+  const attemptId = randomUUID();
+  const { visitId } = await club.checkIn(member, attemptId);
+  const renewal = await club.startRenewal(member);
+
+  const { id, phoneE164 } = member;
+  const { refreshToken } = club;
+  const person = { firstName: 'Bea', lastName: 'Torres', phoneE164: newNumber(), weeklyGoal: 2 };
+  const balance = { visitsRemaining: 0, expiresOn: '2027-03-01' };
+  const settings = { region: 'US', defaultWeeklyGoal: 4, idleTimeoutSec: 20, kioskPin: '1234' };
+  const payment = {
+    renewalId: renewal.id,
+    amountMinor: PACKAGE.priceMinor,
+    currency: 'USD',
+    paymentId: 'p',
+  };
+  const calls = {
+    'GET /health': {},
+    'POST /auth/code': { body: { phoneE164 } },
+    'POST /auth/verify': { body: { phoneE164, code: '123456' } },
+    'POST /auth/refresh': { body: { refreshToken } },
+    'POST /auth/signout': { body: { refreshToken } },
+    'GET /club': {},
+    'PUT /club': { body: { ...CLUB, ...settings } },
+    'GET /members': { query: { search: 'Private', limit: 5, cursor: '' } },
+    'POST /members': { body: { id, ...person, ...balance } },
+    'GET /members/:id': { id },
+    'GET /members/:id/visits': { id, query: { limit: 5, cursor: '' } },
+    'PUT /members/:id': {
+      id,
+      body: { ...person, ...balance, expected: { ...balance, expiresOn: null } },
+    },
+    'DELETE /members/:id': { id },
+    'POST /kiosk/checkin': { body: { phoneE164, attemptId } },
+    'DELETE /kiosk/checkin/:attemptId': { id: attemptId },
+    'GET /visits/open': {},
+    'GET /visits/today': {},
+    'POST /visits/:id/close': { id: visitId, body: { at: new Date().toISOString() } },
+    'POST /renewals': { body: { memberId: id } },
+    'GET /renewals/:id': { id: renewal.id },
+    'POST /payments/events': { body: { type: 'payment.succeeded', data: payment } },
+  };
+  assert.deepEqual(Object.keys(calls).sort(), [...declared.keys()].sort());
+
+  const routes = Object.entries(calls).map(([name, call]) => {
+    const [method, pattern] = name.split(' ');
+    const pathWith = (value = call.id) => pattern.replace(/:\w+/, () => value);
+    return { ...call, name, method, pathWith, isPublic: declared.get(name) === 'public' };
+  });
+  return { server, club, member, renewal, visitId, routes };
+}
