@@ -1,0 +1,7 @@
+import { useTexts } from '../../hooks/useTexts';
+import { Button } from './Button';
+
+export function BackButton(props) {
+  const t = useTexts();
+  return <Button pill variant="plain" icon="arrow-back" label={t('back')} {...props} />;
+}

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { CORNER } from '../../constants/tokens';
+import { LIMITS } from '../../domain/limits.js';
+import { stylesFromLook } from '../../hooks/useLook';
+import { usePinDigits } from '../../hooks/usePinDigits';
+import { useTexts } from '../../hooks/useTexts';
+import { PadLayout } from './PadLayout';
+
+const useStyles = stylesFromLook(({ fit, palette }) => ({
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: fit(28), paddingVertical: fit(24) },
+  dot: {
+    width: fit(36),
+    height: fit(36),
+    borderRadius: CORNER.round,
+    borderWidth: 3,
+    borderColor: palette.brand,
+  },
+  filled: { backgroundColor: palette.brand },
+}));
+
+/** A whole screen that takes a PIN and calls `onComplete(pin)` at its last digit. */
+export function PinPad({ onComplete, ...layout }) {
+  const t = useTexts();
+  const styles = useStyles();
+  const { count, pressKey } = usePinDigits(onComplete);
+  return (
+    <PadLayout onKey={pressKey} {...layout}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('pin.progress', { count, total: LIMITS.pinDigits })}
+        style={styles.dots}
+      >
+        {Array.from({ length: LIMITS.pinDigits }, (_, place) => (
+          <View key={place} style={[styles.dot, place < count && styles.filled]} />
+        ))}
+      </View>
+    </PadLayout>
+  );
+}

@@ -1,0 +1,27 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { isTimeZone } from '../../domain/calendar.js';
+import { isRegion } from '../../domain/phone.js';
+
+/** The club as the server last gave it, less the PIN's hash, which is in the keychain. */
+export const clubSlice = createSlice({
+  name: 'club',
+  initialState: { settings: null },
+  reducers: {
+    clubReceived: (club, { payload: settings }) =>
+      JSON.stringify(settings) === JSON.stringify(club.settings) ? club : { settings },
+  },
+});
+
+export const { clubReceived } = clubSlice.actions;
+
+export const selectClub = (state) => state.club.settings;
+
+export const storedClub = {
+  settings: (club) =>
+    [club?.id, club?.name, club?.timeZone, club?.package?.name].every(
+      (text) => typeof text === 'string',
+    ) &&
+    isTimeZone(club.timeZone) &&
+    isRegion(club.region) &&
+    club.idleTimeoutSec > 0,
+};

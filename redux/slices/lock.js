@@ -1,0 +1,28 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/**
+ * Which side of the app this device shows. Only a stored mode of 'operator' opens the operator's
+ * side by itself. `unlocked` is never stored, so a relaunch always returns to the kiosk.
+ */
+export const lockSlice = createSlice({
+  name: 'lock',
+  initialState: { mode: null, unlocked: false, wrongPins: 0, lastWrongPinAt: 0 },
+  reducers: {
+    operatorModeChosen: (lock) => ({ ...lock, mode: 'operator' }),
+    kioskLocked: (lock) => ({ ...lock, mode: 'kiosk', unlocked: false }),
+    kioskUnlocked: (lock) => ({ ...lock, unlocked: true, wrongPins: 0 }),
+    pinRefused: (lock, { payload: at }) => ({
+      ...lock,
+      wrongPins: lock.wrongPins + 1,
+      lastWrongPinAt: at,
+    }),
+  },
+});
+
+export const { operatorModeChosen, kioskLocked, kioskUnlocked, pinRefused } = lockSlice.actions;
+
+export const storedLock = {
+  mode: (mode) => mode === 'operator' || mode === 'kiosk',
+  wrongPins: Number.isInteger,
+  lastWrongPinAt: Number.isFinite,
+};

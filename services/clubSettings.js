@@ -1,0 +1,36 @@
+import { clubReceived, selectClub } from '../redux/slices/club';
+import { rosterCleared } from '../redux/slices/roster';
+import { store } from '../redux/store';
+import { getClub, putClub } from './api/clubCalls';
+import { setCrashClub } from './device/crashReports';
+import { currentSession, updateSession } from './session';
+
+/** Puts a club, or none, in the store. Another club's members never stay on the list. */
+export function showClub(club) {
+  const { kioskPinHash, ...settings } = club ?? {};
+  if (settings.id !== selectClub(store.getState())?.id) store.dispatch(rosterCleared());
+  store.dispatch(clubReceived(club ? settings : null));
+  setCrashClub(settings.id);
+}
+
+/** The parts of a club that belong in the keychain. */
+export const secretsOf = (club) => ({
+  clubId: club?.id ?? null,
+  pinHash: club?.kioskPinHash ?? null,
+});
+
+async function adoptFrom(call) {
+  const { refreshToken } = currentSession();
+  const club = await call();
+  const session = currentSession();
+  if (session.refreshToken !== refreshToken) return club;
+  const secrets = secretsOf(club);
+  if (secrets.clubId !== session.clubId || secrets.pinHash !== session.pinHash)
+    await updateSession(secrets);
+  showClub(club);
+  return club;
+}
+
+export const refreshClub = () => adoptFrom(getClub);
+
+export const saveClub = (changes) => adoptFrom(() => putClub(changes));

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { inTurn } from '../../utils/oneAtATime';
+import { readJson } from '../../utils/readJson';
+
+/**
+ * What this tablet still owes the server, oldest first. An entry is `{ kind, id, clubId }`:
+ * - `attempt`: a check-in under way, by its attempt id;
+ * - `withdrawal`: an attempt whose answer the member never saw;
+ * - `signOut`: a tapped name, by its visit id, with the time of the tap in `at`.
+ * The disk is the only copy, and it holds no names or numbers.
+ */
+const STORAGE_KEY = 'club-kiosk.outbox';
+const FORMAT = 1;
+const KINDS = ['attempt', 'withdrawal', 'signOut'];
+
+const diskTurn = inTurn();
+
+const isEntry = (entry) =>
+  KINDS.includes(entry?.kind) && typeof entry.id === 'string' && typeof entry.clubId === 'string';
+
+async function load() {
+  const entries = readJson(await AsyncStorage.getItem(STORAGE_KEY))?.entries;
+  return Array.isArray(entries) ? entries.filter(isEntry) : [];
+}
+
+/** Resolves, once the change is on disk, to the entries as they were before it. */
+const rewrite = (change) =>
+  diskTurn(async () => {
+    const before = await load();
+    await AsyncStorage.setItem(
+      STORAGE_KEY,
+      JSON.stringify({ format: FORMAT, entries: change(before) }),
+    );
+    return before;
+  });
+
+const isSame = (a) => (b) => a.id === b.id && a.kind === b.kind;
+
+export const readOutbox = () => diskTurn(load);
+
+/** Adds an entry, in place of any with its id. */
+export const putInOutbox = (entry) =>
+  rewrite((entries) => [...entries.filter(({ id }) => id !== entry.id), entry]);
+
+/** Resolves to whether the entry was still there as given. */
+export async function strikeFromOutbox(entry) {
+  const before = await rewrite((entries) => entries.filter((other) => !isSame(entry)(other)));
+  return before.some(isSame(entry));
+}
+
+/** At start-up, any attempt still noted was cut short. */
+export const abandonAttempts = () =>
+  rewrite((entries) =>
+    entries.map((entry) => (entry.kind === 'attempt' ? { ...entry, kind: 'withdrawal' } : entry)),
+  );

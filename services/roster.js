@@ -1,0 +1,35 @@
+import { dayEndsAt } from '../domain/calendar.js';
+import { selectClub } from '../redux/slices/club';
+import { memberArrived, membersLeft, rosterReceived } from '../redux/slices/roster';
+import { store } from '../redux/store';
+import { shared } from '../utils/oneAtATime';
+import { getOpenVisits } from './api/visitCalls';
+import { trueNow } from './clock';
+import { drainOutbox } from './offline/delivery';
+import { putInOutbox } from './offline/outbox';
+import { currentSession } from './session';
+
+export const refreshRoster = shared(async () => {
+  const { etag, arrivals } = store.getState().roster;
+  const reply = await getOpenVisits(etag);
+  if (reply) store.dispatch(rosterReceived({ ...reply, arrivals }));
+});
+
+/** Lists a member who was just welcomed, without waiting for the next poll. */
+export function addToRoster({ visitId: id, firstName, lastInitial, localDate: date }) {
+  const state = store.getState();
+  const club = selectClub(state);
+  const endsAt =
+    date === state.roster.date || !club
+      ? state.roster.endsAt
+      : +dayEndsAt(trueNow(), club.timeZone);
+  store.dispatch(memberArrived({ visit: { id, firstName, lastInitial }, date, endsAt }));
+}
+
+/** Resolves once the tap is on disk. It reaches the server now or on reconnect. */
+export async function signOutVisit(id) {
+  const at = new Date(trueNow()).toISOString();
+  await putInOutbox({ kind: 'signOut', id, clubId: currentSession().clubId, at });
+  store.dispatch(membersLeft([id]));
+  drainOutbox();
+}
