@@ -50,6 +50,8 @@ export async function buildApp(config, options = {}) {
   const database = await openDatabase(config);
   const app = Fastify({
     logger: logger !== false && { ...LOG_OPTIONS, ...logger },
+    // Nothing is logged for a call that goes well, so none needs a logger of its own.
+    childLoggerFactory: (shared) => shared,
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30 * SECOND,

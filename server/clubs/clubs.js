@@ -3,6 +3,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { regionOfPhone } from '../../domain/phone.js';
 import { hashPin } from '../../domain/pin.js';
+import { locking } from '../db/statement.js';
 import { invalidInput } from '../http/refusal.js';
 import { newId, newSecret } from '../ids.js';
 import { timestamp } from '../time.js';
@@ -77,11 +78,9 @@ async function updateClub(trx, id, fields) {
 
 /** Sets up the operator's club or changes it. Two first calls at once still make one club. */
 export async function saveClub(trx, operatorId, fields) {
-  const operator = await trx
-    .updateTable('operators')
-    .set((eb) => ({ clubId: eb.ref('clubId') }))
+  const operator = await locking(trx, trx.selectFrom('operators'))
+    .selectAll()
     .where('id', '=', operatorId)
-    .returningAll()
     .executeTakeFirstOrThrow();
   const id = operator.clubId
     ? await updateClub(trx, operator.clubId, fields)

@@ -47,6 +47,10 @@ async function connect(file) {
   // A deleted member's name must not linger in free pages.
   database.pragma('secure_delete = ON');
   database.pragma('temp_store = MEMORY');
+  // The system caches the file too, so a larger cache here costs memory and gains nothing.
+  database.pragma('cache_size = -4000');
+  // A page that many commits change is then written back once, not many times.
+  database.pragma('wal_autocheckpoint = 8000');
   database.pragma('journal_size_limit = 67108864');
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new ImmediateDriver({ database });

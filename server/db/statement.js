@@ -1,3 +1,5 @@
+import { PostgresAdapter } from 'kysely';
+
 class Slot {
   constructor(name) {
     this.name = name;
@@ -24,3 +26,7 @@ export function statement(build) {
 
 /** The `values` of an insert whose slots are named after their columns. */
 export const slotsFor = ($, columns) => Object.fromEntries(columns.map((name) => [name, $[name]]));
+
+/** Locks the selected rows until the commit. On SQLite a write already has the whole database. */
+export const locking = (db, select) =>
+  db.getExecutor().adapter instanceof PostgresAdapter ? select.forNoKeyUpdate() : select;

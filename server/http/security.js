@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
 export async function secureResponses(app, { publicUrl }) {
   // Over plain HTTP browsers ignore these three, and complain about two of them.
   const https = publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Fastify's own plugin would build this middleware again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: https && { includeSubDomains: false },
     crossOriginOpenerPolicy: https,
     originAgentCluster: https,
@@ -27,6 +28,7 @@ export async function secureResponses(app, { publicUrl }) {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
   // No cookie is ever set, so another origin's page can do only what its own token allows.
   await app.register(cors, {
     origin: '*',

@@ -1,18 +1,16 @@
-import { statement } from '../db/statement.js';
+import { locking, statement } from '../db/statement.js';
 import { orNotFound } from '../http/refusal.js';
 
 export const livingMember = (member) => orNotFound(member?.deletedAt === null && member);
 
-// SQLite has no FOR UPDATE; an update that changes nothing locks the row on both engines. Whatever
-// touches a balance takes this lock before any visit, attempt or renewal row, so none deadlock.
+// Whatever touches a balance takes this lock before any visit, attempt or renewal row, so that no
+// two transactions wait for each other.
 function lockBy(column) {
   const lock = statement((db, $) =>
-    db
-      .updateTable('members')
-      .set((eb) => ({ visitsRemaining: eb.ref('visitsRemaining') }))
+    locking(db, db.selectFrom('members'))
+      .selectAll()
       .where('clubId', '=', $.clubId)
-      .where(column, '=', $.value)
-      .returningAll(),
+      .where(column, '=', $.value),
   );
   return async (trx, clubId, value) => (await lock(trx, { clubId, value }))[0];
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { clubToday } from '../clubs/clubs.js';
 import { isDuplicate } from '../db/failures.js';
+import { locking } from '../db/statement.js';
 import { orNotFound, Refusal } from '../http/refusal.js';
 import { newId } from '../ids.js';
 import { forgetMemberRenewals } from '../renewals/renewals.js';
@@ -35,20 +36,23 @@ async function refusingTakenNumber(query) {
   }
 }
 
-/** Changes the club's member count and gives it. Its row lock puts additions in single file. */
-async function countMembers(trx, clubId, change) {
-  const { memberCount } = await trx
+/** Puts a club's additions and deletions in single file, and gives its number of members. */
+const lockClub = (trx, id) =>
+  locking(trx, trx.selectFrom('clubs'))
+    .select('memberCount')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+
+const countMembers = (trx, clubId, change) =>
+  trx
     .updateTable('clubs')
     .set((eb) => ({ memberCount: eb('memberCount', '+', change) }))
     .where('id', '=', clubId)
-    .returning('memberCount')
-    .executeTakeFirstOrThrow();
-  return memberCount;
-}
+    .execute();
 
 /** An id that the club already has gives that member back, unchanged. */
 export async function addMember(trx, clubId, { id = newId(), ...fields }) {
-  const memberCount = await countMembers(trx, clubId, 0);
+  const { memberCount } = await lockClub(trx, clubId);
   const known = await selectMember(trx, id);
   if (known) return ofClub(known, clubId);
   if (memberCount >= LIMITS.membersPerClub) throw new Refusal('club_full');
@@ -84,7 +88,7 @@ export async function editMember(trx, clubId, id, { expected = {}, ...changes })
 }
 
 export async function deleteMember(trx, club, id) {
-  await countMembers(trx, club.id, 0);
+  await lockClub(trx, club.id);
   const member = orNotFound(await lockMember(trx, club.id, id));
   if (member.deletedAt) return;
 

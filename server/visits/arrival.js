@@ -1,4 +1,5 @@
 // What a check-in and a paid renewal share. The caller holds the member's lock throughout.
+import { sql } from 'kysely';
 import { weekOf } from '../../domain/calendar.js';
 import { streakStart, streakWeeks, weeklyGoalOf, weekProgress } from '../../domain/membership.js';
 import { initialOf } from '../../domain/names.js';
@@ -7,16 +8,17 @@ import { newId } from '../ids.js';
 import { saveBalance } from '../members/lock.js';
 import { timestamp } from '../time.js';
 
+// As one string: a year of rows costs several times more to hand over.
 const selectDates = statement((db, $) =>
   db
     .selectFrom('visits')
-    .select('localDate')
+    .select(sql`string_agg("localDate", ' ')`.as('dates'))
     .where('memberId', '=', $.memberId)
     .where('localDate', '>=', $.from),
 );
 
 const datesFrom = async (trx, memberId, from) =>
-  (await selectDates(trx, { memberId, from })).map(({ localDate }) => localDate);
+  (await selectDates(trx, { memberId, from }))[0].dates?.split(' ') ?? [];
 
 const selectVisitId = statement((db, $) =>
   db

@@ -1,7 +1,7 @@
 import { clubDate, dayEndsAt } from '../../domain/calendar.js';
 import { initialOf, sortRoster } from '../../domain/names.js';
 import { clubToday } from '../clubs/clubs.js';
-import { statement } from '../db/statement.js';
+import { locking, statement } from '../db/statement.js';
 import { readPage } from '../http/paging.js';
 import { orNotFound } from '../http/refusal.js';
 import { OPEN, statusOn } from './midnight.js';
@@ -66,12 +66,10 @@ export async function visitHistory(db, club, memberId, page) {
 }
 
 const lockVisit = statement((db, $) =>
-  db
-    .updateTable('visits')
-    .set((eb) => ({ holders: eb.ref('holders') }))
+  locking(db, db.selectFrom('visits'))
+    .selectAll()
     .where('id', '=', $.id)
-    .where('clubId', '=', $.clubId)
-    .returningAll(),
+    .where('clubId', '=', $.clubId),
 );
 
 const markClosed = statement((db, $) =>
