@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { forgetOldCodes } from './auth/codes.js';
 import { forgetExpiredTokens } from './auth/devices.js';
 import { keepDailyCopies } from './db/backup.js';
@@ -7,35 +8,35 @@ import { forgetOldAttempts } from './visits/attempts.js';
 import { midnightSweeper } from './visits/midnight.js';
 
 /** No answer depends on these having run, and any number of servers may run them at once. */
-export function chores(database, config) {
+export function chores(database, { databaseUrl, dataDir }) {
   const inTransaction = (work) => () => database.write(work);
   return [
     ['Closing visits at midnight', MINUTE, midnightSweeper(database)],
     ['Expiring checkout links', MINUTE, inTransaction(expireOldRenewals)],
-    ['Forgetting old attempts', HOUR, () => forgetOldAttempts(database)],
+    ['Forgetting old attempts', HOUR, (signal) => forgetOldAttempts(database, signal)],
     ['Forgetting old codes', HOUR, inTransaction(forgetOldCodes)],
     ['Forgetting expired tokens', HOUR, inTransaction(forgetExpiredTokens)],
-    ...(config.databaseUrl
-      ? []
-      : [['The daily backup', HOUR, () => keepDailyCopies(config.dataDir)]]),
-  ].map(([name, every, run]) => ({ name, every, run }));
+    !databaseUrl && ['The daily backup', HOUR, (signal) => keepDailyCopies(dataDir, signal)],
+  ]
+    .filter(Boolean)
+    .map(([name, every, run]) => ({ name, every, run }));
 }
 
 /** Runs each chore now and then at its interval. Gives a function that stops them and waits. */
 export function startHousekeeping({ database, log }, config) {
-  const stops = chores(database, config).map(({ name, every, run }) => {
-    let running = null;
-    const start = () => {
-      running ??= run()
-        .catch((error) => log.error({ err: error }, `${name} failed, and will be tried again.`))
-        .finally(() => (running = null));
-    };
-    const timer = setInterval(start, every).unref();
-    start();
-    return () => {
-      clearInterval(timer);
-      return running;
-    };
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const loops = chores(database, config).map(async ({ name, every, run }) => {
+    while (!signal.aborted) {
+      await run(signal).catch((error) => {
+        if (!signal.aborted) log.error({ err: error }, `${name} failed, and will be tried again.`);
+      });
+      // It rejects only to end the wait when stopping.
+      await sleep(every, null, { signal }).catch(() => {});
+    }
   });
-  return () => Promise.all(stops.map((stop) => stop()));
+  return () => {
+    stopping.abort();
+    return Promise.all(loops);
+  };
 }

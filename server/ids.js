@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 let lastTime = 0;
 let sequence = 0;
@@ -15,4 +15,4 @@ export function newId() {
 
 export const newSecret = (bytes = 32) => randomBytes(bytes).toString('base64url');
 
-export const digest = (text) => createHash('sha256').update(text).digest('base64url');
+export const digest = (text) => hash('sha256', text, 'base64url');

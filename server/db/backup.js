@@ -1,13 +1,15 @@
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { newSecret } from '../ids.js';
 import { PlainError } from '../plain-error.js';
 import { DAY, timestamp } from '../time.js';
 import { backupFolder, createPrivateFile, databaseFile } from './data-folder.js';
 
+const COPIER = fileURLToPath(new URL('./copy-process.js', import.meta.url));
 const DAILY_COPIES = 14;
 const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.sqlite$/;
 
@@ -16,14 +18,21 @@ async function syncToDisk(file) {
   await handle.sync().finally(() => handle.close());
 }
 
+async function runCopier(from, to, signal) {
+  try {
+    await promisify(execFile)(process.execPath, [COPIER, from, to], { signal });
+  } catch (error) {
+    const [, code, message] = /(SQLITE_\w+): (.*)/.exec(error.stderr) ?? [];
+    throw code ? Object.assign(new Error(message), { code }) : error;
+  }
+}
+
 /** Copies a database that may be in use. `to` appears only when it is whole and on disk. */
-export async function copyDatabase(from, to) {
+export async function copyDatabase(from, to, signal) {
   const partial = `${to}.${newSecret(6)}.partial`;
   createPrivateFile(partial);
   try {
-    const workerData = { from, to: partial };
-    const script = new URL('./copy-worker.js', import.meta.url);
-    await once(new Worker(script, { workerData, execArgv: [] }), 'exit');
+    await runCopier(from, partial, signal);
     await syncToDisk(partial);
     await rename(partial, to);
   } finally {
@@ -44,11 +53,11 @@ export function backUpBeforeUpgrade(dataDir, format) {
 }
 
 /** Makes today's copy if there is none. Old ones go by count, so a long stop never empties them. */
-export async function keepDailyCopies(dataDir) {
+export async function keepDailyCopies(dataDir, signal) {
   const folder = backupFolder(dataDir);
   const today = path.join(folder, `daily-${timestamp().slice(0, 10)}.sqlite`);
   if (existsSync(today)) return;
-  await copyDatabase(databaseFile(dataDir), today);
+  await copyDatabase(databaseFile(dataDir), today, signal);
 
   const names = (await readdir(folder)).sort();
   const spent = names.filter((name) => DAILY_NAME.test(name)).slice(0, -DAILY_COPIES);

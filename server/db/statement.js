@@ -18,9 +18,9 @@ export function statement(build) {
   return async (db, values) => {
     const { adapter } = db.getExecutor();
     if (!compiledFor.has(adapter)) compiledFor.set(adapter, build(db, slots).compile());
-    const compiled = compiledFor.get(adapter);
-    const parameters = compiled.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    const { sql, query, queryId, parameters: template } = compiledFor.get(adapter);
+    const parameters = template.map((it) => (it instanceof Slot ? values[it.name] : it));
+    return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
 }
 

@@ -72,6 +72,7 @@ header {
   gap: 0.5rem;
   margin-bottom: 0.5rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 h1 {
@@ -124,6 +125,7 @@ svg.warn {
 .note {
   font-size: 0.9375rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 .card {
@@ -137,6 +139,7 @@ svg.warn {
 .total {
   display: flex;
   flex-wrap: wrap;
+  column-gap: 1rem;
   align-items: baseline;
   justify-content: space-between;
   margin-top: 1rem;

@@ -50,8 +50,8 @@ export const withNames = (answer, member) =>
   answer.outcome === 'not_found'
     ? answer
     : {
-        ...answer,
         firstName: member.firstName,
+        ...answer,
         ...(answer.outcome === 'ok' && { lastInitial: initialOf(member.lastName) }),
       };
 
@@ -106,5 +106,6 @@ export async function admit(trx, { member, visitId }, welcome, source) {
       source,
     });
   }
-  await saveBalance(trx, { ...member, visitsRemaining: welcome.visitsLeft, updatedAt: now });
+  const { visitsLeft: visitsRemaining, expiresOn } = welcome;
+  await saveBalance(trx, { id: member.id, visitsRemaining, expiresOn, updatedAt: now });
 }

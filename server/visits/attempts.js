@@ -20,7 +20,7 @@ const insertAttempt = statement((db, $) =>
 
 /** The primary key decides between a check-in, its copies and its withdrawal. True if first. */
 async function claim(trx, attempt) {
-  const inserted = await insertAttempt(trx, { ...BLANK, ...attempt, createdAt: timestamp() });
+  const inserted = await insertAttempt(trx, { createdAt: timestamp(), ...BLANK, ...attempt });
   return inserted.length > 0;
 }
 
@@ -37,7 +37,7 @@ const selectAttempt = (trx, { clubId, id }) =>
 /** Remembers a new attempt's answer and gives null, or gives the answer that this id got before. */
 export async function rememberAttempt(trx, { phoneE164, answer, ...attempt }) {
   const numberHash = digest(`${attempt.id} ${phoneE164}`);
-  if (await claim(trx, { ...attempt, numberHash, answer: JSON.stringify(answer) })) return null;
+  if (await claim(trx, { numberHash, answer: JSON.stringify(answer), ...attempt })) return null;
 
   const first = await selectAttempt(trx, attempt);
   if (first.withdrawnAt) throw new Refusal('attempt_withdrawn');
@@ -86,7 +86,7 @@ export const forgetMemberAttempts = (trx, memberId) =>
     .where('memberId', '=', memberId)
     .execute();
 
-export async function forgetOldAttempts(database) {
+export async function forgetOldAttempts(database, signal) {
   const forgetSome = (trx) =>
     trx
       .deleteFrom('attempts')
@@ -103,5 +103,5 @@ export async function forgetOldAttempts(database) {
       .executeTakeFirst();
   let forgotten;
   do forgotten = Number((await database.write(forgetSome)).numDeletedRows);
-  while (forgotten === FORGOTTEN_PER_COMMIT);
+  while (forgotten === FORGOTTEN_PER_COMMIT && !signal?.aborted);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { clubDate } from '../../domain/calendar.js';
 
-const CLUBS_PER_COMMIT = 100;
+const CLUBS_PER_COMMIT = 2500;
 
 /** A literal, so that both engines use the index of open visits. */
 export const OPEN = sql.lit('open');
@@ -19,7 +19,7 @@ export const closeEarlierDays = (trx, clubIds, today) =>
     .where('clubId', 'in', clubIds)
     .execute();
 
-/** Small commits, so that check-ins in other zones get their turn in between. */
+/** In parts, so that no statement runs long; in large ones, as clubs' visits share pages. */
 async function sweepZone(database, timeZone, today) {
   for (let after = ''; after !== undefined;) {
     after = await database.write(async (trx) => {
