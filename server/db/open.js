@@ -5,6 +5,7 @@ import { MIGRATIONS } from './migrate.js';
  * - `db`: Kysely, for reads;
  * - `write(work)`: runs `work(trx)` in a transaction and resolves once that is on disk;
  * - `takeTurn(trx, name)`: keeps other transactions that give the same name waiting;
+ * - `dropErased()`: removes from the files what has been erased from the tables;
  * - `close()`.
  */
 export async function openDatabase(config, migrations = MIGRATIONS) {

@@ -34,6 +34,8 @@ export async function openPostgres({ databaseUrl }, migrations) {
     db,
     write: (work) => db.transaction().execute(work),
     takeTurn,
+    // Autovacuum does this in its own time.
+    dropErased: async () => {},
     close: () => db.destroy(),
   };
 }

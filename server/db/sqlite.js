@@ -6,6 +6,7 @@ import { createPrivateFile, databaseFile, lockDataFolder } from './data-folder.j
 import { migrate } from './migrate.js';
 import { shareCommits } from './shared-commits.js';
 
+const LOCK_WAIT = 4000;
 const BEGIN = CompiledQuery.raw('begin immediate');
 
 // A plain `begin` that reads first fails at once, with no wait, if another process then writes.
@@ -38,7 +39,7 @@ async function enterWalMode(database, triesLeft = 100) {
 
 async function connect(file) {
   createPrivateFile(file);
-  const database = new CachingDatabase(file, { timeout: 4000 });
+  const database = new CachingDatabase(file, { timeout: LOCK_WAIT });
   await enterWalMode(database);
   // Anything less acknowledges commits that a power cut can lose. macOS needs fullfsync for it.
   database.pragma('synchronous = FULL');
@@ -56,6 +57,14 @@ async function connect(file) {
   dialect.createDriver = () => new ImmediateDriver({ database });
   return new Kysely({ dialect });
 }
+
+/** Old pages outlive a deletion until a checkpoint. It does not wait for a backup to finish. */
+const dropOldPages = (db) =>
+  db.connection().execute(async (connection) => {
+    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
+    await pragma('busy_timeout = 0');
+    await pragma('wal_checkpoint(truncate)').finally(() => pragma(`busy_timeout = ${LOCK_WAIT}`));
+  });
 
 export async function openSqlite({ dataDir }, migrations) {
   const unlock = lockDataFolder(dataDir, { exclusive: false });
@@ -77,5 +86,5 @@ export async function openSqlite({ dataDir }, migrations) {
     await close();
     throw error;
   }
-  return { db, write: shareCommits(db), takeTurn, close };
+  return { db, write: shareCommits(db), takeTurn, dropErased: () => dropOldPages(db), close };
 }

@@ -4,10 +4,9 @@ import { clubToday } from '../clubs/clubs.js';
 import { isDuplicate } from '../db/failures.js';
 import { locking } from '../db/statement.js';
 import { orNotFound, Refusal } from '../http/refusal.js';
-import { newId } from '../ids.js';
+import { newId, newSecret } from '../ids.js';
 import { forgetMemberRenewals } from '../renewals/renewals.js';
 import { timestamp } from '../time.js';
-import { forgetMemberAttempts } from '../visits/attempts.js';
 import { removeOpenVisit } from '../visits/visits.js';
 import { livingMember, lockMember } from './lock.js';
 import { nameKeyOf } from './search.js';
@@ -65,6 +64,7 @@ export async function addMember(trx, clubId, { id = newId(), ...fields }) {
     expiresOn: null,
     weeklyGoal: null,
     ...fields,
+    salt: newSecret(12),
     createdAt: now,
     updatedAt: now,
   });
@@ -93,7 +93,6 @@ export async function deleteMember(trx, club, id) {
   if (member.deletedAt) return;
 
   await removeOpenVisit(trx, id, clubToday(club));
-  await forgetMemberAttempts(trx, id);
   await forgetMemberRenewals(trx, id);
   await trx
     .updateTable('members')
@@ -102,6 +101,7 @@ export async function deleteMember(trx, club, id) {
       lastName: null,
       nameKey: null,
       phoneE164: null,
+      salt: null,
       deletedAt: timestamp(),
     })
     .where('id', '=', id)

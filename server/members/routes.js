@@ -117,6 +117,7 @@ export async function memberRoutes(app, { database }) {
     },
     async handler({ caller, params }, reply) {
       await database.write((trx) => deleteMember(trx, caller.club, params.id));
+      await database.dropErased();
       reply.code(204);
     },
   });

@@ -131,6 +131,7 @@ attemptTest('a repeated id gets its first answer for 30 days', async (world) => 
   assert.deepEqual(copies, [answer, answer]);
   const other = { phoneE164: (await club.addMember()).phoneE164, attemptId: first };
   expectRefusal(await club.post('/kiosk/checkin', other), 409, 'attempt_mismatch');
+  await club.put(`/members/${member.id}`, { phoneE164: newNumber() });
 
   const tidyAfter = async (span) => {
     await at(Date.now() + span);

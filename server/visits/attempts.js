@@ -29,19 +29,31 @@ const selectAttempt = (trx, { clubId, id }) =>
     .selectFrom('attempts')
     .leftJoin('members', 'members.id', 'attempts.memberId')
     .selectAll('attempts')
-    .select(['members.firstName', 'members.lastName'])
+    .select(['members.firstName', 'members.lastName', 'members.salt', 'members.deletedAt'])
     .where('attempts.clubId', '=', clubId)
     .where('attempts.id', '=', id)
     .executeTakeFirstOrThrow();
 
+// A bare hash would give a number away, as there are so few to try. Deleting a member erases the
+// salt, which leaves nothing of their number in any attempt.
+const hashNumber = (id, phoneE164, member) => digest(`${id} ${phoneE164} ${member?.salt ?? ''}`);
+
 /** Remembers a new attempt's answer and gives null, or gives the answer that this id got before. */
-export async function rememberAttempt(trx, { phoneE164, answer, ...attempt }) {
-  const numberHash = digest(`${attempt.id} ${phoneE164}`);
-  if (await claim(trx, { numberHash, answer: JSON.stringify(answer), ...attempt })) return null;
+export async function rememberAttempt(trx, { clubId, id, phoneE164, member, visitId, answer }) {
+  const attempt = {
+    clubId,
+    id,
+    numberHash: hashNumber(id, phoneE164, member),
+    memberId: member?.id ?? null,
+    visitId: visitId ?? null,
+    answer: JSON.stringify(answer),
+  };
+  if (await claim(trx, attempt)) return null;
 
   const first = await selectAttempt(trx, attempt);
   if (first.withdrawnAt) throw new Refusal('attempt_withdrawn');
-  if (first.numberHash && first.numberHash !== numberHash) throw new Refusal('attempt_mismatch');
+  if (first.deletedAt) return { outcome: 'not_found' };
+  if (first.numberHash !== hashNumber(id, phoneE164, first)) throw new Refusal('attempt_mismatch');
   return withNames(JSON.parse(first.answer), first);
 }
 
@@ -60,7 +72,7 @@ export async function withdrawAttempt(trx, clubId, id) {
     .where('withdrawnAt', 'is', null)
     .returning('visitId')
     .executeTakeFirst();
-  if (!attempt?.visitId) return;
+  if (!attempt?.visitId || member.deletedAt) return;
 
   const [visit] = await changeHolders(trx, { id: attempt.visitId, change: -1 });
   // Signing out proves that the member was there.
@@ -72,19 +84,6 @@ export async function withdrawAttempt(trx, clubId, id) {
     updatedAt: now,
   });
 }
-
-/** Even a hash gives a phone number away, as there are so few to try. */
-export const forgetMemberAttempts = (trx, memberId) =>
-  trx
-    .updateTable('attempts')
-    .set({
-      numberHash: null,
-      memberId: null,
-      visitId: null,
-      answer: JSON.stringify({ outcome: 'not_found' }),
-    })
-    .where('memberId', '=', memberId)
-    .execute();
 
 export async function forgetOldAttempts(database, signal) {
   const forgetSome = (trx) =>

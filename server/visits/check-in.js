@@ -24,8 +24,8 @@ export async function checkIn(trx, club, { phoneE164, attemptId }) {
       clubId: club.id,
       id: attemptId,
       phoneE164,
-      memberId: member?.id ?? null,
-      visitId: answer.visitId ?? arrival.visitId ?? null,
+      member,
+      visitId: answer.visitId ?? arrival.visitId,
       answer,
     });
     if (firstAnswer) return firstAnswer;

@@ -64,6 +64,7 @@ export async function createFirstTables(trx, text) {
       "lastName" ${text},
       "nameKey" ${text},
       "phoneE164" ${text},
+      "salt" ${text},
       "visitsRemaining" integer not null check ("visitsRemaining" >= 0),
       "expiresOn" ${text},
       "weeklyGoal" integer check ("weeklyGoal" between 1 and 7),
@@ -102,7 +103,6 @@ export async function createFirstTables(trx, text) {
       primary key ("clubId", "id")
     )`,
     sql`create index attempts_by_age on attempts ("createdAt")`,
-    sql`create index attempts_by_member on attempts ("memberId")`,
 
     sql`create table renewals (
       "id" ${text} not null primary key,
