@@ -7,11 +7,13 @@ import { textStyleOf, Words } from '../common/Words';
 import { HardwareKeys } from './HardwareKeys';
 import { keyGapOf, Keypad } from './Keypad';
 
+/** The width of the keys, and of the prompt beside or above them. */
+export const padColumnOf = ({ fit, landscape, width }) =>
+  landscape ? Math.min(width * 0.44, fit(540)) : Math.min(width - 2 * GAP.wide, fit(680));
+
 const useStyles = stylesFromLook((look) => {
-  const { fit, landscape, width } = look;
-  const column = landscape
-    ? Math.min(width * 0.44, fit(540))
-    : Math.min(width - 2 * GAP.wide, fit(680));
+  const { fit, landscape } = look;
+  const column = padColumnOf(look);
   const sideBySide = { flexDirection: 'row', justifyContent: 'space-evenly', paddingTop: GAP.wide };
   return {
     screen: {

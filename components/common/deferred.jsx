@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { TIMING } from '../../constants/timing';
+import { Spinner } from './Spinner';
+
+const styles = StyleSheet.create({ waiting: { flex: 1 } });
+
+/**
+ * A component whose code the web build fetches apart from the rest. Unlike React.lazy it tries
+ * again after a failed fetch, and once `preload` has finished it draws with no delay.
+ */
+export function deferred(load, name) {
+  let Loaded = null;
+  const preload = () =>
+    load().then(
+      (module) => (Loaded = module[name]),
+      () => null,
+    );
+
+  function Deferred(props) {
+    const [tries, setTries] = useState(0);
+    const [Component, setComponent] = useState(() => Loaded);
+    useEffect(() => {
+      if (Component) return undefined;
+      const timer = setTimeout(setTries, TIMING.probeGapOffline, tries + 1);
+      preload().then((found) => setComponent(() => found));
+      return () => clearTimeout(timer);
+    }, [Component, tries]);
+    return Component ? <Component {...props} /> : <Spinner style={styles.waiting} />;
+  }
+  return Object.assign(Deferred, { preload });
+}

@@ -1,0 +1,42 @@
+import { Component } from 'react';
+import { TIMING } from '../../constants/timing';
+import { TRANSLATORS } from '../../locales/catalogue';
+import { reportCrash } from '../../services/device/crashReports';
+import { NothingHere } from '../common/NothingHere';
+
+/**
+ * Starts its children afresh after a render error, which for the kiosk means the welcome screen.
+ * An error straight after another shows the staff message for a while, so it cannot spin.
+ */
+export class CrashNet extends Component {
+  state = { crashed: false };
+  timer = null;
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+    if (this.timer === null) this.recover();
+  }
+
+  componentWillUnmount() {
+    clearTimeout(this.timer);
+  }
+
+  recover() {
+    this.timer = setTimeout(() => {
+      this.timer = null;
+      if (this.state.crashed) this.recover();
+    }, TIMING.crashRetry);
+    this.setState({ crashed: false });
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <NothingHere icon="warning" as="lead" heading={1} text={TRANSLATORS.en('notice.trouble')} />
+    );
+  }
+}

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { css, cubicBezier } from 'react-native-reanimated';
+import { CONFETTI_COLORS } from '../../constants/tokens';
+import { useLasted } from '../../hooks/useLasted';
+import { useLook } from '../../hooks/useLook';
+
+const PUFFS = 14;
+const PIECES_IN_PUFF = 7;
+const PUFF_SIZE = 220;
+const FLIGHT_MS = 3600;
+const VOLLEY_GAP_MS = 220;
+
+/** Evenly scattered numbers from 0 to 1, by multiples of an irrational. */
+const scatter = (index, seed) => (index * Math.sqrt(seed)) % 1;
+
+/**
+ * A puff is shot from a lower corner, slows at the top and drifts down. It moves as one layer, so
+ * a hundred pieces cost a cheap tablet only fourteen animations. Lengths are shares of its own
+ * size, which lets every screen use the same keyframes.
+ */
+function puff(index) {
+  const side = index % 2 ? -1 : 1;
+  const across = side * (20 + 190 * scatter(index + 1, 2));
+  const up = -(300 + 110 * scatter(index + 1, 3));
+  const at = (x, y, turn, scale) => ({
+    transform: [
+      { translateX: `${x}%` },
+      { translateY: `${y}%` },
+      { rotate: `${side * turn}deg` },
+      { scale },
+    ],
+  });
+  return {
+    corner: side > 0 ? 'left' : 'right',
+    flight: {
+      animationName: css.keyframes({
+        from: { ...at(0, 0, 0, 0.2), animationTimingFunction: cubicBezier(0.1, 0.7, 0.3, 1) },
+        '25%': { ...at(across, up, 90, 1), animationTimingFunction: cubicBezier(0.5, 0, 0.8, 0.7) },
+        to: at(across * 1.25, 60, 280, 1.3),
+      }),
+      animationDuration: FLIGHT_MS + 900 * scatter(index, 5),
+      animationDelay: Math.floor(index / 4) * VOLLEY_GAP_MS,
+    },
+    pieces: Array.from({ length: PIECES_IN_PUFF }, (_, place) => {
+      const piece = index * PIECES_IN_PUFF + place;
+      return {
+        left: `${90 * scatter(piece, 7)}%`,
+        top: `${90 * scatter(piece, 11)}%`,
+        backgroundColor: CONFETTI_COLORS[piece % CONFETTI_COLORS.length],
+        transform: [{ rotate: `${180 * scatter(piece, 13)}deg` }],
+      };
+    }),
+  };
+}
+
+const SHOW = Array.from({ length: PUFFS }, (_, index) => puff(index));
+
+const styles = StyleSheet.create({
+  sky: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  puff: { position: 'absolute', top: '100%' },
+  piece: { position: 'absolute', width: '6%', height: '11%', borderRadius: 3 },
+});
+
+/** It starts a moment after the greeting, so that the name is never kept waiting for it. */
+export const Confetti = memo(function Confetti() {
+  const { height } = useLook();
+  const size = (PUFF_SIZE * height) / 820;
+  if (!useLasted(true, 80)) return null;
+  return (
+    <View aria-hidden testID="confetti" style={styles.sky}>
+      {SHOW.map(({ corner, flight, pieces }, index) => (
+        <Animated.View
+          key={index}
+          style={[styles.puff, { [corner]: -size / 2, width: size, height: size }, flight]}
+        >
+          {pieces.map((piece, place) => (
+            <View key={place} style={[styles.piece, piece]} />
+          ))}
+        </Animated.View>
+      ))}
+    </View>
+  );
+});

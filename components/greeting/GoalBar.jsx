@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
+import { CORNER } from '../../constants/tokens';
+import { stylesFromLook, useLook } from '../../hooks/useLook';
+
+const useStyles = stylesFromLook(({ fit, palette }) => ({
+  track: {
+    height: fit(32),
+    borderRadius: CORNER.round,
+    backgroundColor: palette.well,
+    overflow: 'hidden',
+  },
+  fill: { height: '100%', borderRadius: CORNER.round, backgroundColor: palette.brand },
+}));
+
+const growths = new Map();
+
+/** Slides the fill in from where it stood before this visit. Each is built once and kept. */
+function growthTo(filled) {
+  if (!growths.has(filled)) {
+    const from = { transform: [{ translateX: `${-100 / filled}%` }] };
+    growths.set(filled, css.keyframes({ from, to: { transform: [{ translateX: '0%' }] } }));
+  }
+  return {
+    animationName: growths.get(filled),
+    animationDuration: 700,
+    animationDelay: 150,
+    animationTimingFunction: 'ease-out',
+    animationFillMode: 'backwards',
+  };
+}
+
+/** A count beyond the goal is a full bar. */
+export function GoalBar({ count, goal, label }) {
+  const styles = useStyles();
+  const filled = Math.min(count, goal);
+  const grows = !useLook().still && count > 0 && count <= goal;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={goal}
+      aria-valuenow={filled}
+      style={styles.track}
+    >
+      <Animated.View
+        style={[styles.fill, { width: `${(100 * filled) / goal}%` }, grows && growthTo(filled)]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { CORNER, GAP, THUMB_SIZE } from '../../constants/tokens';
+import { foldText, initialOf } from '../../domain/names.js';
+import { stylesFromLook, useLook } from '../../hooks/useLook';
+import { useTexts } from '../../hooks/useTexts';
+import { tonedSurface } from '../common/Panel';
+import { Tappable } from '../common/Tappable';
+import { Words } from '../common/Words';
+
+/** Two rows of letters are enough to land near any name, in any number of scripts. */
+const MOST_LETTERS = 30;
+
+const useStyles = stylesFromLook((look) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: GAP.hair,
+    paddingBottom: GAP.tight,
+  },
+  letter: {
+    ...tonedSurface(look, 'brand'),
+    minWidth: THUMB_SIZE,
+    minHeight: THUMB_SIZE,
+    borderRadius: CORNER.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
+
+/** Each letter with the place of its first name. The list is sorted, so it looks only at changes. */
+function lettersOf(visits) {
+  const places = new Map();
+  visits.forEach(({ firstName }, place) => {
+    if (firstName[0] === visits[place - 1]?.firstName[0]) return;
+    const letter = initialOf(foldText(firstName));
+    if (!places.has(letter)) places.set(letter, place);
+  });
+  const step = Math.ceil(places.size / MOST_LETTERS);
+  return [...places].filter((_, index) => index % step === 0);
+}
+
+export const LetterRow = memo(function LetterRow({ visits, onJump }) {
+  const t = useTexts();
+  const styles = useStyles();
+  const { palette } = useLook();
+  const letters = useMemo(() => lettersOf(visits), [visits]);
+  return (
+    <View style={styles.row}>
+      {letters.map(([letter, place]) => (
+        <Tappable
+          key={letter}
+          aria-label={letter}
+          accessibilityHint={t('roster.jumpTo', { letter })}
+          onPress={() => onJump(place)}
+          style={styles.letter}
+        >
+          <Words as="cue" color={palette.brand}>
+            {letter}
+          </Words>
+        </Tappable>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSteadyList } from '../../hooks/kiosk/useSteadyList';
+import { useLook } from '../../hooks/useLook';
+import { useTexts } from '../../hooks/useTexts';
+import { NothingHere } from '../common/NothingHere';
+import { textSizeOf } from '../common/Words';
+import { LetterRow } from './LetterRow';
+import { cellHeightOf, NameTile } from './NameTile';
+
+const LETTERS_IN_TILE = 9.5;
+const STAY_PUT = { disabled: true };
+
+const styles = StyleSheet.create({ grid: { flex: 1 } });
+
+const idOf = ({ id }) => id;
+
+/** The tiles, with a row of letters above them when they overflow a box of `height`. */
+export function NameGrid({ visits, height, onPick }) {
+  const t = useTexts();
+  const look = useLook();
+  const list = useRef(null);
+  const { shown, settling, touchProps, onScroll } = useSteadyList(visits);
+
+  const cellHeight = cellHeightOf(look);
+  const columns = Math.max(
+    1,
+    Math.floor(look.width / (LETTERS_IN_TILE * textSizeOf('lead', look))),
+  );
+  const overflows = Math.ceil(shown.length / columns) * cellHeight > height;
+
+  const jumpTo = useCallback(
+    (place) =>
+      list.current.scrollToOffset({
+        offset: Math.floor(place / columns) * cellHeight,
+        animated: false,
+      }),
+    [columns, cellHeight],
+  );
+  const drawTile = useCallback(
+    ({ item }) => <NameTile visit={item} deaf={settling} onPress={onPick} />,
+    [settling, onPick],
+  );
+
+  if (shown.length === 0)
+    return <NothingHere icon="people-outline" as="lead" text={t('roster.empty')} />;
+  return (
+    <View style={styles.grid} {...touchProps}>
+      {overflows && <LetterRow visits={shown} onJump={jumpTo} />}
+      <FlashList
+        ref={list}
+        data={shown}
+        numColumns={columns}
+        keyExtractor={idOf}
+        renderItem={drawTile}
+        drawDistance={cellHeight}
+        maintainVisibleContentPosition={STAY_PUT}
+        onScroll={onScroll}
+      />
+    </View>
+  );
+}

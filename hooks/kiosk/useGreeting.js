@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { weekOf } from '../../domain/calendar.js';
+import { renewalIsNear } from '../../domain/membership.js';
+import { feelOutcome, playChime } from '../../services/device/feedback';
+import { dateText } from '../../utils/dateText';
+import { useTexts } from '../useTexts';
+
+const SHORTEST_STREAK = 2;
+
+/** The texts and figures of an `ok` reply, and the celebration's sound and feel. */
+export function useGreeting(reply) {
+  const t = useTexts();
+  const {
+    firstName,
+    visitsLeft,
+    expiresOn,
+    weekCount,
+    weeklyGoal,
+    weekDates,
+    localDate,
+    goalReached,
+    streakWeeks,
+  } = reply;
+
+  useEffect(() => {
+    if (!goalReached) return;
+    feelOutcome('success');
+    playChime();
+  }, [goalReached]);
+
+  const weekdays = t('greeting.weekdays');
+  const title = t('greeting.title', { name: firstName });
+  const balance = {
+    count: visitsLeft,
+    unit: t('greeting.visitsLeft', { count: visitsLeft }),
+    expiry: expiresOn
+      ? t('greeting.expires', { date: dateText(expiresOn, t('locale')) })
+      : t('greeting.noExpiry'),
+    notice: renewalIsNear(reply, localDate) ? t('greeting.renewSoon') : null,
+  };
+  const week = {
+    summary: t('greeting.week', { visits: weekCount, goal: weeklyGoal }),
+    count: weekCount,
+    goal: weeklyGoal,
+    days: weekOf(localDate).map((date, day) => ({
+      name: weekdays[day],
+      visited: weekDates.includes(date),
+      today: date === localDate,
+    })),
+  };
+  const praise = goalReached ? [t('greeting.goalReached')] : [];
+  if (goalReached && streakWeeks >= SHORTEST_STREAK)
+    praise.push(t('greeting.streak', { count: streakWeeks }));
+
+  const spoken = [
+    title,
+    ...praise,
+    `${visitsLeft} ${balance.unit}`,
+    balance.expiry,
+    balance.notice,
+    week.summary,
+  ];
+  return { title, balance, week, praise, spoken: spoken.filter(Boolean).join('. ') };
+}

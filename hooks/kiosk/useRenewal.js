@@ -1,0 +1,54 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { TIMING } from '../../constants/timing';
+import { formatPrice } from '../../domain/money.js';
+import { getRenewal, postRenewal } from '../../services/api/renewalCalls';
+import { noticeFor } from '../../utils/noticeFor';
+import { useTexts } from '../useTexts';
+
+/** Nothing of a member's renewal stays in the cache once its screen has gone. */
+const FORGETFUL = { gcTime: 0, staleTime: Infinity };
+
+const describe = ({ name, visits, validityDays, priceMinor, currency }, t) => ({
+  name,
+  terms: `${t('renewal.visits', { count: visits })} · ${t('renewal.days', { count: validityDays })}`,
+  price: formatPrice(priceMinor, currency, t('locale')),
+});
+
+/**
+ * A checkout link and its result. A new code is asked for by submitting the number again, so a
+ * member who has been credited meanwhile is checked in, not asked to pay twice.
+ */
+export function useRenewal({ member, turn, busy, submit, welcomeAfterPayment }) {
+  const t = useTexts();
+  const link = useQuery({
+    ...FORGETFUL,
+    queryKey: ['checkout link', member.memberId, turn],
+    queryFn: ({ signal }) => postRenewal(member.memberId, signal),
+  });
+  const id = link.data?.id;
+  const progress = useQuery({
+    ...FORGETFUL,
+    queryKey: ['checkout progress', id, turn],
+    queryFn: ({ signal }) => getRenewal(id, signal),
+    enabled: Boolean(id) && !busy,
+    refetchInterval: ({ state }) =>
+      (!state.data || state.data.status === 'pending') && TIMING.renewalGap,
+  });
+
+  const { status, welcome } = progress.data ?? {};
+  const credited = link.error?.code === 'not_needed';
+  const moveOn = useEffectEvent(() => (welcome ? welcomeAfterPayment(welcome) : submit()));
+  useEffect(() => {
+    if (welcome || credited) moveOn();
+  }, [welcome, credited]);
+
+  const ended = status === 'failed' || status === 'expired';
+  const failure = credited ? null : (link.error ?? progress.error);
+  return {
+    offer: link.data && describe(link.data.package, t),
+    checkoutUrl: ended ? null : link.data?.checkoutUrl,
+    notice: ended ? t(`renewal.${status}`) : failure && t(`notice.${noticeFor(failure)}`),
+    needsNewCode: ended || (link.isError && !credited),
+  };
+}

@@ -1,0 +1,36 @@
+import { useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { TIMING } from '../../constants/timing';
+import { selectPresent } from '../../redux/slices/roster';
+import { ignoreCallFailure, keepRepeating } from '../../services/background';
+import { trueNow } from '../../services/clock';
+import { refreshRoster, signOutVisit } from '../../services/roster';
+import { useTicking } from '../useTicking';
+
+const NOBODY = [];
+
+/** Who is checked in, from what the tablet knows and then from the server, and signing one out. */
+export function useRoster({ sayGoodbye }) {
+  const present = useSelector(selectPresent);
+  const endsAt = useSelector((state) => state.roster.endsAt);
+  const dayIsOver = useTicking(() => trueNow() >= endsAt);
+  const [failed, setFailed] = useState(false);
+  const leaving = useRef(false);
+
+  useEffect(() => keepRepeating(refreshRoster, () => TIMING.rosterGap).stop, []);
+
+  async function signOut({ id, firstName }) {
+    if (leaving.current) return;
+    leaving.current = true;
+    try {
+      await signOutVisit(id);
+      sayGoodbye(firstName);
+    } catch (error) {
+      ignoreCallFailure(error);
+      leaving.current = false;
+      setFailed(true);
+    }
+  }
+
+  return { visits: dayIsOver ? NOBODY : present, signOut, failed };
+}

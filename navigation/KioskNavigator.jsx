@@ -1,0 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Kiosk } from '../screens/kiosk/Kiosk';
+
+const Stack = createNativeStackNavigator();
+
+const LOCKED = {
+  headerShown: false,
+  gestureEnabled: false,
+  autoHideHomeIndicator: true,
+  animation: 'none',
+};
+
+/** One route, so there is no stack to grow or to go back through. */
+export function KioskNavigator() {
+  return (
+    <Stack.Navigator screenOptions={LOCKED}>
+      <Stack.Screen name="Kiosk" component={Kiosk} />
+    </Stack.Navigator>
+  );
+}

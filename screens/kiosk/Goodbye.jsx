@@ -1,0 +1,17 @@
+import { Confirmation } from '../../components/frame/Confirmation';
+import { TIMING } from '../../constants/timing';
+import { useTexts } from '../../hooks/useTexts';
+
+export function Goodbye({ flow }) {
+  const t = useTexts();
+  const title = t('roster.goodbye', { name: flow.member.firstName });
+  return (
+    <Confirmation
+      icon="checkmark"
+      title={title}
+      detail={t('roster.seeYou')}
+      ms={TIMING.goodbye}
+      onDone={flow.goHome}
+    />
+  );
+}
