@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { stylesFromLook, useLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
@@ -40,17 +40,15 @@ function Key({ value, row, column, press }) {
   const look = useLook();
   const styles = useStyles();
   const [pressed, setPressed] = useState(false);
-  const size = useRef(null);
+  const [size, setSize] = useState(null);
 
   // Android sends every overlapping finger to the key that the first one is on, with its position
   // measured from that key. So the position, not the target, says which key was meant.
   function keyUnder({ locationX, locationY }) {
-    if (!size.current) return value;
+    if (!size) return value;
     const gap = keyGapOf(look);
     const keysAway = (offset, length) => Math.floor((offset + gap / 2) / (length + gap));
-    return ROWS[row + keysAway(locationY, size.current.height)]?.[
-      column + keysAway(locationX, size.current.width)
-    ];
+    return ROWS[row + keysAway(locationY, size.height)]?.[column + keysAway(locationX, size.width)];
   }
 
   function onDown({ nativeEvent }) {
@@ -66,7 +64,7 @@ function Key({ value, row, column, press }) {
       aria-label={value === 'delete' ? t('pad.deleteDigit') : value}
       style={[styles.key, pressed && styles.pressed]}
       onLayout={
-        Platform.OS === 'android' ? (event) => (size.current = event.nativeEvent.layout) : undefined
+        Platform.OS === 'android' ? (event) => setSize(event.nativeEvent.layout) : undefined
       }
       {...fingerProps({ onDown, onUp: () => setPressed(false) })}
       {...fingerlessProps(() => press(value))}

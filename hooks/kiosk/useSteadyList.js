@@ -1,7 +1,25 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TIMING } from '../../constants/timing';
 import { fingerProps } from '../../utils/fingerProps';
 import { noteInput } from '../../utils/personInput';
+
+function followFinger(setHeld) {
+  let isDown = false;
+  let timer;
+  const stop = () => clearTimeout(timer);
+  function hold(down) {
+    stop();
+    isDown = down;
+    setHeld(true);
+    if (!down) timer = setTimeout(setHeld, TIMING.doubleTap, false);
+  }
+  function onScroll() {
+    noteInput();
+    hold(isDown);
+  }
+  const touchProps = fingerProps({ onDown: () => hold(true), onUp: () => isDown && hold(false) });
+  return { touchProps, onScroll, stop };
+}
 
 /**
  * Gives `latest` as a list that is safe to aim at. It holds still while a finger is on it or it is
@@ -24,29 +42,8 @@ export function useSteadyList(latest) {
     return () => clearTimeout(timer);
   }, [settling]);
 
-  const finger = useRef({ down: false, timer: null });
-  useEffect(() => () => clearTimeout(finger.current.timer), []);
+  const [{ touchProps, onScroll, stop }] = useState(() => followFinger(setHeld));
+  useEffect(() => stop, [stop]);
 
-  const handlers = useMemo(() => {
-    function hold(down) {
-      clearTimeout(finger.current.timer);
-      finger.current = { down, timer: down ? null : setTimeout(setHeld, TIMING.doubleTap, false) };
-      setHeld(true);
-    }
-    return {
-      onDown: () => hold(true),
-      onUp: () => finger.current.down && hold(false),
-      onScroll() {
-        noteInput();
-        hold(finger.current.down);
-      },
-    };
-  }, []);
-
-  return {
-    shown,
-    settling: Boolean(settling),
-    touchProps: fingerProps(handlers),
-    onScroll: handlers.onScroll,
-  };
+  return { shown, settling: Boolean(settling), touchProps, onScroll };
 }
