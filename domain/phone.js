@@ -1,11 +1,12 @@
+import { Metadata } from 'libphonenumber-js/core';
 import {
   AsYouType,
   getCountries,
   getCountryCallingCode,
   isSupportedCountry,
-  Metadata,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/mobile';
+import mobilePlans from 'libphonenumber-js/mobile/metadata';
 import { LIMITS } from './limits.js';
 
 /** Direction marks and zero-width characters, which ride along when a number is pasted. */
@@ -26,7 +27,7 @@ const lengthsByCallingCode = new Map();
 /** Countries that share a calling code are pooled, so the answer never depends on the club's. */
 function mobileLengths(callingCode) {
   if (!lengthsByCallingCode.has(callingCode)) {
-    const metadata = new Metadata();
+    const metadata = new Metadata(mobilePlans);
     const lengths = getCountries()
       .filter((region) => getCountryCallingCode(region) === callingCode)
       .flatMap((region) => {
@@ -59,7 +60,10 @@ export function readPhone(text, region) {
 /** The country of a stored number; for a range that no country claims, its calling code's main one. */
 export function regionOfPhone(phoneE164) {
   const parsed = parsePhoneNumberFromString(phoneE164);
-  return parsed.country ?? new Metadata().getCountryCodeForCallingCode(parsed.countryCallingCode);
+  return (
+    parsed.country ??
+    new Metadata(mobilePlans).getCountryCodeForCallingCode(parsed.countryCallingCode)
+  );
 }
 
 export const isRegion = (region) => isSupportedCountry(region);
