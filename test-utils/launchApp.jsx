@@ -1,0 +1,72 @@
+// The whole app on a tablet, over the stand-in, on virtual time.
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { openSampleClub } from './sampleClub';
+import { newStandIn } from './standIn';
+import { kioskTablet, newTablet, operatorTablet } from './tablet';
+import { settle, startClock } from './virtualTime';
+
+/** React catches up between steps, so a timer that an effect sets is at most this late. */
+const STEP_MS = 250;
+
+/** Lets time pass. With no time given, it waits only for the disk and the server. */
+export async function wait(ms = 0) {
+  const step = (length) =>
+    act(async () => {
+      jest.advanceTimersByTime(length);
+      await settle();
+    });
+  await step(0);
+  for (let left = ms; left > 0; left -= STEP_MS) await step(Math.min(left, STEP_MS));
+  // Each round lets one more effect start a call, and one more zero timer show its result.
+  for (let round = 0; round < 4; round += 1) await step(0);
+}
+
+/** A fresh launch from what the tablet has stored. Any earlier run ends as in a power cut. */
+export async function launchApp(tablet) {
+  tablet.switchOff();
+  cleanup();
+  tablet.switchOn();
+  const App = require('../App').default;
+  render(<App />);
+  await wait();
+}
+
+/** Starts the clock, and launches a fresh install, or the given `{ storage, keychain }`. */
+export async function launchNewTablet(stored) {
+  startClock();
+  const server = newStandIn();
+  const tablet = newTablet(server, stored);
+  await launchApp(tablet);
+  return { server, tablet };
+}
+
+const launcherOf = (prepareTablet) => async (clubFields) => {
+  startClock();
+  const club = await openSampleClub(newStandIn(), clubFields);
+  const { tablet } = await prepareTablet(club);
+  await launchApp(tablet);
+  return { server: club.server, club, tablet };
+};
+
+/** Starts the clock, and launches on the sample club's Operator home. */
+export const launchOperatorSide = launcherOf(operatorTablet);
+
+/** Starts the clock, and launches on the sample club's welcome screen. */
+export const launchKiosk = launcherOf(kioskTablet);
+
+export const button = (name) => screen.getByRole('button', { name });
+
+export async function press(name) {
+  fireEvent.press(button(name));
+  await wait();
+}
+
+/** Touches the keys of a number or PIN pad. */
+export async function typeOnPad(keys) {
+  for (const key of keys) {
+    const target = screen.getByLabelText(key);
+    fireEvent(target, 'touchStart', { nativeEvent: { locationX: 1, locationY: 1 } });
+    fireEvent(target, 'touchEnd', { nativeEvent: {} });
+  }
+  await wait();
+}
