@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { t } from '../../locales/operator';
+import { matchingChoices } from '../../utils/forms/choices';
+import { Button } from '../common/Button';
+import { NothingHere } from '../common/NothingHere';
+import { Field } from './Field';
+import { Overlay } from './Overlay';
+import { RowList } from './RowList';
+import { SearchField } from './SearchField';
+
+function ChoiceList({ title, chosen, listChoices, onChoose, onClose }) {
+  const [choices] = useState(() =>
+    listChoices().sort((a, b) => (b.value === chosen) - (a.value === chosen)),
+  );
+  const [search, setSearch] = useState('');
+  const rows = matchingChoices(choices, search);
+  return (
+    <Overlay tall title={title} onClose={onClose}>
+      <SearchField
+        value={search}
+        onChange={setSearch}
+        onEnter={() => rows.length === 1 && onChoose(rows[0].value)}
+      />
+      <RowList
+        list={{ rows }}
+        rowOf={({ value, label, detail }) => ({
+          title: label,
+          detail,
+          icon: value === chosen ? 'checkmark' : undefined,
+          onPress: () => onChoose(value),
+        })}
+        empty={<NothingHere icon="search" text={t('noMatch')} />}
+      />
+      <Button variant="plain" label={t('cancel')} onPress={onClose} />
+    </Overlay>
+  );
+}
+
+/** A field whose value is picked from a searchable list, with the present one at its top. */
+export function ChoiceField({ value, nameOf = String, listChoices, onChange, ...field }) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Field {...field} value={nameOf(value)} onOpen={() => setOpen(true)} />
+      {isOpen && (
+        <ChoiceList
+          title={field.label}
+          chosen={value}
+          listChoices={listChoices}
+          onClose={() => setOpen(false)}
+          onChoose={(choice) => {
+            setOpen(false);
+            onChange(choice);
+          }}
+        />
+      )}
+    </>
+  );
+}

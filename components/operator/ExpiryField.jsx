@@ -1,0 +1,72 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { dateOf, noonOf } from '../../domain/calendar.js';
+import { useLook } from '../../hooks/useLook';
+import { t } from '../../locales/operator';
+import { longDate } from '../../utils/operatorText';
+import { Button } from '../common/Button';
+import { Field, FieldAction } from './Field';
+import { Overlay } from './Overlay';
+
+/** Android's picker is a dialog with its own buttons. The iPad's is a view, so it is given ours. */
+function Calendar({ title, date, onPick, onClose }) {
+  const { dark, palette } = useLook();
+  const [day, setDay] = useState(() => (date ? noonOf(date) : new Date()));
+  const picker = { testID: 'date-picker', mode: 'date', value: day };
+  if (Platform.OS === 'android') {
+    return (
+      <DateTimePicker
+        {...picker}
+        onValueChange={(_, picked) => onPick(picked)}
+        onDismiss={onClose}
+      />
+    );
+  }
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <DateTimePicker
+        {...picker}
+        display="inline"
+        themeVariant={dark ? 'dark' : 'light'}
+        accentColor={palette.brand}
+        onValueChange={(_, picked) => setDay(picked)}
+      />
+      <Button label={t('member.useDate')} onPress={() => onPick(day)} />
+      <Button variant="plain" label={t('cancel')} onPress={onClose} />
+    </Overlay>
+  );
+}
+
+/** A date as YYYY-MM-DD, or empty for no expiry, from the system's calendar. */
+export function ExpiryField({ value, onChange, ...field }) {
+  const [isOpen, setOpen] = useState(false);
+  const clear = (
+    <FieldAction icon="close-circle" label={t('member.clearDate')} onPress={() => onChange('')} />
+  );
+  return (
+    <>
+      <Field
+        {...field}
+        value={value ? longDate(value) : t('member.noExpiry')}
+        openIcon="calendar-outline"
+        onOpen={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+        action={value !== '' && clear}
+      />
+      {isOpen && (
+        <Calendar
+          title={field.label}
+          date={value}
+          onClose={() => setOpen(false)}
+          onPick={(day) => {
+            setOpen(false);
+            onChange(dateOf(day));
+          }}
+        />
+      )}
+    </>
+  );
+}

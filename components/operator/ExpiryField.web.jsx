@@ -1,0 +1,41 @@
+import { useRef } from 'react';
+import { t } from '../../locales/operator';
+import { readDate } from '../../utils/forms/rules';
+import { longDate } from '../../utils/operatorText';
+import { Field, FieldAction } from './Field';
+
+const UNSEEN = { position: 'absolute', right: 0, bottom: 0, width: 1, visibility: 'hidden' };
+
+/**
+ * The date is typed as text, because a browser's date input reports a half-typed date as empty,
+ * which would save as "no expiry". That input only lends its calendar.
+ */
+export function ExpiryField(field) {
+  const calendar = useRef(null);
+  const date = readDate(field.value);
+  return (
+    <Field
+      {...field}
+      placeholder={t('member.dateFormat')}
+      hint={date ? t('member.goodThrough', { date: longDate(date) }) : t('member.noExpiryHint')}
+      action={
+        'showPicker' in HTMLInputElement.prototype && (
+          <>
+            <FieldAction
+              icon="calendar-outline"
+              label={t('member.calendar')}
+              onPress={() => calendar.current.showPicker()}
+            />
+            <input
+              ref={calendar}
+              type="date"
+              value={date ?? ''}
+              onChange={(event) => field.onChange(event.target.value)}
+              style={UNSEEN}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

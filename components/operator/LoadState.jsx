@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/tokens';
+import { t } from '../../locales/operator';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Spinner } from '../common/Spinner';
+
+const styles = StyleSheet.create({
+  block: { gap: GAP.snug, paddingVertical: GAP.base },
+  retry: { alignSelf: 'center' },
+});
+
+/** A slow call's spinner, or a failed one's reason and Try again. Once loaded it draws nothing. */
+export function LoadState({ loading, failure, retry }) {
+  if (!loading && !failure) return null;
+  return (
+    <View style={styles.block}>
+      {failure ? (
+        <>
+          <Callout icon="cloud-offline-outline" text={failure} />
+          <Button
+            variant="plain"
+            icon="refresh"
+            label={t('retry')}
+            onPress={retry}
+            style={styles.retry}
+          />
+        </>
+      ) : (
+        <Spinner />
+      )}
+    </View>
+  );
+}
+
+/** The foot of a list that has more pages. */
+export const ShowMore = ({ more, fetching }) =>
+  more ? <Button variant="bare" label={t('showMore')} busy={fetching} onPress={more} /> : null;

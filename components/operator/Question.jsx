@@ -1,0 +1,45 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/tokens';
+import { t } from '../../locales/operator';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Words } from '../common/Words';
+import { Overlay } from './Overlay';
+
+const styles = StyleSheet.create({
+  body: { gap: GAP.base },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.snug },
+  answer: { flexGrow: 1 },
+});
+
+/** Asks before something that cannot be undone. The system's alert does nothing in a browser. */
+export function Question({ title, text, confirm, cancel, busy, failure, onConfirm, onCancel }) {
+  return (
+    <Overlay title={title} onClose={onCancel}>
+      <ScrollView contentContainerStyle={styles.body}>
+        <Words soft>{text}</Words>
+        {failure && <Callout tone="danger" text={failure} />}
+        <View style={styles.answers}>
+          <Button variant="plain" label={cancel} onPress={onCancel} style={styles.answer} />
+          <Button
+            variant="danger"
+            label={confirm}
+            busy={busy}
+            onPress={onConfirm}
+            style={styles.answer}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+export const LeaveQuestion = (answers) => (
+  <Question
+    title={t('unsaved.title')}
+    text={t('unsaved.text')}
+    confirm={t('unsaved.discard')}
+    cancel={t('unsaved.keep')}
+    {...answers}
+  />
+);

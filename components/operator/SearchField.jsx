@@ -1,0 +1,21 @@
+import { t } from '../../locales/operator';
+import { Field, FieldAction } from './Field';
+
+export function SearchField({ value, onChange, ...rest }) {
+  const clear = (
+    <FieldAction icon="close-circle" label={t('clearSearch')} onPress={() => onChange('')} />
+  );
+  return (
+    <Field
+      icon="search"
+      label={t('search')}
+      placeholder={t('search')}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      value={value}
+      onChange={onChange}
+      action={value !== '' && clear}
+      {...rest}
+    />
+  );
+}

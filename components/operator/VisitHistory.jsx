@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useVisitHistory } from '../../hooks/operator/useMemberRecord';
+import { t } from '../../locales/operator';
+import { longDate, visitRow } from '../../utils/operatorText';
+import { Words } from '../common/Words';
+import { LoadState, ShowMore } from './LoadState';
+import { Row } from './Row';
+import { Section } from './Section';
+
+export function VisitHistory({ memberId }) {
+  const { visits, timeZone } = useVisitHistory(memberId);
+  const isEmpty = visits.rows.length === 0 && !visits.loading && !visits.failure;
+  return (
+    <Section title={t('member.history')}>
+      <View>
+        {isEmpty && <Words soft>{t('member.noHistory')}</Words>}
+        {visits.rows.map((visit) => (
+          <Row key={visit.id} title={longDate(visit.localDate)} {...visitRow(visit, timeZone)} />
+        ))}
+        <LoadState {...visits} />
+        <ShowMore {...visits} />
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { regionOfPhone } from '../../domain/phone.js';
+import { t } from '../../locales/operator';
+import { selectClub } from '../../redux/slices/club';
+import { signOutOfDevice } from '../../services/account';
+import { ignoreCallFailure } from '../../services/background';
+import { refreshClub, saveClub } from '../../services/clubSettings';
+import { deviceCurrency, deviceTimeZone } from '../../services/device/whereabouts';
+import { currentSession } from '../../services/session';
+import {
+  blankClubTexts,
+  changedTerms,
+  clubFrom,
+  clubSchema,
+  clubTexts,
+} from '../../utils/forms/clubForm';
+import { changedFields } from '../../utils/forms/rules';
+import { useCheckedForm } from './useCheckedForm';
+import { useLeaveGuard } from './useLeaveGuard';
+
+function startingTexts() {
+  const region = regionOfPhone(currentSession().operatorPhone);
+  return blankClubTexts({ region, timeZone: deviceTimeZone(), currency: deviceCurrency(region) });
+}
+
+/** Sends only what was edited. A package goes whole, so its other terms are read afresh. */
+async function saveEdits(opened, { package: terms, ...edited }) {
+  const changes = changedFields(opened, edited);
+  const newTerms = changedTerms(opened.package, terms);
+  if (Object.keys(newTerms).length > 0) {
+    changes.package = { ...(await refreshClub()).package, ...newTerms };
+  }
+  await saveClub(changes);
+}
+
+/** Club setup while there is no club, and Settings once there is. */
+export function useClubForm() {
+  const [opened] = useState(useSelector(selectClub));
+  const [texts] = useState(() => (opened ? clubTexts(opened) : startingTexts()));
+
+  const form = useCheckedForm({ texts, schema: clubSchema, send });
+  const guard = useLeaveGuard(form.dirty);
+  const signingOut = useMutation({ mutationFn: signOutOfDevice, onError: ignoreCallFailure });
+
+  async function send(values) {
+    if (!opened) return saveClub(clubFrom(values));
+    await saveEdits(opened, clubFrom(values));
+    guard.finish(t('club.saved'));
+  }
+
+  // Another device may have set the club up since this one signed in.
+  useEffect(() => {
+    if (!opened) refreshClub().catch(ignoreCallFailure);
+  }, [opened]);
+
+  return {
+    form,
+    isSetup: !opened,
+    ownZones: [texts.timeZone, deviceTimeZone()],
+    leaveQuestion: guard.question,
+    signOut: () => guard.guarded(() => signingOut.mutate()),
+    signingOut: signingOut.isPending,
+  };
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { clubDate } from '../../domain/calendar.js';
+import { LIMITS } from '../../domain/limits.js';
+import { cleanName } from '../../domain/names.js';
+import { selectClub } from '../../redux/slices/club';
+import { getMembers } from '../../services/api/memberCalls';
+import { trueNow } from '../../services/clock';
+import { KEYS } from './queryKeys';
+import { usePages } from './usePages';
+
+const TYPING_PAUSE_MS = 200;
+
+export function useMemberList() {
+  const navigation = useNavigation();
+  const { region, timeZone } = useSelector(selectClub);
+  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
+
+  useEffect(() => {
+    const text = [...cleanName(typed)].slice(0, 2 * LIMITS.nameLength).join('');
+    const timer = setTimeout(setSearch, TYPING_PAUSE_MS, text);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const members = usePages({
+    queryKey: KEYS.list(search),
+    listed: 'members',
+    fetchPage: (cursor, signal) => getMembers({ search, cursor }, signal),
+  });
+
+  return {
+    members,
+    region,
+    today: clubDate(trueNow(), timeZone),
+    typed,
+    setTyped,
+    isWholeClub: search === '' && !members.outdated,
+    openMember: (id) => navigation.navigate('Member', { id }),
+  };
+}

@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { formatStoredPhone } from '../../domain/phone.js';
+import { t } from '../../locales/operator';
+import { selectClub } from '../../redux/slices/club';
+import { sendSecurityCode, signInWithCode } from '../../services/account';
+import { deviceRegion } from '../../services/device/whereabouts';
+import { codeSchema, numberSchema } from '../../utils/forms/signInForm';
+import { failureText } from '../../utils/operatorText';
+import { useCheckedForm } from './useCheckedForm';
+
+const ENDS_THE_FLOW = ['too_many_attempts', 'not_this_club'];
+
+function reasonFor(failure) {
+  if (failure.kind === 'unreachable') return t('signIn.offline');
+  return failure.code === 'not_this_club' ? t('signIn.notThisClub') : failureText(failure);
+}
+
+/** The two steps of signing in. `sentTo` is set during the second. */
+export function useOperatorSignIn({ inKiosk }) {
+  const club = useSelector(selectClub);
+  const region = (inKiosk && club?.region) || deviceRegion();
+  const [phoneE164, setPhoneE164] = useState(null);
+  const [message, setMessage] = useState(null);
+
+  function fail(failure) {
+    setMessage({ tone: 'danger', text: reasonFor(failure) });
+    if (ENDS_THE_FLOW.includes(failure.code)) setPhoneE164(null);
+    return {};
+  }
+
+  const codeForm = useCheckedForm({
+    texts: { code: '' },
+    schema: codeSchema,
+    send({ code }) {
+      setMessage(null);
+      return signInWithCode(phoneE164, code);
+    },
+    explain: (failure) =>
+      failure.code === 'code_incorrect'
+        ? { fields: { code: t('signIn.codeIncorrect') } }
+        : fail(failure),
+  });
+
+  const numberForm = useCheckedForm({
+    texts: { phoneE164: '' },
+    schema: numberSchema(region),
+    async send(values) {
+      setMessage(null);
+      await sendSecurityCode(values.phoneE164);
+      codeForm.reset();
+      setPhoneE164(values.phoneE164);
+    },
+    explain: (failure) =>
+      failure.code === 'not_this_club'
+        ? { fields: { phoneE164: reasonFor(failure) } }
+        : fail(failure),
+  });
+
+  const resending = useMutation({
+    mutationFn: () => sendSecurityCode(phoneE164),
+    onMutate: () => setMessage(null),
+    onSuccess: () =>
+      setMessage({ tone: 'brand', icon: 'checkmark-circle', text: t('signIn.resent') }),
+    onError: fail,
+    gcTime: 0,
+  });
+
+  return {
+    hasRegion: region !== null,
+    sentTo: phoneE164 && formatStoredPhone(phoneE164, region),
+    numberForm,
+    codeForm,
+    message,
+    resend: () => resending.mutate(),
+    resending: resending.isPending,
+    changeNumber() {
+      setMessage(null);
+      setPhoneE164(null);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { t } from '../../locales/operator';
+import { saveClub } from '../../services/clubSettings';
+import { lockKiosk } from '../../services/kioskLock';
+import { failureText } from '../../utils/operatorText';
+
+/** Takes a new PIN twice, saves it and starts the kiosk. */
+export function usePinChoice() {
+  const [first, setFirst] = useState(null);
+  const [notice, setNotice] = useState(null);
+
+  function startAgain(reason) {
+    setFirst(null);
+    setNotice(reason);
+  }
+
+  const saving = useMutation({
+    mutationFn: (kioskPin) => saveClub({ kioskPin }).then(lockKiosk),
+    onError: (failure) =>
+      startAgain(failure.kind === 'unreachable' ? t('pin.offline') : failureText(failure)),
+    gcTime: 0,
+  });
+
+  function takePin(pin) {
+    if (saving.isPending) return;
+    setNotice(null);
+    if (first === null) setFirst(pin);
+    else if (pin === first) saving.mutate(pin);
+    else startAgain(t('pin.mismatch'));
+  }
+
+  return { isRepeat: first !== null, notice, saving: saving.isPending, takePin };
+}

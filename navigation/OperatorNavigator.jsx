@@ -1,0 +1,50 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { Toasts } from '../components/operator/Toasts';
+import { KEYS } from '../hooks/operator/queryKeys';
+import { selectClub } from '../redux/slices/club';
+import { ChoosePin } from '../screens/operator/ChoosePin';
+import { ClubSettings } from '../screens/operator/ClubSettings';
+import { MemberEdit } from '../screens/operator/MemberEdit';
+import { MemberList } from '../screens/operator/MemberList';
+import { OperatorHome } from '../screens/operator/OperatorHome';
+import { trapBack } from '../services/device/backGuard';
+
+const Stack = createNativeStackNavigator();
+
+function AroundStack({ navigation, children }) {
+  const queries = useQueryClient();
+  // No member's details stay in memory behind the kiosk.
+  useEffect(() => () => queries.removeQueries({ queryKey: KEYS.all }), [queries]);
+  useEffect(() => trapBack(() => navigation.canGoBack() && navigation.goBack()), [navigation]);
+  return (
+    <>
+      {children}
+      <Toasts />
+    </>
+  );
+}
+
+export function OperatorNavigator() {
+  const hasClub = useSelector((state) => selectClub(state) !== null);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={(props) => <AroundStack {...props} />}
+    >
+      {hasClub ? (
+        <>
+          <Stack.Screen name="Home" component={OperatorHome} />
+          <Stack.Screen name="Members" component={MemberList} />
+          <Stack.Screen name="Member" component={MemberEdit} />
+          <Stack.Screen name="Settings" component={ClubSettings} />
+          <Stack.Screen name="ChoosePin" component={ChoosePin} />
+        </>
+      ) : (
+        <Stack.Screen name="ClubSetup" component={ClubSettings} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Spinner } from '../../components/common/Spinner';
+import { PinPad } from '../../components/pad/PinPad';
+import { PILL_ROOM } from '../../constants/tokens';
+import { usePinChoice } from '../../hooks/operator/usePinChoice';
+import { t } from '../../locales/operator';
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  spinner: { position: 'absolute', bottom: PILL_ROOM / 4, alignSelf: 'center' },
+});
+
+export function ChoosePin({ navigation }) {
+  const { isRepeat, notice, saving, takePin } = usePinChoice();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <PinPad
+        title={t(isRepeat ? 'pin.repeat' : 'pin.choose')}
+        notice={notice}
+        onComplete={takePin}
+        onBack={navigation.goBack}
+      />
+      {saving && <Spinner style={styles.spinner} />}
+    </SafeAreaView>
+  );
+}

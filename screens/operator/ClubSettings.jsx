@@ -1,0 +1,94 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { ChoiceField } from '../../components/operator/ChoiceField';
+import { Field } from '../../components/operator/Field';
+import { FormPage } from '../../components/operator/FormPage';
+import { Section, SideBySide } from '../../components/operator/Section';
+import { LIMITS } from '../../domain/limits.js';
+import { useClubForm } from '../../hooks/operator/useClubForm';
+import { t } from '../../locales/operator';
+import {
+  countryChoices,
+  countryName,
+  currencyChoices,
+  zoneChoices,
+  zoneName,
+} from '../../utils/forms/choices';
+import { priceHint } from '../../utils/forms/clubForm';
+
+const styles = StyleSheet.create({ signOut: { alignSelf: 'flex-start' } });
+
+/** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */
+export function ClubSettings({ navigation }) {
+  const { form, isSetup, ownZones, leaveQuestion, signOut, signingOut } = useClubForm();
+  const field = (name) => ({ label: t(`club.${name}`), ...form.field(name) });
+  return (
+    <FormPage
+      title={t(isSetup ? 'club.setupTitle' : 'club.settingsTitle')}
+      onBack={isSetup ? undefined : navigation.goBack}
+      form={form}
+      leaveQuestion={leaveQuestion}
+    >
+      <Section title={t('club.about')}>
+        <SideBySide>
+          <Field {...field('name')} autoCapitalize="words" />
+          <ChoiceField
+            {...field('timeZone')}
+            nameOf={zoneName}
+            listChoices={() => zoneChoices(ownZones)}
+          />
+        </SideBySide>
+        <SideBySide>
+          <ChoiceField
+            {...field('region')}
+            hint={t('club.regionHint')}
+            nameOf={countryName}
+            listChoices={countryChoices}
+          />
+          <Field
+            {...field('defaultWeeklyGoal')}
+            inputMode="numeric"
+            hint={t('club.goalHint', LIMITS.weeklyGoal)}
+          />
+        </SideBySide>
+      </Section>
+      <Section title={t('club.renewal')}>
+        <SideBySide>
+          <Field {...field('packageName')} />
+          <SideBySide>
+            <Field {...field('visits')} inputMode="numeric" />
+            <Field {...field('validityDays')} inputMode="numeric" />
+          </SideBySide>
+        </SideBySide>
+        <SideBySide>
+          <Field {...field('price')} inputMode="decimal" hint={priceHint(form.values)} />
+          <ChoiceField {...field('currency')} listChoices={currencyChoices} />
+        </SideBySide>
+      </Section>
+      {!isSetup && (
+        <Section title={t('club.kiosk')}>
+          <SideBySide>
+            <Field
+              {...field('idleTimeoutSec')}
+              inputMode="numeric"
+              hint={t('club.idleHint', LIMITS.idleTimeoutSec)}
+            />
+            <Field
+              {...field('kioskPin')}
+              inputMode="numeric"
+              hint={t('club.pinHint', { digits: LIMITS.pinDigits })}
+            />
+          </SideBySide>
+        </Section>
+      )}
+      <Button
+        variant="plain"
+        icon="log-out-outline"
+        label={t('club.signOut')}
+        busy={signingOut}
+        onPress={signOut}
+        style={styles.signOut}
+      />
+    </FormPage>
+  );
+}

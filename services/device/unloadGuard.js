@@ -1,0 +1,2 @@
+/** An installed app has no tab to close or reload. */
+export const askBeforeUnload = () => () => {};

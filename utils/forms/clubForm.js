@@ -1,0 +1,97 @@
+import { object, string } from 'yup';
+import { isTimeZone } from '../../domain/calendar.js';
+import { LIMITS } from '../../domain/limits.js';
+import { formatPrice, minorDigits } from '../../domain/money.js';
+import { priceAsTyped, readPrice } from '../../domain/typedPrice.js';
+import { OPERATOR_LOCALE, t } from '../../locales/operator';
+import { bare, changedFields, countWithin, requiredName } from './rules';
+
+const EXAMPLE_PRICE_MINOR = 1999;
+
+function checkPrice(text = '', { parent: { currency }, createError }) {
+  const { problem } = readPrice(text, currency);
+  if (!problem) return true;
+  const example = priceAsTyped(EXAMPLE_PRICE_MINOR, currency);
+  const digits = minorDigits(currency);
+  return createError({ message: t(`invalid.price.${problem}`, { currency, digits, example }) });
+}
+
+export const clubSchema = object({
+  name: requiredName(),
+  timeZone: string().test('known', t('invalid.timeZone'), isTimeZone),
+  region: string().required(t('invalid.required')),
+  defaultWeeklyGoal: countWithin(LIMITS.weeklyGoal),
+  packageName: requiredName(),
+  visits: countWithin(LIMITS.packageVisits),
+  validityDays: countWithin(LIMITS.validityDays),
+  price: string().test(checkPrice),
+  currency: string().required(t('invalid.required')),
+  idleTimeoutSec: countWithin(LIMITS.idleTimeoutSec),
+  kioskPin: string()
+    .transform(bare)
+    .matches(new RegExp(`^\\d{${LIMITS.pinDigits}}$`), {
+      message: t('invalid.pin', { digits: LIMITS.pinDigits }),
+      excludeEmptyString: true,
+    }),
+});
+
+export const blankClubTexts = ({ timeZone, region, currency }) => ({
+  name: '',
+  timeZone,
+  region,
+  defaultWeeklyGoal: String(LIMITS.weeklyGoal.default),
+  packageName: '',
+  visits: '',
+  validityDays: '',
+  price: '',
+  currency,
+  idleTimeoutSec: String(LIMITS.idleTimeoutSec.default),
+  kioskPin: '',
+});
+
+export const clubTexts = ({ package: terms, ...club }) => ({
+  name: club.name,
+  timeZone: club.timeZone,
+  region: club.region,
+  defaultWeeklyGoal: String(club.defaultWeeklyGoal),
+  packageName: terms.name,
+  visits: String(terms.visits),
+  validityDays: String(terms.validityDays),
+  price: priceAsTyped(terms.priceMinor, terms.currency),
+  currency: terms.currency,
+  idleTimeoutSec: String(club.idleTimeoutSec),
+  kioskPin: '',
+});
+
+/** A checked form as the server's fields. */
+export function clubFrom({
+  packageName,
+  visits,
+  validityDays,
+  price,
+  currency,
+  kioskPin,
+  ...club
+}) {
+  const { priceMinor } = readPrice(price, currency);
+  return {
+    ...club,
+    ...(kioskPin && { kioskPin }),
+    package: { name: packageName, visits, validityDays, priceMinor, currency },
+  };
+}
+
+/** The edited terms of a package. An amount means nothing without its currency, so they go together. */
+export function changedTerms(before, after) {
+  const changes = changedFields(before, after);
+  const { priceMinor, currency } = after;
+  const isRepriced = 'priceMinor' in changes || 'currency' in changes;
+  return isRepriced ? { ...changes, priceMinor, currency } : changes;
+}
+
+/** The typed price as the kiosk will show it, so that a misreading is seen before it is saved. */
+export function priceHint({ price, currency }) {
+  const { problem, priceMinor } = readPrice(price, currency);
+  if (problem) return undefined;
+  return t('club.priceHint', { price: formatPrice(priceMinor, currency, OPERATOR_LOCALE) });
+}

@@ -1,0 +1,30 @@
+import { object } from 'yup';
+import { LIMITS } from '../../domain/limits.js';
+import { formatStoredPhone } from '../../domain/phone.js';
+import { countWithin, mobileNumber, optionalDate, optionalName, requiredName } from './rules';
+
+/** Renewals can lift a balance above the most that may be typed, which must not block a save. */
+export const memberSchema = (region, balance = 0) =>
+  object({
+    firstName: requiredName(),
+    lastName: optionalName(),
+    phoneE164: mobileNumber(region),
+    visitsRemaining: countWithin({
+      ...LIMITS.visitsRemaining,
+      max: Math.max(LIMITS.visitsRemaining.max, balance),
+    }),
+    expiresOn: optionalDate(),
+    weeklyGoal: countWithin(LIMITS.weeklyGoal, { optional: true }),
+  });
+
+export const memberTexts = (member, region) => ({
+  firstName: member?.firstName ?? '',
+  lastName: member?.lastName ?? '',
+  phoneE164: member ? formatStoredPhone(member.phoneE164, region) : '',
+  visitsRemaining: String(member?.visitsRemaining ?? 0),
+  expiresOn: member?.expiresOn ?? '',
+  weeklyGoal: String(member?.weeklyGoal ?? ''),
+});
+
+/** What a check-in or a renewal can change while a member's form is open. */
+export const balanceOf = ({ visitsRemaining, expiresOn }) => ({ visitsRemaining, expiresOn });
