@@ -19,6 +19,14 @@ export const operatorRecord = record({
   createdAt: instant,
 });
 
+export const packageRecord = record({
+  name: text,
+  visits: count,
+  validityDays: count,
+  priceMinor: count,
+  currency: text,
+});
+
 export const clubRecord = record({
   id: text,
   name: text,
@@ -27,13 +35,7 @@ export const clubRecord = record({
   defaultWeeklyGoal: count,
   idleTimeoutSec: count,
   kioskPinHash: orNull(text),
-  package: record({
-    name: text,
-    visits: count,
-    validityDays: count,
-    priceMinor: count,
-    currency: text,
-  }),
+  package: packageRecord,
   createdAt: instant,
 });
 

@@ -1,5 +1,13 @@
 import { byId, idField, object, orNull } from '../http/fields.js';
-import { checkInAnswer, instant, oneOf, record, responses, text } from '../http/records.js';
+import {
+  checkInAnswer,
+  instant,
+  oneOf,
+  packageRecord,
+  record,
+  responses,
+  text,
+} from '../http/records.js';
 import { checkoutUrl } from './checkout-routes.js';
 import { renewalProgress, startRenewal } from './renewals.js';
 
@@ -9,7 +17,9 @@ export async function renewalRoutes(app, { database }) {
       summary: 'Get a checkout link for a member',
       body: object({ memberId: idField }, ['memberId']),
       response: responses(
-        { 200: record({ id: text, checkoutUrl: text, expiresAt: instant }) },
+        {
+          200: record({ id: text, checkoutUrl: text, expiresAt: instant, package: packageRecord }),
+        },
         'not_found',
         'not_needed',
       ),
@@ -18,7 +28,8 @@ export async function renewalRoutes(app, { database }) {
       const renewal = await database.write((trx) =>
         startRenewal(trx, caller.club.id, body.memberId),
       );
-      return { ...renewal, checkoutUrl: checkoutUrl(app, renewal) };
+      const terms = { ...renewal, name: renewal.packageName, priceMinor: renewal.amountMinor };
+      return { ...renewal, checkoutUrl: checkoutUrl(app, renewal), package: terms };
     },
   });
 
