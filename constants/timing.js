@@ -3,6 +3,7 @@ export const TIMING = {
   callBudget: 10_000,
   withdrawalHeadStart: 2000,
   spinnerDelay: 300,
+  keychainRetry: 5000,
 
   // A dead server is noticed within one gap and one budget.
   probeBudget: 6000,

@@ -24,10 +24,10 @@ export async function sendSecurityCode(phoneE164) {
 
 /** A kiosk that has lost its keychain no longer knows the number, but may still know its club. */
 function ownsThisKiosk(operator, club) {
-  const { operatorPhone } = currentSession();
+  const { operatorPhone, clubId } = currentSession();
   if (operatorPhone) return operatorPhone === operator.phoneE164;
-  const known = selectClub(store.getState());
-  return !known || known.id === club?.id;
+  const knownId = selectClub(store.getState())?.id ?? clubId;
+  return !knownId || knownId === club?.id;
 }
 
 /** Signs this device in, and opens the operator's side. */

@@ -5,7 +5,7 @@ import { withinBudget } from './api/budget';
 import { CallFailure } from './api/CallFailure';
 import { postCheckIn } from './api/visitCalls';
 import { newId } from './device/ids';
-import { drainOutbox, hurryWithdrawals } from './offline/delivery';
+import { hurryWithdrawals, withdraw } from './offline/delivery';
 import { putInOutbox, strikeFromOutbox } from './offline/outbox';
 import { currentSession } from './session';
 
@@ -28,8 +28,7 @@ export async function attemptCheckIn(phoneE164, signal) {
     return reply;
   } catch (failure) {
     if (failure.kind === 'unreachable') store.dispatch(reachabilityFound(false));
-    await putInOutbox({ ...attempt, kind: 'withdrawal' });
-    drainOutbox();
+    await withdraw(attempt);
     throw failure;
   }
 }

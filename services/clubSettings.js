@@ -3,7 +3,7 @@ import { rosterCleared } from '../redux/slices/roster';
 import { store } from '../redux/store';
 import { getClub, putClub } from './api/clubCalls';
 import { setCrashClub } from './device/crashReports';
-import { currentSession, updateSession } from './session';
+import { amendSession, currentSession } from './session';
 
 /** Puts a club, or none, in the store. Another club's members never stay on the list. */
 export function showClub(club) {
@@ -22,12 +22,7 @@ export const secretsOf = (club) => ({
 async function adoptFrom(call) {
   const { refreshToken } = currentSession();
   const club = await call();
-  const session = currentSession();
-  if (session.refreshToken !== refreshToken) return club;
-  const secrets = secretsOf(club);
-  if (secrets.clubId !== session.clubId || secrets.pinHash !== session.pinHash)
-    await updateSession(secrets);
-  showClub(club);
+  if (await amendSession(refreshToken, secretsOf(club))) showClub(club);
   return club;
 }
 

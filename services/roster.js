@@ -1,7 +1,7 @@
 import { dayEndsAt } from '../domain/calendar.js';
 import { selectClub } from '../redux/slices/club';
 import { memberArrived, membersLeft, rosterReceived } from '../redux/slices/roster';
-import { store } from '../redux/store';
+import { persistor, store } from '../redux/store';
 import { shared } from '../utils/oneAtATime';
 import { getOpenVisits } from './api/visitCalls';
 import { trueNow } from './clock';
@@ -31,5 +31,6 @@ export async function signOutVisit(id) {
   const at = new Date(trueNow()).toISOString();
   await putInOutbox({ kind: 'signOut', id, clubId: currentSession().clubId, at });
   store.dispatch(membersLeft([id]));
-  drainOutbox();
+  // The list is saved before the outbox lets go of the tap, so a power cut cannot lose both.
+  persistor.flush().then(drainOutbox);
 }

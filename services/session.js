@@ -1,7 +1,9 @@
+import { TIMING } from '../constants/timing';
 import { sessionChanged } from '../redux/slices/link';
 import { store } from '../redux/store';
 import { inTurn } from '../utils/oneAtATime';
 import { readJson } from '../utils/readJson';
+import { reportCrash } from './device/crashReports';
 import { readSecret, writeSecret } from './device/secrets';
 
 /**
@@ -13,6 +15,7 @@ const SECRET_NAME = 'session';
 
 const keychainTurn = inTurn();
 let session = soundFields(null);
+let nextRead;
 
 function soundFields(record) {
   return Object.fromEntries(
@@ -27,17 +30,38 @@ function adopt(record) {
 
 export const currentSession = () => session;
 
-/** A keychain that cannot be read counts as no session, and is left as it is for the next try. */
+/** A keychain that cannot be read, as just after a reboot, counts as no session until it can. */
 export const restoreSession = () =>
-  keychainTurn(async () => adopt(readJson(await readSecret(SECRET_NAME).catch(() => null))));
+  keychainTurn(async () => {
+    try {
+      adopt(readJson(await readSecret(SECRET_NAME)));
+    } catch {
+      nextRead = setTimeout(restoreSession, TIMING.keychainRetry);
+    }
+  });
+
+const save = (record) => writeSecret(SECRET_NAME, JSON.stringify(record));
 
 export const updateSession = (changes) =>
   keychainTurn(async () => {
     const record = { ...session, ...changes };
-    await writeSecret(SECRET_NAME, JSON.stringify(record));
+    await save(record);
+    clearTimeout(nextRead);
     adopt(record);
   });
 
-export const dropTokens = () => updateSession({ token: null, refreshToken: null });
+/**
+ * Takes in what the server said to the session of `refreshToken`, and resolves to whether that is
+ * still this device's session. It holds even if the keychain fails, as the server will say it again.
+ */
+export const amendSession = (refreshToken, changes) =>
+  keychainTurn(async () => {
+    if (session.refreshToken !== refreshToken) return false;
+    if (Object.entries(changes).some(([name, value]) => session[name] !== value)) {
+      adopt({ ...session, ...changes });
+      await save(session).catch(reportCrash);
+    }
+    return true;
+  });
 
 export const forgetSession = () => updateSession(soundFields(null));

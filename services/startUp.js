@@ -20,5 +20,6 @@ export async function restoreDevice() {
   const club = selectClub(store.getState());
   setCrashClub(club?.id);
   // A device that has been in use but has lost its mode may be a kiosk, so it becomes one.
-  if (store.getState().lock.mode === null && (club || currentSession().operatorPhone)) lockKiosk();
+  const hasBeenUsed = club || Object.values(currentSession()).some(Boolean);
+  if (store.getState().lock.mode === null && hasBeenUsed) lockKiosk();
 }

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { isTimeZone } from '../../domain/calendar.js';
+import { LIMITS } from '../../domain/limits.js';
+import { isCurrency } from '../../domain/money.js';
 import { isRegion } from '../../domain/phone.js';
 
 /** The club as the server last gave it, less the PIN's hash, which is in the keychain. */
@@ -16,12 +18,21 @@ export const { clubReceived } = clubSlice.actions;
 
 export const selectClub = (state) => state.club.settings;
 
+const isWithin = (value, { min, max }) => Number.isInteger(value) && value >= min && value <= max;
+
+const isPackage = ({ visits, validityDays, priceMinor, currency }) =>
+  isWithin(visits, LIMITS.packageVisits) &&
+  isWithin(validityDays, LIMITS.validityDays) &&
+  isWithin(priceMinor, LIMITS.priceMinor) &&
+  isCurrency(currency);
+
 export const storedClub = {
   settings: (club) =>
-    [club?.id, club?.name, club?.timeZone, club?.package?.name].every(
+    [club?.id, club?.name, club?.timeZone, club?.region, club?.package?.name].every(
       (text) => typeof text === 'string',
     ) &&
     isTimeZone(club.timeZone) &&
     isRegion(club.region) &&
-    club.idleTimeoutSec > 0,
+    isWithin(club.idleTimeoutSec, LIMITS.idleTimeoutSec) &&
+    isPackage(club.package),
 };

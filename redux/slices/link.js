@@ -22,4 +22,6 @@ export const { sessionChanged, reachabilityFound, clockCorrected } = linkSlice.a
 export const selectOnline = (state) => state.link.online;
 export const selectSignedIn = (state) => state.link.signedIn;
 
-export const storedLink = { clockOffsetMs: (offset) => Math.abs(offset) < 1e13 };
+export const storedLink = {
+  clockOffsetMs: (offset) => Number.isFinite(offset) && Math.abs(offset) < 1e13,
+};

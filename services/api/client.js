@@ -2,22 +2,25 @@ import { TIMING } from '../../constants/timing';
 import { reachabilityFound } from '../../redux/slices/link';
 import { store } from '../../redux/store';
 import { shared } from '../../utils/oneAtATime';
-import { currentSession, dropTokens, updateSession } from '../session';
+import { amendSession, currentSession } from '../session';
 import { withinBudget } from './budget';
 import { CallFailure } from './CallFailure';
 import { exchange } from './exchange';
 
+let successes = 0;
+
 /** Calls that meet an expired token share one refresh, which outlives any of them giving up. */
 const renewToken = shared(async () => {
   const { refreshToken } = currentSession();
-  const isStillCurrent = () => currentSession().refreshToken === refreshToken;
   try {
     const request = { method: 'POST', url: '/auth/refresh', data: { refreshToken } };
-    const { token } = await callServer({ ...request, gives: 'token', anonymous: true });
-    if (isStillCurrent()) await updateSession({ token });
+    // A 5xx here is retried by the call that needed the token.
+    const rules = { gives: 'token', anonymous: true, mayRetry: () => false };
+    const { token } = await callServer({ ...request, ...rules });
+    await amendSession(refreshToken, { token });
   } catch (failure) {
     if (failure.status !== 401 || failure.code !== 'session_expired') throw failure;
-    if (isStillCurrent()) await dropTokens();
+    await amendSession(refreshToken, { token: null, refreshToken: null });
   }
 });
 
@@ -53,6 +56,7 @@ export async function requestFromServer({
   signal: callerSignal,
   ...request
 }) {
+  const successesBefore = successes;
   try {
     const response = await withinBudget(budgetMs, callerSignal, (signal) => {
       const send = () => (anonymous ? exchange : exchangeWithToken)({ ...request, signal }, clubId);
@@ -60,10 +64,14 @@ export async function requestFromServer({
         failure.kind === 'server' && mayRetry(failure) ? send() : Promise.reject(failure),
       );
     });
+    successes += 1;
     store.dispatch(reachabilityFound(true));
     return response;
   } catch (failure) {
-    if (failure.kind === 'unreachable') store.dispatch(reachabilityFound(false));
+    // If another call has got through since this one left, its failure is old news.
+    if (failure.kind === 'unreachable' && successes === successesBefore) {
+      store.dispatch(reachabilityFound(false));
+    }
     throw failure;
   }
 }

@@ -5,7 +5,7 @@ import { getHealth } from '../api/healthCalls';
 import { deleteAttempt, postVisitClose } from '../api/visitCalls';
 import { ignoreCallFailure } from '../background';
 import { currentSession } from '../session';
-import { readOutbox, strikeFromOutbox } from './outbox';
+import { putInOutbox, readOutbox, strikeFromOutbox } from './outbox';
 
 const SEND = {
   withdrawal: ({ id, clubId }, signal) => deleteAttempt(id, { clubId, signal }),
@@ -35,7 +35,8 @@ async function deliverInOrder() {
     try {
       await deliver(entry);
     } catch (failure) {
-      if (failure.kind !== 'server' && failure.kind !== 'unreachable') throw failure;
+      if (failure.kind === 'signedOut' || [401, 429].includes(failure.status)) throw failure;
+      ignoreCallFailure(failure);
       // If the server is well, the trouble is this entry's alone, and the rest go past it.
       await getHealth();
     }
@@ -44,6 +45,15 @@ async function deliverInOrder() {
 
 /** Sends what is due, oldest first. What fails stays for the next time. Never rejects. */
 export const drainOutbox = shared(() => deliverInOrder().catch(ignoreCallFailure));
+
+/** Resolves once the withdrawal is on disk. If the disk fails, it is sent straight away instead. */
+export function withdraw(attempt) {
+  const withdrawal = { ...attempt, kind: 'withdrawal' };
+  return putInOutbox(withdrawal).then(
+    () => void drainOutbox(),
+    () => void deliver(withdrawal).catch(ignoreCallFailure),
+  );
+}
 
 /**
  * Gives pending withdrawals a short head start on a check-in, so that a member who tries again
