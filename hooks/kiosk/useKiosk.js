@@ -12,7 +12,6 @@ import { trapBack } from '../../services/device/backGuard';
 import { hideSystemBars } from '../../services/device/systemBars';
 import { holdScreenAwake } from '../../services/device/wakeLock';
 import { refreshRoster } from '../../services/roster';
-import { restoreSession } from '../../services/session';
 import { useAppState } from '../useAppState';
 import { useKioskFlow } from './useKioskFlow';
 
@@ -27,9 +26,8 @@ const refreshAll = () => Promise.all([refreshClub(), refreshRoster()]);
 function useUpkeep(signedIn) {
   const online = useSelector(selectOnline);
   useEffect(() => {
-    // The keychain may only have been unreadable for a while.
-    if (!signedIn) return keepRepeating(restoreSession, () => TIMING.upkeepGap).stop;
-    return online ? keepRepeating(refreshAll, () => TIMING.upkeepGap).stop : undefined;
+    if (!signedIn || !online) return undefined;
+    return keepRepeating(refreshAll, () => TIMING.upkeepGap).stop;
   }, [signedIn, online]);
 }
 
