@@ -47,13 +47,13 @@ export async function startKiosk(page, pin = PIN) {
 }
 
 /** Holds a finger on the club's name until the PIN prompt opens. */
-export async function openPinPrompt(page, clubName) {
+export async function openPinPrompt(page, clubName, title = 'Enter PIN') {
   const { x, y, width, height } = await text(page, clubName).boundingBox();
   const input = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) =>
     input.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [{ x: x + width / 2, y: y + height / 2 }]);
-  await see(page, 'Enter PIN');
+  await see(page, title);
   await touch('touchEnd', []);
   await input.detach();
 }

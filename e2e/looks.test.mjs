@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { openKiosk } from './support/index.mjs';
+import { layoutFaults } from './support/layoutFaults.mjs';
+import { tourClub, tourKiosk } from './support/tour.mjs';
+
+const SIZES = [
+  [1180, 820],
+  [820, 1180],
+  [1024, 768],
+  [600, 960],
+];
+
+/** Lets a new size reach the app, and the app measure and draw again. */
+async function settle(page) {
+  for (let frames = 0; frames < 5; frames += 1)
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+for (const language of ['en', 'es', 'pt']) {
+  test(`nothing clips or overlaps in ${language}, at any size or with the type doubled`, async (t) => {
+    const kiosk = await openKiosk(t, tourClub({ reducedMotion: 'reduce' }));
+    const { page } = kiosk;
+    const screen = await page.context().newCDPSession(page);
+    async function become([width, height], typeScale) {
+      await page.evaluate(
+        (size) => (document.documentElement.style.fontSize = size),
+        `${16 * typeScale}px`,
+      );
+      await screen.send('Emulation.setDeviceMetricsOverride', {
+        width,
+        height,
+        deviceScaleFactor: 1,
+        mobile: false,
+      });
+      await settle(page);
+    }
+
+    const faults = [];
+    await tourKiosk(kiosk, language, async (name) => {
+      for (const typeScale of [2, 1]) {
+        for (const size of SIZES.toReversed()) {
+          await become(size, typeScale);
+          const found = await page.evaluate(layoutFaults);
+          faults.push(
+            ...found.map((fault) => `${name}, ${size.join('x')}, type x${typeScale}: ${fault}`),
+          );
+        }
+      }
+    });
+    assert.deepEqual(faults, []);
+  });
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing on any ${colorScheme} kiosk screen, at a contrast of 7:1`, async (t) => {
+    const kiosk = await openKiosk(t, tourClub({ colorScheme, reducedMotion: 'reduce' }));
+    await kiosk.page.evaluate(axe.source);
+    const findings = [];
+    await tourKiosk(kiosk, 'en', async (name) => {
+      await settle(kiosk.page);
+      const { violations } = await kiosk.page.evaluate(() =>
+        window.axe.run({ rules: { 'color-contrast-enhanced': { enabled: true } } }),
+      );
+      findings.push(
+        ...violations.map(({ id, nodes }) => `${name}: ${id} at ${nodes[0].html.slice(0, 200)}`),
+      );
+    });
+    assert.deepEqual(findings, []);
+  });
+}

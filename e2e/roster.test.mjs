@@ -1,0 +1,199 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { centreOf, doubleTap, eventually, fingersOn, withClock } from './support/gestures.mjs';
+import {
+  button,
+  checkIn,
+  openKiosk,
+  openTablet,
+  see,
+  seeWelcome,
+  signInOperator,
+  startKiosk,
+  tap,
+  text,
+} from './support/index.mjs';
+import { ANA, ana, BEA, bea, ledgerOf, person, WEDNESDAY } from './support/people.mjs';
+
+const IN = { checkedIn: true };
+const present = (names) => names.map((name, at) => person(10 + at, ...name.split(' '), IN));
+
+/** The tiles' names in reading order, which a recycling list does not keep in the DOM. */
+const tilesOf = (page) =>
+  page.getByRole('button', { name: /\.$/ }).evaluateAll((tiles) =>
+    tiles
+      .map((tile) => [tile.getBoundingClientRect(), tile.ariaLabel])
+      .sort(([a], [b]) => a.top - b.top || a.left - b.left)
+      .map(([, name]) => name),
+  );
+
+async function openList(page, names) {
+  await tap(page, 'Sign Out');
+  await eventually(() => tilesOf(page), names);
+}
+
+async function signOut(page, name) {
+  await tap(page, 'Sign Out');
+  await tap(page, name);
+  await tap(page, 'Tap anywhere to finish');
+}
+
+test('names are sorted as people expect, and no surname, number or balance is kept', async (t) => {
+  const members = present([
+    'Zoe Abbott',
+    'Maria Gómez',
+    'Élise 🌻Petit',
+    'Maria García',
+    'ana Émond',
+    'Álvaro Ruiz',
+  ]);
+  const { page } = await openKiosk(t, { members });
+  await openList(page, ['Álvaro R.', 'ana É.', 'Élise 🌻.', 'Maria G.', 'Maria G.', 'Zoe A.']);
+  const kept = await page.evaluate(() => JSON.stringify(localStorage) + document.body.innerHTML);
+  assert.match(kept, /firstName/);
+  assert.doesNotMatch(
+    kept,
+    /Abbott|Gómez|Petit|García|Émond|Ruiz|555021|visitsLeft|visitsRemaining/,
+  );
+});
+
+test('the list opens from what the tablet knows, with the member who just came', async (t) => {
+  const { page, server } = await openKiosk(t, { members: [ana(), bea(IN)] });
+  await openList(page, ['Bea T.']);
+  await tap(page, 'Back');
+  await checkIn(page, ANA);
+  await see(page, 'Welcome, Ana');
+  await server.stop();
+  await tap(page, 'Tap anywhere to finish');
+  await openList(page, ['Ana M.', 'Bea T.']);
+});
+
+test('an open list follows another tablet and a deletion, and unchanged polls are a 304', async (t) => {
+  const { page, server, api, members } = await openKiosk(t, {
+    members: [ana(), bea(IN)],
+    club: { idleTimeoutSec: 120 },
+  });
+  const other = await openTablet(t, server.url);
+  await signInOperator(other, server);
+  await startKiosk(other);
+  await openList(page, ['Bea T.']);
+  await page.waitForResponse(
+    (reply) => reply.url().endsWith('/visits/open') && reply.status() === 304,
+  );
+  await checkIn(other, ANA);
+  await eventually(() => tilesOf(page), ['Ana M.', 'Bea T.']);
+  await tap(other, 'Tap anywhere to finish');
+  await signOut(other, 'Ana M.');
+  await eventually(() => tilesOf(page), ['Bea T.']);
+  await api.delete(`/members/${members[1].id}`);
+  await see(page, 'Nobody is checked in');
+});
+
+test('a tile never moves under a finger', async (t) => {
+  const { page, api } = await openKiosk(t, { members: [ana(), bea(IN)] });
+  await openList(page, ['Bea T.']);
+  await button(page, 'Bea T.').tap({ trial: true });
+  const fingers = await fingersOn(page);
+  const place = await centreOf(button(page, 'Bea T.'));
+  await fingers.down(place);
+  await api.post('/kiosk/checkin', { phoneE164: ANA });
+  await see(page, '2 checked in');
+  assert.deepEqual(await tilesOf(page), ['Bea T.']);
+  await fingers.move({ x: place.x, y: place.y + 200 });
+  await fingers.up();
+  await eventually(() => tilesOf(page), ['Ana M.', 'Bea T.']);
+});
+
+test('a double tap, on Sign Out or on a name, signs out nobody else', async (t) => {
+  const members = present([...'ABCDEFGHIJKL'].map((letter) => `${letter}da Lee`));
+  const { page, api } = await openKiosk(t, { members });
+  await doubleTap(page, button(page, 'Sign Out'), 'Lda L.');
+  await doubleTap(page, button(page, 'Ada L.'), 'Goodbye, Ada');
+  assert.equal(await text(page, 'Goodbye, Ada').count(), 1);
+  await seeWelcome(page);
+  await eventually(async () => (await api.get('/visits/today')).openCount, 11);
+});
+
+test('a long list has letters to jump by; scrolling is input, and never a tap', async (t) => {
+  const members = present(
+    [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap((letter) =>
+      ['a', 'e', 'o'].map((vowel) => `${letter}${vowel}n Lee`),
+    ),
+  );
+  const { page, api } = await openKiosk(t, {
+    now: WEDNESDAY,
+    members,
+    tablet: withClock(WEDNESDAY),
+  });
+  await tap(page, 'Sign Out');
+  await button(page, 'Ban L.').tap({ trial: true });
+  await page.clock.runFor(21_000);
+  await see(page, /^Starting over/);
+  const fingers = await fingersOn(page);
+  const { x, y } = await centreOf(button(page, 'Can L.'));
+  await fingers.down({ x, y });
+  for (const distance of [40, 120, 200]) await fingers.move({ x, y: y - distance });
+  await fingers.up();
+  await page.clock.runFor(12_000);
+  await tap(page, 'T');
+  await eventually(
+    async () => Math.abs((await centreOf(button(page, 'Ten L.'))).y - y) < 300,
+    true,
+  );
+  assert.equal((await api.get('/visits/today')).openCount, members.length);
+});
+
+test('three taps queued offline outlast a restart and a deletion, and keep their times', async (t) => {
+  const members = [ana(IN), bea(IN), ...present(['Cy Young', 'Di Zhou'])];
+  const kiosk = await openKiosk(t, { now: WEDNESDAY, members });
+  const { page, server, api } = kiosk;
+  await openList(page, ['Ana M.', 'Bea T.', 'Cy Y.', 'Di Z.']);
+  await tap(page, 'Back');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  for (const name of ['Ana M.', 'Bea T.', 'Cy Y.']) await signOut(page, name);
+  await page.reload();
+  await openList(page, ['Di Z.']);
+
+  await api.delete(`/members/${kiosk.members[1].id}`);
+  await server.setClock('2027-01-06T20:00Z');
+  await page.context().setOffline(false);
+  await eventually(
+    () => page.evaluate(() => JSON.parse(localStorage['club-kiosk.outbox']).entries),
+    [],
+  );
+  const { visits } = await api.get('/visits/today');
+  const hourLeft = Object.fromEntries(
+    visits.map(({ firstName, signedOutAt }) => [firstName, signedOutAt?.slice(11, 13)]),
+  );
+  assert.deepEqual(hourLeft, { Ana: '15', Cy: '15', Di: undefined });
+});
+
+test('an offline list empties at Santiago’s missing midnight; a late tap spares today’s visit', async (t) => {
+  const now = '2027-09-05T03:50Z';
+  const club = { timeZone: 'America/Santiago', idleTimeoutSec: 120 };
+  const { page, server, api, members } = await openKiosk(t, {
+    now,
+    club,
+    members: [ana(IN), bea(IN)],
+    tablet: withClock(now),
+  });
+  await openList(page, ['Ana M.', 'Bea T.']);
+  await tap(page, 'Back');
+  await page.context().setOffline(true);
+  await server.stop();
+  await page.clock.setSystemTime('2027-09-05T03:58Z');
+  await signOut(page, 'Bea T.');
+  await openList(page, ['Ana M.']);
+  await page.clock.setSystemTime('2027-09-05T04:01Z');
+  await see(page, 'Nobody is checked in');
+
+  await server.setClock('2027-09-05T11:05Z');
+  await server.start();
+  await api.post('/kiosk/checkin', { phoneE164: BEA });
+  const replayed = page.waitForResponse((reply) => reply.url().endsWith('/close') && reply.ok());
+  await page.context().setOffline(false);
+  await replayed;
+  await eventually(() => tilesOf(page), ['Bea T.']);
+  assert.deepEqual(await ledgerOf(api, members[1]), { left: 4, visits: ['open', 'autoClosed'] });
+});

@@ -1,0 +1,26 @@
+// Made-up members, and a made-up Wednesday at the club in New York.
+export const WEDNESDAY = '2027-01-06T15:00:00Z';
+export const MONDAY = '2027-01-04';
+export const TUESDAY = '2027-01-05';
+
+/** The digits that the member with this serial number types. */
+export const digitsOf = (serial) => String(2015550200 + serial);
+
+export const person = (serial, firstName, lastName = '', fields = {}) => ({
+  firstName,
+  lastName,
+  phoneE164: `+1${digitsOf(serial)}`,
+  ...fields,
+});
+
+export const ana = (fields) => person(1, 'Ana', 'Martínez', fields);
+export const bea = (fields) => person(2, 'Bea', 'Torres', fields);
+export const ANA = digitsOf(1);
+export const BEA = digitsOf(2);
+
+/** What the server holds for a member: `{ left, visits }`, the visits' statuses newest first. */
+export async function ledgerOf(api, { id }) {
+  const { visitsRemaining } = await api.get(`/members/${id}`);
+  const { visits } = await api.get(`/members/${id}/visits`);
+  return { left: visitsRemaining, visits: visits.map(({ status }) => status) };
+}

@@ -1,0 +1,116 @@
+// A walk through every kiosk screen, for the layout tests and the pictures in the docs.
+import { CLUB } from './club.mjs';
+import { button, openPinPrompt, see, tap } from './controls.mjs';
+import { digitsOf, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
+
+const TEXTS = Object.fromEntries(
+  await Promise.all(
+    ['en', 'es', 'pt'].map(async (code) => [
+      code,
+      (await import(`../../locales/${code}.js`))[code],
+    ]),
+  ),
+);
+
+const LONG_NAME = 'María de los Ángeles Guadalupe Concepción '.repeat(3).slice(0, 100);
+const EARLIER_WEEKS = ['12-21', '12-23', '12-25', '12-28', '12-30', '12-31'].map(
+  (day) => `2026-${day}`,
+);
+const PRESENT = [
+  'Álvaro Ruiz',
+  'Carlos Díaz',
+  'Dee White',
+  'Élise Petit',
+  'Hana Kim',
+  'Jo Smith',
+  'Luz Vega',
+  'Maria Gómez',
+  'Noor Aziz',
+  'Óscar León',
+];
+const ODD_NAMES = {
+  'long-name': LONG_NAME,
+  'unbroken-name': 'W'.repeat(100),
+  arabic: 'فاطمة',
+  markup: '<b>Jo</b> 🌻',
+};
+
+/** Results leave by themselves after 3 or 8 seconds; on the tour they wait to be looked at. */
+function holdResults() {
+  const { setTimeout } = window;
+  const endsResult = (ms) => (ms === 3000 || ms === 8000) && document.querySelector('[role=alert] h1');
+  window.setTimeout = (task, ms, ...rest) => setTimeout(task, endsResult(ms) ? 1e9 : ms, ...rest);
+}
+
+/** What `openKiosk` needs for a tour, on a tablet with these options. */
+export const tourClub = (tablet) => ({
+  now: WEDNESDAY,
+  club: { idleTimeoutSec: 120 },
+  tablet: { ...tablet, prepare: (page) => page.addInitScript(holdResults) },
+  members: [
+    person(1, 'Ana', 'Martínez', { visits: [MONDAY], expiresOn: '2027-02-05' }),
+    person(2, 'Bea', 'Torres', {
+      visits: [...EARLIER_WEEKS, MONDAY, TUESDAY],
+      visitsRemaining: 3,
+      expiresOn: '2027-09-25',
+    }),
+    person(3, 'Sam', 'Okafor', { visitsRemaining: 0 }),
+    ...Object.values(ODD_NAMES).map((name, at) =>
+      person(10 + at, name, '', { visitsRemaining: 9999, weeklyGoal: 1 }),
+    ),
+    ...PRESENT.map((name, at) => person(20 + at, ...name.split(' '), { checkedIn: true })),
+  ],
+});
+
+/** Calls `look(name)` on each screen, in this language. */
+export async function tourKiosk({ page, server }, language, look) {
+  const texts = TEXTS[language];
+  const choose = () => tap(page, texts.languageName);
+  const named = (template, name) => template.replace('%{name}', name);
+
+  async function submit(digits) {
+    await page.keyboard.type(digits);
+    await page.keyboard.press('Enter');
+  }
+  async function enter(door) {
+    await choose();
+    await tap(page, texts.welcome[door]);
+  }
+  async function stop(name, words, leaveBy) {
+    await see(page, words);
+    await look(name);
+    if (leaveBy) await tap(page, leaveBy);
+  }
+  async function arrive(name, serial, words, leaveBy = texts.greeting.finish) {
+    await enter('signIn');
+    await submit(digitsOf(serial));
+    await stop(name, words, leaveBy);
+  }
+
+  await choose();
+  await stop('welcome', texts.welcome.signIn);
+  await arrive('pad', 99, texts.notice.notFound, texts.back);
+  await arrive('greeting', 1, named(texts.greeting.title, 'Ana'));
+  await arrive('celebration', 2, texts.greeting.goalReached);
+  await arrive('already', 1, named(texts.greeting.already, 'Ana'));
+  await arrive('renewal', 3, texts.renewal.scan, texts.renewal.cancel);
+  await enter('signOut');
+  await stop('list', 'Álvaro R.', 'Ana M.');
+  await stop('goodbye', texts.roster.seeYou, texts.greeting.finish);
+  for (const [at, [name, firstName]] of Object.entries(ODD_NAMES).entries()) {
+    await arrive(name, 10 + at, named(texts.greeting.title, firstName));
+  }
+  await arrive('long-already', 10, named(texts.greeting.already, LONG_NAME));
+  await choose();
+  await openPinPrompt(page, CLUB.name, texts.pin.enter);
+  await page.keyboard.type('99999');
+  await stop('pin', texts.pin.wrong, texts.back);
+
+  await server.stop();
+  await enter('signOut');
+  await stop('list-offline', texts.offlinePill, texts.back);
+  await enter('signIn');
+  await page.keyboard.type('+5491123456789');
+  await stop('pad-offline', texts.notice.offline, texts.back);
+  await button(page, 'English').waitFor();
+}
