@@ -24,7 +24,7 @@ export function textStyleOf(role, look) {
     fontFamily: Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family,
     fontSize,
     lineHeight: Math.round(fontSize * (isHeadline ? 1.22 : 1.35)),
-    letterSpacing: isHeadline ? -0.025 * fontSize : 0,
+    letterSpacing: isHeadline ? -0.016 * fontSize : 0,
   };
 }
 

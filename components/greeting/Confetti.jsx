@@ -7,7 +7,7 @@ import { useLook } from '../../hooks/useLook';
 
 const PUFFS = 14;
 const PIECES_IN_PUFF = 7;
-const PUFF_SIZE = 220;
+const PUFF_SHARE_OF_SCREEN = 0.42;
 const FLIGHT_MS = 3600;
 const VOLLEY_GAP_MS = 220;
 
@@ -21,8 +21,8 @@ const scatter = (index, seed) => (index * Math.sqrt(seed)) % 1;
  */
 function puff(index) {
   const side = index % 2 ? -1 : 1;
-  const across = side * (20 + 190 * scatter(index + 1, 2));
-  const up = -(300 + 110 * scatter(index + 1, 3));
+  const across = side * (10 + 130 * scatter(index + 1, 2));
+  const up = -(170 + 90 * scatter(index + 1, 3));
   const at = (x, y, turn, scale) => ({
     transform: [
       { translateX: `${x}%` },
@@ -59,13 +59,13 @@ const SHOW = Array.from({ length: PUFFS }, (_, index) => puff(index));
 const styles = StyleSheet.create({
   sky: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   puff: { position: 'absolute', top: '100%' },
-  piece: { position: 'absolute', width: '6%', height: '11%', borderRadius: 3 },
+  piece: { position: 'absolute', width: 13, height: 24, borderRadius: 3 },
 });
 
 /** It starts a moment after the greeting, so that the name is never kept waiting for it. */
 export const Confetti = memo(function Confetti() {
   const { height } = useLook();
-  const size = (PUFF_SIZE * height) / 820;
+  const size = PUFF_SHARE_OF_SCREEN * height;
   if (!useLasted(true, 80)) return null;
   return (
     <View aria-hidden testID="confetti" style={styles.sky}>

@@ -9,11 +9,19 @@ import { TIMING } from '../../constants/timing';
 import { useGreeting } from '../../hooks/kiosk/useGreeting';
 import { stylesFromLook, useLook } from '../../hooks/useLook';
 
-const useStyles = stylesFromLook(({ fit, landscape }) => {
+const useStyles = stylesFromLook(({ fit, landscape, palette }) => {
   const panel = { padding: fit(36), gap: fit(8), justifyContent: 'center' };
   return {
+    // Confetti fades out as it passes behind the name.
+    halo: {
+      alignSelf: 'center',
+      maxWidth: '100%',
+      borderRadius: fit(40),
+      backgroundColor: palette.page,
+      boxShadow: `0 0 20px 12px ${palette.page}`,
+    },
     panels: { flexDirection: landscape ? 'row' : 'column', gap: fit(26), marginTop: fit(8) },
-    balance: { ...panel, paddingTop: fit(12), ...(landscape && { flex: 5 }) },
+    balance: { ...panel, paddingTop: fit(12), ...(landscape && { flex: 6 }) },
     week: { ...panel, ...(landscape && { flex: 7 }) },
   };
 });
@@ -30,7 +38,9 @@ export function Greeting({ flow }) {
       onDone={flow.goHome}
       backdrop={celebrates && !still && <Confetti />}
     >
-      <Headline>{title}</Headline>
+      <View style={celebrates && styles.halo}>
+        <Headline>{title}</Headline>
+      </View>
       {celebrates && <GoalBadge praise={praise} />}
       <View style={styles.panels}>
         <BalancePanel {...balance} style={styles.balance} />
