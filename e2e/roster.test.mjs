@@ -22,7 +22,7 @@ const present = (names) => names.map((name, at) => person(10 + at, ...name.split
 const tilesOf = (page) =>
   page.getByRole('button', { name: /\.$/ }).evaluateAll((tiles) =>
     tiles
-      .map((tile) => [tile.getBoundingClientRect(), tile.ariaLabel])
+      .map((tile) => [tile.getBoundingClientRect(), tile.lastChild.textContent])
       .sort(([a], [b]) => a.top - b.top || a.left - b.left)
       .map(([, name]) => name),
   );

@@ -29,7 +29,9 @@ export function WeekPanel({ summary, count, goal, days, style }) {
   const visitedNames = days.filter(({ visited }) => visited).map(({ name }) => name);
   return (
     <Panel style={[style, styles.panel]}>
-      <Words as="prompt">{summary}</Words>
+      <Words as="prompt" figures>
+        {summary}
+      </Words>
       <GoalBar count={count} goal={goal} label={summary} />
       <View
         accessible

@@ -20,7 +20,7 @@ export function NumberDisplay({ number }) {
     number.length * CHARACTER_WIDTH * textSizeOf(role, look) <= padColumnOf(look);
   return (
     <Panel aria-live="polite" style={useStyles().display}>
-      <Words as={ROLES.find(fits) ?? 'note'} centred>
+      <Words as={ROLES.find(fits) ?? 'note'} centred figures>
         {number}
       </Words>
     </Panel>

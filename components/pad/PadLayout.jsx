@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { GAP, PILL_ROOM } from '../../constants/tokens';
-import { stylesFromLook } from '../../hooks/useLook';
+import { stylesFromLook, useLook } from '../../hooks/useLook';
 import { BackButton } from '../common/BackButton';
 import { Callout } from '../common/Callout';
 import { textStyleOf, Words } from '../common/Words';
@@ -10,6 +10,10 @@ import { keyGapOf, Keypad } from './Keypad';
 /** The width of the keys, and of the prompt beside or above them. */
 export const padColumnOf = ({ fit, landscape, width }) =>
   landscape ? Math.min(width * 0.44, fit(540)) : Math.min(width - 2 * GAP.wide, fit(680));
+
+/** With very large system text the words take smaller roles, so that the keys keep their room. */
+const rolesOf = ({ textScale }) =>
+  textScale > 1.5 ? { title: 'cue', notice: 'tick' } : { title: 'prompt', notice: 'cue' };
 
 const useStyles = stylesFromLook((look) => {
   const { fit, landscape } = look;
@@ -32,7 +36,7 @@ const useStyles = stylesFromLook((look) => {
     },
     // Room for two lines is kept, so that the keys never move when a notice appears.
     notice: {
-      minHeight: 2 * (textStyleOf('cue', look).lineHeight + GAP.snug + 1),
+      minHeight: 2 * (textStyleOf(rolesOf(look).notice, look).lineHeight + GAP.snug + 1),
       marginBottom: GAP.tight,
     },
     keys: {
@@ -47,15 +51,16 @@ const useStyles = stylesFromLook((look) => {
 /** A title, what was typed (the children) and a notice, beside or above the keys and an action. */
 export function PadLayout({ title, notice, action, withPlus, onKey, onEnter, onBack, children }) {
   const styles = useStyles();
+  const roles = rolesOf(useLook());
   return (
     <View style={styles.screen}>
       <BackButton onPress={onBack} style={styles.back} />
       <View style={styles.prompt}>
-        <Words as="prompt" heading={1} centred>
+        <Words as={roles.title} heading={1} centred>
           {title}
         </Words>
         {children}
-        <View style={styles.notice}>{notice && <Callout as="cue" text={notice} />}</View>
+        <View style={styles.notice}>{notice && <Callout as={roles.notice} text={notice} />}</View>
       </View>
       <View style={styles.keys}>
         <Keypad onKey={onKey} withPlus={withPlus} />

@@ -20,7 +20,7 @@ const useStyles = stylesFromLook((look) => ({
     gap: look.fit(18),
     paddingHorizontal: look.fit(20),
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));
 
 const LONG_NAME = 22;
@@ -32,7 +32,7 @@ export const NameTile = memo(function NameTile({ visit, deaf, onPress }) {
   const longestWord = Math.max(...visit.firstName.split(' ').map((word) => word.length));
   return (
     <View style={[styles.cell, deaf && styles.deaf]}>
-      <Tappable aria-label={name} onPress={() => onPress(visit)} style={styles.tile}>
+      <Tappable onPress={() => onPress(visit)} style={styles.tile}>
         <Monogram name={visit.firstName} size={fit(72)} />
         <Words
           as={name.length > LONG_NAME || longestWord > LONG_NAME / 2 ? 'cue' : 'lead'}
