@@ -1,5 +1,5 @@
 // The whole app on a tablet, over the stand-in, on virtual time.
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openSampleClub } from './sampleClub';
 import { newStandIn } from './standIn';
 import { kioskTablet, newTablet, operatorTablet } from './tablet';
@@ -24,7 +24,7 @@ export async function wait(ms = 0) {
 /** A fresh launch from what the tablet has stored. Any earlier run ends as in a power cut. */
 export async function launchApp(tablet) {
   tablet.switchOff();
-  cleanup();
+  if (!screen.isDetached) screen.unmount();
   tablet.switchOn();
   const App = require('../App').default;
   render(<App />);
