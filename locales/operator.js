@@ -137,7 +137,7 @@ const operator = {
     useDate: 'Use this date',
     clearDate: 'Clear date',
     weeklyGoal: 'Weekly goal',
-    goalHint: "Leave it empty for the club's goal of %{goal}.",
+    goalHint: "Empty means the club's: %{goal}.",
     balanceChanged:
       'The balance changed while you were editing. It is now %{visits}, %{expiry}. Check what you typed, then save again.',
     visitCount: { one: '1 visit', other: '%{count} visits' },

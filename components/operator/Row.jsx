@@ -20,7 +20,12 @@ const useStyles = stylesFromLook((look) => ({
   divided: { borderTopWidth: 1, borderColor: look.palette.hairline },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.hair },
   texts: { flexGrow: 1, flexShrink: 1 },
-  tag: { borderRadius: CORNER.round, paddingHorizontal: GAP.snug, paddingVertical: GAP.hair },
+  tag: {
+    backgroundColor: look.palette.well,
+    borderRadius: CORNER.round,
+    paddingHorizontal: GAP.snug,
+    paddingVertical: GAP.hair,
+  },
 }));
 
 /** One line of a list. `tag` is `{text, tone}`; with `onPress` the whole line is a button. */

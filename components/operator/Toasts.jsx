@@ -6,7 +6,7 @@ import { Callout } from '../common/Callout';
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  pill: { borderRadius: CORNER.round },
+  pill: { borderRadius: CORNER.round, pointerEvents: 'none' },
 });
 
 const LOOKS = {

@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { fillIn, memberRow } from './support/forms.mjs';
+import { openServer, openTablet, see, seedClub, signInOperator, tap } from './support/index.mjs';
+
+const members = [{ firstName: 'W'.repeat(100), phoneE164: '+12015550123', checkedIn: true }];
+
+/** Runs in the page. The controls that stick out at the side, or are too small for a thumb. */
+const awkwardControls = () =>
+  [...document.querySelectorAll('button, input:not([type=date])')]
+    .filter((control) => {
+      const { left, right, width, height } = control.getBoundingClientRect();
+      return width > 0 && (left < 0 || right > innerWidth || Math.min(width, height) < 44);
+    })
+    .map((control) => control.getAttribute('aria-label') ?? control.textContent);
+
+for (const [colorScheme, size] of [
+  ['light', [1180, 820]],
+  ['dark', [360, 700]],
+]) {
+  test(`the operator's ${colorScheme} screens pass axe and fit ${size.join(' by ')}`, async (t) => {
+    const server = await openServer(t);
+    await seedClub(server, { members });
+    const page = await openTablet(t, server.url, { colorScheme, size, reducedMotion: 'reduce' });
+    await page.evaluate(axe.source);
+    const findings = [];
+    async function check(words) {
+      await see(page, words);
+      const { violations } = await page.evaluate(() => window.axe.run());
+      const faults = violations.map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
+      faults.push(...(await page.evaluate(awkwardControls)));
+      findings.push(...faults.map((fault) => `${words}: ${fault}`));
+    }
+
+    await check('Operator sign-in');
+    await signInOperator(page, server);
+    await check('Checked in');
+    await tap(page, 'Members');
+    await check('5 left');
+    await memberRow(page, /WWW/).tap();
+    await fillIn(page, { 'Expiry date': 'soon' });
+    await tap(page, 'Save');
+    await check(/^Enter a real date/);
+    await tap(page, 'Delete');
+    await check('Delete member');
+    await tap(page, 'Delete member');
+    await check(/^No members yet/);
+    await tap(page, 'Back');
+    await tap(page, 'Settings');
+    await check('New PIN');
+    await tap(page, 'Currency');
+    await check('AED');
+    await tap(page, 'Cancel');
+    await tap(page, 'Back');
+    await tap(page, 'Start kiosk');
+    await check('Choose a PIN');
+    assert.deepEqual(findings, []);
+  });
+}
