@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   '@noble',
   '@reduxjs',
   '@shopify',
+  'country-to-currency',
   'immer',
   'react-redux',
 ];
