@@ -133,6 +133,8 @@ test('a long list has letters to jump by; scrolling is input, and never a tap', 
   const { x, y } = await centreOf(button(page, 'Can L.'));
   await fingers.down({ x, y });
   for (const distance of [40, 120, 200]) await fingers.move({ x, y: y - distance });
+  // The finger rests before it lifts, as a browser spends the next tap on stopping a fling.
+  await page.waitForTimeout(500);
   await fingers.up();
   await page.clock.runFor(12_000);
   await tap(page, 'T');

@@ -8,20 +8,22 @@ import { tonedSurface } from '../common/Panel';
 import { Tappable } from '../common/Tappable';
 import { Words } from '../common/Words';
 
-/** Two rows of letters are enough to land near any name, in any number of scripts. */
+/** This many letters are enough to land near any name, in any number of scripts. */
 const MOST_LETTERS = 30;
+const PITCH = THUMB_SIZE + GAP.hair;
 
 const useStyles = stylesFromLook((look) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignSelf: 'center',
     justifyContent: 'center',
     gap: GAP.hair,
     paddingBottom: GAP.tight,
   },
   letter: {
     ...tonedSurface(look, 'brand'),
-    minWidth: THUMB_SIZE,
+    width: THUMB_SIZE,
     minHeight: THUMB_SIZE,
     borderRadius: CORNER.field,
     alignItems: 'center',
@@ -44,10 +46,11 @@ function lettersOf(visits) {
 export const LetterRow = memo(function LetterRow({ visits, onJump }) {
   const t = useTexts();
   const styles = useStyles();
-  const { palette } = useLook();
+  const { palette, width } = useLook();
   const letters = useMemo(() => lettersOf(visits), [visits]);
+  const rows = Math.ceil(letters.length / Math.floor((width - 2 * GAP.vast) / PITCH));
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { maxWidth: Math.ceil(letters.length / rows) * PITCH }]}>
       {letters.map(([letter, place]) => (
         <Tappable
           key={letter}

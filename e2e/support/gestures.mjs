@@ -28,11 +28,12 @@ export async function doubleTap(page, control, next) {
 
 /** Waits until `read()` gives `expected`, and fails with the last value if it never does. */
 export async function eventually(read, expected) {
-  for (let tries = 200; ; tries -= 1) {
+  const deadline = Date.now() + 20_000;
+  for (;;) {
     try {
       return assert.deepEqual(await read(), expected);
     } catch (error) {
-      if (tries === 0) throw error;
+      if (Date.now() > deadline) throw error;
       await sleep(100);
     }
   }
