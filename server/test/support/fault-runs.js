@@ -62,14 +62,15 @@ export async function killRun(store, kills) {
       const target = server;
       const club = deviceOf(target, { token });
       let isKilled = false;
-      let onStoryTold;
-      const underLoad = new Promise((resolve) => (onStoryTold = resolve));
+      let told = 0;
+      let onLoad;
+      const underLoad = new Promise((resolve) => (onLoad = resolve));
       const tablet = async () => {
         try {
           for (;;) {
             stories.push({ id: randomUUID(), kind: KINDS[stories.length % KINDS.length] });
             await liveStory(target, club, stories.at(-1));
-            onStoryTold();
+            if ((told += 1) === 2 * TABLETS) onLoad();
           }
         } catch (error) {
           if (!isKilled || error instanceof assert.AssertionError) throw error;
