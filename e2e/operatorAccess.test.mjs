@@ -2,13 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { fillIn, memberRow } from './support/forms.mjs';
-import { openServer, openTablet, see, seedClub, signInOperator, tap } from './support/index.mjs';
+import {
+  field,
+  openServer,
+  openTablet,
+  see,
+  seedClub,
+  signInOperator,
+  tap,
+} from './support/index.mjs';
 
 const members = [{ firstName: 'W'.repeat(100), phoneE164: '+12015550123', checkedIn: true }];
 
 /** Runs in the page. The controls that stick out at the side, or are too small for a thumb. */
 const awkwardControls = () =>
-  [...document.querySelectorAll('button, input:not([type=date])')]
+  [...document.querySelectorAll('button, [role=combobox], input:not([type=date])')]
     .filter((control) => {
       const { left, right, width, height } = control.getBoundingClientRect();
       return width > 0 && (left < 0 || right > innerWidth || Math.min(width, height) < 44);
@@ -45,11 +53,14 @@ for (const [colorScheme, size] of [
     await tap(page, 'Delete');
     await check('Delete member');
     await tap(page, 'Delete member');
+    // Contrast cannot be judged while the toast fades.
+    await see(page, 'Member deleted');
+    await see(page, 'Member deleted', { state: 'detached' });
     await check(/^No members yet/);
     await tap(page, 'Back');
     await tap(page, 'Settings');
     await check('New PIN');
-    await tap(page, 'Currency');
+    await field(page, 'Currency').tap();
     await check('AED');
     await tap(page, 'Cancel');
     await tap(page, 'Back');

@@ -41,7 +41,7 @@ export function ChoiceField({ value, nameOf = String, listChoices, onChange, ...
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Field {...field} value={nameOf(value)} onOpen={() => setOpen(true)} />
+      <Field {...field} value={nameOf(value)} isOpen={isOpen} onOpen={() => setOpen(true)} />
       {isOpen && (
         <ChoiceList
           title={field.label}

@@ -49,6 +49,7 @@ export function ExpiryField({ value, onChange, ...field }) {
       <Field
         {...field}
         value={value ? longDate(value) : t('member.noExpiry')}
+        isOpen={isOpen}
         openIcon="calendar-outline"
         onOpen={() => {
           Keyboard.dismiss();

@@ -7,6 +7,7 @@ import { noteInput } from '../../utils/personInput';
 import { Glyph } from '../common/Glyph';
 import { Tappable } from '../common/Tappable';
 import { textStyleOf, Words } from '../common/Words';
+import { OVERLAY_ID } from './Overlay';
 
 const useStyles = stylesFromLook((look) => ({
   field: { gap: GAP.hair + 2 },
@@ -67,6 +68,7 @@ export function Field({
   onChange,
   onEnter,
   onOpen,
+  isOpen,
   openIcon = 'chevron-down',
   inputRef,
   style,
@@ -74,13 +76,13 @@ export function Field({
 }) {
   const styles = useStyles();
   const { palette } = useLook();
-  const id = useId();
+  const noteId = useId();
   const [focused, setFocused] = useState(false);
   const note = error ?? hint;
   useAnnouncement(error);
 
   const described = Platform.select({
-    web: { 'aria-label': label, 'aria-describedby': `${id}value ${id}note` },
+    web: { 'aria-label': label, 'aria-describedby': noteId },
     default: { 'aria-label': label, accessibilityHint: note },
   });
 
@@ -101,13 +103,15 @@ export function Field({
           <Tappable
             {...described}
             ref={inputRef}
+            role="combobox"
+            aria-haspopup="dialog"
+            aria-expanded={isOpen}
+            aria-controls={isOpen ? OVERLAY_ID : undefined}
             accessibilityValue={{ text: value }}
             onPress={onOpen}
             style={[styles.inside, styles.opener]}
           >
-            <Words id={`${id}value`} style={styles.shown}>
-              {value}
-            </Words>
+            <Words style={styles.shown}>{value}</Words>
             <Glyph name={openIcon} color={palette.softInk} />
           </Tappable>
         ) : (
@@ -138,7 +142,7 @@ export function Field({
       {note && (
         <Words
           key={error ? 'error' : 'hint'}
-          id={`${id}note`}
+          id={noteId}
           as="note"
           soft
           {...(error && { role: 'alert', color: palette.tones.danger.ink })}

@@ -5,6 +5,9 @@ import { stylesFromLook } from '../../hooks/useLook';
 import { Panel } from '../common/Panel';
 import { Words } from '../common/Words';
 
+/** Only one overlay is open at a time. */
+export const OVERLAY_ID = 'overlay';
+
 const useStyles = stylesFromLook(({ palette }) => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GAP.base },
@@ -26,7 +29,7 @@ export function Overlay({ title, tall, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.room, { marginTop: top, marginBottom: bottom }]}>
-          <Panel style={[styles.panel, tall && styles.tall]}>
+          <Panel id={OVERLAY_ID} style={[styles.panel, tall && styles.tall]}>
             <Words as="title" heading={2} numberOfLines={3}>
               {title}
             </Words>

@@ -1,5 +1,5 @@
 // Filling the operator's forms, and reading what they say.
-import { field, tap } from './controls.mjs';
+import { field } from './controls.mjs';
 
 export async function fillIn(page, texts) {
   for (const [name, value] of Object.entries(texts)) await field(page, name).fill(value);
@@ -7,14 +7,13 @@ export async function fillIn(page, texts) {
 
 /** Waits until the field is described by these words, which is how an error sits at its field. */
 export async function seeAtField(page, name, words) {
-  const ids = (await field(page, name).getAttribute('aria-describedby')).split(' ');
-  const notes = page.locator(ids.map((id) => `[id="${id}"]`).join(','));
-  await notes.filter({ hasText: words }).waitFor();
+  const id = await field(page, name).getAttribute('aria-describedby');
+  await page.locator(`[id="${id}"]`, { hasText: words }).waitFor();
 }
 
 /** Opens a field's list, searches it, and taps the row that starts with `row`. */
 export async function choose(page, name, search, row) {
-  await tap(page, name);
+  await field(page, name).tap();
   await field(page, 'Search').fill(search);
   await page
     .getByRole('dialog')
