@@ -7,10 +7,12 @@ setUpTests();
 
 // Each test starts on a new tablet.
 beforeEach(async () => {
+  // Not sooner: a screen must unmount on the clock that it set its timers on.
+  jest.useRealTimers();
   entries.clear();
   setConnected(true);
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
 
-afterEach(() => jest.useRealTimers());
+afterAll(() => jest.useRealTimers());

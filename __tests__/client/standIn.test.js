@@ -111,6 +111,7 @@ describe.each([
     expect(await progress(unpaid)).toEqual({ id: unpaid.id, status: 'expired', welcome: null });
 
     const renewal = await club.ask('POST', '/renewals', { memberId });
+    expect(renewal.package).toEqual(club.settings.package);
     await server.pay(renewal.id);
     await server.pay(renewal.id);
     expect(await progress(renewal)).toMatchObject({

@@ -4,16 +4,7 @@ import { AppState, BackHandler, Platform } from 'react-native';
 import { trapBack } from '../../services/device/backGuard';
 import { hideSystemBars } from '../../services/device/systemBars';
 import { holdScreenAwake, wakeLockProblem } from '../../services/device/wakeLock';
-
-/** Plays the system's side of `source.addEventListener`, and returns who is listening. */
-function listenersOf(source) {
-  const listeners = new Set();
-  jest.spyOn(source, 'addEventListener').mockImplementation((type, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return listeners;
-}
+import { listenersOf } from '../../test-utils/systemEvents';
 
 describe('the screen', () => {
   test('is held awake, again after the background, and let go on release', () => {

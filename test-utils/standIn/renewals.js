@@ -25,7 +25,8 @@ export const renewalRoutes = {
     if (!needsRenewal(member, todayOf(account))) throw new Refusal('not_needed');
     const renewal = { id: randomUUID(), expiresAt: timestamp(15 * MINUTE) };
     account.renewals.push({ ...renewal, member, status: 'pending', welcome: null });
-    return { ...renewal, checkoutUrl: `http://kiosk.test/pay/${renewal.id}` };
+    const checkoutUrl = `http://kiosk.test/pay/${renewal.id}`;
+    return { ...renewal, checkoutUrl, package: account.club.package };
   },
 
   'GET /renewals/:id'({ renewals }, { id }) {
