@@ -7,11 +7,13 @@ import {
   CLUB,
   field,
   openKiosk,
+  openOperator,
   openPinPrompt,
   PIN,
   see,
   seeWelcome,
   signInOperator,
+  startKiosk,
   tap,
   text,
   typeNumber,
@@ -100,6 +102,18 @@ test('the PIN works offline, and the operator’s side goes back after five idle
   await see(page, /^Back to the kiosk in \d+ s/);
   await page.clock.fastForward(30_000);
   await seeWelcome(page);
+});
+
+test('the finger that types the PIN’s last digit presses nothing behind it', async (t) => {
+  const { page, api } = await openOperator(t);
+  const behind = await centreOf(button(page, 'Start kiosk'));
+  await api.put('/club', { kioskPin: '0045' });
+  await startKiosk(page);
+  await openPinPrompt(page, CLUB.name);
+  await typeNumber(page, '004');
+  await page.touchscreen.tap(behind.x, behind.y);
+  await page.waitForTimeout(1500);
+  await see(page, 'Visits today');
 });
 
 test('five wrong PINs start a wait that survives a restart and lets members in', async (t) => {

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { deferred } from '../components/common/deferred';
+import { EchoShield } from '../components/frame/EchoShield';
 import { FootNotes, IdlePill } from '../components/frame/FootNotes';
 import { TIMING } from '../constants/timing';
 import { useLook } from '../hooks/useLook';
@@ -61,6 +62,8 @@ export function RootNavigator() {
           )}
         </FootNotes>
       )}
+      {/* The PIN's last key acts on touch-down, so its finger lifts over the operator's screen. */}
+      {side === 'operator' && <EchoShield />}
       <StatusBar style="auto" hidden={side === 'kiosk'} />
     </>
   );

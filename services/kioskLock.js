@@ -12,6 +12,8 @@ export function lockKiosk() {
   return persistor.flush();
 }
 
+export const relockIfKiosk = () => store.getState().lock.mode === 'kiosk' && lockKiosk();
+
 /** A browser tab left on the operator's side follows another tab that started the kiosk. */
 export async function followStoredMode() {
   const mode = await readStoredMode().catch(() => null);

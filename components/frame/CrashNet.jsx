@@ -2,10 +2,11 @@ import { Component } from 'react';
 import { TIMING } from '../../constants/timing';
 import { TRANSLATORS } from '../../locales/catalogue';
 import { reportCrash } from '../../services/device/crashReports';
+import { relockIfKiosk } from '../../services/kioskLock';
 import { NothingHere } from '../common/NothingHere';
 
 /**
- * Starts its children afresh after a render error, which for the kiosk means the welcome screen.
+ * Starts its children afresh after a render error, which on a kiosk means the welcome screen.
  * An error straight after another shows the staff message for a while, so it cannot spin.
  */
 export class CrashNet extends Component {
@@ -18,6 +19,7 @@ export class CrashNet extends Component {
 
   componentDidCatch(error) {
     reportCrash(error);
+    relockIfKiosk();
     if (this.timer === null) this.recover();
   }
 
