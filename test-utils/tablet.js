@@ -42,7 +42,9 @@ export function newTablet(server, { storage = {}, keychain = {} } = {}) {
       const keychainRead = disk('read', (service) => tablet.keychain[service]);
       const keychainWrite = disk('write', (service, text) => (tablet.keychain[service] = text));
 
+      globalThis.isRelaunching = true;
       jest.resetModules();
+      globalThis.isRelaunching = false;
       jest.doMock('@react-native-async-storage/async-storage', () => ({
         getItem: disk('read', (key) => tablet.storage[key] ?? null),
         setItem: disk('write', (key, text) => void (tablet.storage[key] = text)),
