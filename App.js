@@ -9,7 +9,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { store } from './redux/store';
 
 // Only the API client retries, and nothing is held back to be sent on reconnect.
-const AT_ONCE = { networkMode: 'always', retry: false };
+// What a screen fetched or sent is dropped when the screen goes.
+const AT_ONCE = { networkMode: 'always', retry: false, gcTime: 0 };
 
 export default function App() {
   const [queries] = useState(

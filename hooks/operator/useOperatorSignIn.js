@@ -64,7 +64,6 @@ export function useOperatorSignIn({ inKiosk }) {
     onSuccess: () =>
       setMessage({ tone: 'brand', icon: 'checkmark-circle', text: t('signIn.resent') }),
     onError: fail,
-    gcTime: 0,
   });
 
   return {

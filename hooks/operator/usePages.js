@@ -16,7 +16,6 @@ export function usePages({ queryKey, listed, fetchPage }) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    gcTime: 0,
   });
   return {
     ...loadStateOf(query),

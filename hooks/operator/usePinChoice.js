@@ -19,7 +19,6 @@ export function usePinChoice() {
     mutationFn: (kioskPin) => saveClub({ kioskPin }).then(lockKiosk),
     onError: (failure) =>
       startAgain(failure.kind === 'unreachable' ? t('pin.offline') : failureText(failure)),
-    gcTime: 0,
   });
 
   function takePin(pin) {
