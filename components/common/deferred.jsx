@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TIMING } from '../../constants/timing';
+import { reportCrash } from '../../services/device/crashReports';
 import { Spinner } from './Spinner';
 
 const styles = StyleSheet.create({ waiting: { flex: 1 } });
@@ -14,7 +15,7 @@ export function deferred(load, name) {
   const preload = () =>
     load().then(
       (module) => (Loaded = module[name]),
-      () => null,
+      (error) => reportCrash(error),
     );
 
   function Deferred(props) {
