@@ -24,4 +24,5 @@ export function addEventListener(listener) {
   return () => listeners.delete(listener);
 }
 
-export default { configure, fetch, refresh, addEventListener };
+const NetInfo = { configure, fetch, refresh, addEventListener };
+export default NetInfo;
