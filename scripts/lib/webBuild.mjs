@@ -8,9 +8,8 @@ import { filesUnder } from './project.mjs';
 async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,ttf,wav,png,webmanifest}'],
-    // The default leaves out assets that come from node_modules.
-    globIgnores: ['sw.js'],
+    globPatterns: ['**/*.{html,js,css,ttf,wav,webmanifest}'],
+    globIgnores: ['sw*.js'],
     swDest: path.join(folder, 'sw.js'),
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
@@ -20,6 +19,7 @@ async function writeServiceWorker(folder) {
     // A new version waits for the page's word; see services/device/appUpdate.web.js.
     skipWaiting: false,
     clientsClaim: true,
+    importScripts: ['sw-routes.js'],
     inlineWorkboxRuntime: true,
     mode: 'production',
     sourcemap: false,
