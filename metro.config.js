@@ -14,12 +14,14 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Imports inside libraries that bring in far more than they use: [library, asks for, gets].
+// Imports that bring in far more than is used: [importing folder, asks for, gets].
 const LIGHTER_IMPORTS = [
   // All of date-fns, for one function.
   ['date-fns-tz', 'date-fns', 'date-fns/getDefaultOptions'],
   // A CSS parser, for a logo inside the QR code. The library's plainer variant has none.
   ['react-native-qrcode-svg', './LogoSVG', './LogoSVG/index.js'],
+  // Metro would take this name for a second, JSON copy of the numbering plans.
+  ['domain', 'libphonenumber-js/mobile/metadata', 'libphonenumber-js/metadata.mobile'],
 ];
 
 config.resolver.resolveRequest = (context, request, platform) => {
