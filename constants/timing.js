@@ -3,6 +3,8 @@ export const TIMING = {
   callBudget: 10_000,
   withdrawalHeadStart: 2000,
   spinnerDelay: 300,
+  /** The first screen has the network and the processor to itself for this long. */
+  startUpLead: 1500,
   keychainRetry: 5000,
 
   // A dead server is noticed within one gap and one budget.

@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { deferred } from '../components/common/deferred';
 import { EchoShield } from '../components/frame/EchoShield';
 import { FootNotes, IdlePill } from '../components/frame/FootNotes';
 import { TIMING } from '../constants/timing';
 import { useLook } from '../hooks/useLook';
 import { useSide } from '../hooks/useSide';
+import { useTimeout } from '../hooks/useTimeout';
 import { lockKiosk } from '../services/kioskLock';
 import { KioskNavigator } from './KioskNavigator';
 
@@ -41,9 +42,7 @@ export function RootNavigator() {
   const Navigator = NAVIGATORS[side];
 
   // Fetched ahead, since the PIN must open it with no network.
-  useEffect(() => {
-    NAVIGATORS.operator.preload();
-  }, []);
+  useTimeout(TIMING.startUpLead, NAVIGATORS.operator.preload);
 
   return (
     <>

@@ -11,6 +11,8 @@ import { cellHeightOf, NameTile } from './NameTile';
 
 const LETTERS_IN_TILE = 9.5;
 const STAY_PUT = { disabled: true };
+/** FlashList would draw two rows, measure them, and repeat. Tiles have one height, so once will do. */
+const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 const styles = StyleSheet.create({ grid: { flex: 1 } });
 
@@ -56,6 +58,7 @@ export function NameGrid({ visits, height, onPick }) {
         renderItem={drawTile}
         drawDistance={cellHeight}
         maintainVisibleContentPosition={STAY_PUT}
+        overrideProps={SCREENFUL_AT_ONCE}
         onScroll={onScroll}
       />
     </View>

@@ -29,6 +29,7 @@ export function useKioskFlow() {
   }, [stopAsking]);
 
   const pressKey = useCallback((key) => send(['pressedKey', key]), []);
+  const sayGoodbye = useCallback((firstName) => send(['signedOut', firstName]), []);
 
   function show(event, reply) {
     send([event, reply]);
@@ -64,6 +65,6 @@ export function useKioskFlow() {
     open: (screen) => send(['opened', screen]),
     chooseLanguage: (language) => send(['choseLanguage', language]),
     welcomeAfterPayment: (reply) => show('paid', reply),
-    sayGoodbye: (firstName) => send(['signedOut', firstName]),
+    sayGoodbye,
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
 import { selectPresent } from '../../redux/slices/roster';
@@ -19,18 +19,22 @@ export function useRoster({ sayGoodbye }) {
 
   useEffect(() => keepRepeating(refreshRoster, () => TIMING.rosterGap).stop, []);
 
-  async function signOut({ id, firstName }) {
-    if (leaving.current) return;
-    leaving.current = true;
-    try {
-      await signOutVisit(id);
-      sayGoodbye(firstName);
-    } catch (error) {
-      ignoreCallFailure(error);
-      leaving.current = false;
-      setFailed(true);
-    }
-  }
+  // The same function each time, or every tile would be drawn again with the screen.
+  const signOut = useCallback(
+    async ({ id, firstName }) => {
+      if (leaving.current) return;
+      leaving.current = true;
+      try {
+        await signOutVisit(id);
+        sayGoodbye(firstName);
+      } catch (error) {
+        ignoreCallFailure(error);
+        leaving.current = false;
+        setFailed(true);
+      }
+    },
+    [sayGoodbye],
+  );
 
   return { visits: dayIsOver ? NOBODY : present, signOut, failed };
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { deferred } from '../../components/common/deferred';
@@ -7,6 +6,7 @@ import { FootNotes, IdlePill } from '../../components/frame/FootNotes';
 import { TIMING } from '../../constants/timing';
 import { useKiosk } from '../../hooks/kiosk/useKiosk';
 import { LanguageContext } from '../../hooks/useTexts';
+import { useTimeout } from '../../hooks/useTimeout';
 import { AlreadyHere } from './AlreadyHere';
 import { Entrance } from './Entrance';
 import { Goodbye } from './Goodbye';
@@ -51,10 +51,10 @@ export function Kiosk() {
   const Screen = SCREENS[screen];
 
   // Fetched ahead, since they may be needed when there is no network.
-  useEffect(() => {
+  useTimeout(TIMING.startUpLead, () => {
     Renewal.preload();
     OperatorSignIn.preload();
-  }, []);
+  });
 
   return (
     <LanguageContext value={language}>

@@ -1,3 +1,4 @@
+import { TIMING } from '../../constants/timing';
 import { onPageEvents } from './pageEvents';
 import { quietly } from './quietly';
 
@@ -32,6 +33,7 @@ export async function watchForUpdate() {
   setInterval(() => quietly(check), CHECK_EVERY_MS);
   onPageEvents(['online'], () => quietly(check));
 
+  if (!controlled) await new Promise((resolve) => setTimeout(resolve, TIMING.startUpLead));
   await quietly(check);
   if (mayReload && registration?.installing) {
     registration.installing.addEventListener('statechange', () => mayReload && activateWaiting());
