@@ -56,15 +56,26 @@ export const clubDate = (instant, timeZone) => dayAt(+instant, timeZone).date;
 /** The first instant of the club's next day, as a Date. */
 export const dayEndsAt = (instant, timeZone) => new Date(dayAt(+instant, timeZone).endsAt);
 
-export const shiftDate = (date, days) => dateOf(addDays(noonOf(date), days));
-
 export const daysBetween = (from, to) => differenceInCalendarDays(noonOf(to), noonOf(from));
 
-/** The seven dates, Monday to Sunday, of the week that holds `date`. */
-export function weekOf(date) {
+/** Keeps the answers of a pure function of dates: every streak asks for the same year of them. */
+function remembering(compute) {
+  const known = new Map();
+  return (...args) => {
+    const key = args.join();
+    if (known.size > 1000) known.clear();
+    if (!known.has(key)) known.set(key, compute(...args));
+    return known.get(key);
+  };
+}
+
+export const shiftDate = remembering((date, days) => dateOf(addDays(noonOf(date), days)));
+
+/** The seven dates, Monday to Sunday, of the week that holds `date`. The list is shared. */
+export const weekOf = remembering((date) => {
   const monday = startOfISOWeek(noonOf(date));
   return Array.from({ length: 7 }, (_, day) => dateOf(addDays(monday, day)));
-}
+});
 
 export const isCalendarDate = (text) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && isValid(noonOf(text));
 
