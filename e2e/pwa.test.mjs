@@ -109,17 +109,15 @@ describe('a new version', () => {
   });
   after(() => rm(webDir, { recursive: true }));
 
-  /** Deploys it, and waits until the page has fetched it. */
-  async function deploy({ server, page }) {
+  const reconnect = (page) => page.evaluate(() => window.dispatchEvent(new Event('online')));
+
+  /** Deploys it, and waits until the page has fetched it after `cue`. */
+  async function deploy({ server, page }, cue = reconnect) {
     await whenStoredForOffline(page);
     await server.restart({ webDir });
-    await page.evaluate(async () => {
-      const registration = await navigator.serviceWorker.ready;
-      const found = new Promise((resolve) => (registration.onupdatefound = resolve));
-      window.dispatchEvent(new Event('online'));
-      await found;
-      await new Promise((resolve) => (registration.installing.onstatechange = resolve));
-    });
+    const registration = await page.evaluateHandle(() => navigator.serviceWorker.ready);
+    await cue(page);
+    await eventually(() => registration.evaluate(({ waiting }) => waiting?.state), 'installed');
   }
 
   test('waits for the member at the pad, and is taken once welcome is idle', async (t) => {
@@ -149,19 +147,16 @@ describe('a new version', () => {
   });
 
   test('is found by a kiosk that nobody touches or reloads', async (t) => {
-    const { page, server } = await openKiosk(t, {
-      tablet: { prepare: (tablet) => tablet.clock.install() },
+    const kiosk = await openKiosk(t, { tablet: { prepare: (page) => page.clock.install() } });
+    const { page } = kiosk;
+    // The clock is held, so that the next minute cannot take the version before it is seen waiting.
+    await deploy(kiosk, async () => {
+      await page.clock.pauseAt(Date.now() + 16 * 60_000);
     });
-    await whenStoredForOffline(page);
-    await server.restart({ webDir });
 
-    await page.clock.fastForward('01:01');
-    await page.clock.fastForward('15:00');
-    // The kiosk asks for the switch once a minute, and the fetch may outlast any one of those.
-    await eventually(async () => {
-      await page.clock.fastForward('01:00').catch(() => {});
-      return page.locator('html[data-version=new]').count();
-    }, 1);
+    await page.clock.resume();
+    await page.clock.fastForward('01:00');
+    await whenNew(page);
     await see(page, CLUB.name);
   });
 
