@@ -194,7 +194,7 @@ describe('the wake lock', () => {
   const showTabAgain = (page) =>
     page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
 
-  test('is held on every kiosk screen, asked for again, and let go on leaving', async (t) => {
+  test('is held on every kiosk screen, asked for again, and let go on signing out', async (t) => {
     const { page } = await openKiosk(t, { tablet });
     await whenHolding(page, 1);
     await tap(page, 'Sign In');
@@ -207,6 +207,9 @@ describe('the wake lock', () => {
     await whenHolding(page, 1);
 
     await leaveKiosk(page);
+    await tap(page, 'Settings');
+    await whenHolding(page, 1);
+    await tap(page, 'Sign out of this device');
     await whenHolding(page, 0);
   });
 

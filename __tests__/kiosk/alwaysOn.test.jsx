@@ -77,13 +77,15 @@ test('settings from another device arrive within a minute, and a dimmed screen a
   expectText('Enter your mobile number');
 });
 
-test('the screen is held awake across kiosk screens, and let go for the operator', async () => {
+test('the screen is held awake across kiosk screens, and behind the PIN until signing out', async () => {
   const [[tag]] = activateKeepAwakeAsync.mock.calls;
   await enterNumber(await club.addMember());
   await press('Tap anywhere to finish');
   await holdClubName();
-  expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
   await typeOnPad(PIN);
+  await press('Settings');
+  expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
+  await press('Sign out of this device');
   expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
 });
 

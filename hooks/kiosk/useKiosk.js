@@ -10,7 +10,6 @@ import { keepRepeating } from '../../services/background';
 import { refreshClub } from '../../services/clubSettings';
 import { trapBack } from '../../services/device/backGuard';
 import { hideSystemBars } from '../../services/device/systemBars';
-import { holdScreenAwake } from '../../services/device/wakeLock';
 import { refreshRoster } from '../../services/roster';
 import { useAppState } from '../useAppState';
 import { useKioskFlow } from './useKioskFlow';
@@ -39,7 +38,6 @@ export function useKiosk() {
   const idleTimeoutSec = useSelector(selectClub)?.idleTimeoutSec ?? LIMITS.idleTimeoutSec.default;
   const [ownLanguage] = useState(tabletLanguage);
 
-  useEffect(() => holdScreenAwake(), []);
   useEffect(() => hideSystemBars(), []);
   useEffect(() => trapBack(goHome), [goHome]);
   useAppState('background', goHome);
