@@ -5,8 +5,8 @@ import { CONFETTI_COLORS } from '../../constants/tokens';
 import { useLasted } from '../../hooks/useLasted';
 import { useLook } from '../../hooks/useLook';
 
-const PUFFS = 14;
-const PIECES_IN_PUFF = 7;
+const PUFFS = 6;
+const PIECES_IN_PUFF = 11;
 const PUFF_SHARE_OF_SCREEN = 0.42;
 const FLIGHT_MS = 3600;
 const VOLLEY_GAP_MS = 220;
@@ -16,7 +16,7 @@ const scatter = (index, seed) => (index * Math.sqrt(seed)) % 1;
 
 /**
  * A puff is shot from a lower corner, slows at the top and drifts down. It moves as one layer, so
- * a hundred pieces cost a cheap tablet only fourteen animations. Lengths are shares of its own
+ * its many pieces cost a cheap tablet only one animation. Lengths are shares of its own
  * size, which lets every screen use the same keyframes.
  */
 function puff(index) {
@@ -40,7 +40,7 @@ function puff(index) {
         to: at(across * 1.25, 60, 280, 1.3),
       }),
       animationDuration: FLIGHT_MS + 900 * scatter(index, 5),
-      animationDelay: Math.floor(index / 4) * VOLLEY_GAP_MS,
+      animationDelay: Math.floor(index / 2) * VOLLEY_GAP_MS,
     },
     pieces: Array.from({ length: PIECES_IN_PUFF }, (_, place) => {
       const piece = index * PIECES_IN_PUFF + place;
