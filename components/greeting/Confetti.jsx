@@ -45,8 +45,8 @@ function puff(index) {
     pieces: Array.from({ length: PIECES_IN_PUFF }, (_, place) => {
       const piece = index * PIECES_IN_PUFF + place;
       return {
-        left: `${90 * scatter(piece, 7)}%`,
-        top: `${90 * scatter(piece, 11)}%`,
+        left: `${90 * scatter(piece, 14)}%`,
+        top: `${90 * scatter(piece, 43)}%`,
         backgroundColor: CONFETTI_COLORS[piece % CONFETTI_COLORS.length],
         transform: [{ rotate: `${180 * scatter(piece, 13)}deg` }],
       };
