@@ -38,7 +38,8 @@ const ODD_NAMES = {
 /** Results leave by themselves after 3 or 8 seconds; on the tour they wait to be looked at. */
 function holdResults() {
   const { setTimeout } = window;
-  const endsResult = (ms) => (ms === 3000 || ms === 8000) && document.querySelector('[role=alert] h1');
+  const endsResult = (ms) =>
+    (ms === 3000 || ms === 8000) && document.querySelector('[role=alert] h1');
   window.setTimeout = (task, ms, ...rest) => setTimeout(task, endsResult(ms) ? 1e9 : ms, ...rest);
 }
 
