@@ -2,30 +2,31 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { AppFrame } from './components/frame/AppFrame';
-import { CrashNet } from './components/frame/CrashNet';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { RootView } from './components/layout/RootView';
 import { useStartUp } from './hooks/useStartUp';
 import { RootNavigator } from './navigation/RootNavigator';
 import { store } from './redux/store';
 
-// Only the API client retries, and nothing is held back to be sent on reconnect.
-// What a screen fetched or sent is dropped when the screen goes.
-const AT_ONCE = { networkMode: 'always', retry: false, gcTime: 0 };
+// TanStack Query must not retry, as the API client does that, and must not queue offline calls to
+// send later. Its cache is dropped when a screen closes, so no member's data lingers.
+const QUERY_DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 };
 
 export default function App() {
   const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: AT_ONCE, mutations: AT_ONCE } }),
+    () =>
+      new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS, mutations: QUERY_DEFAULTS } }),
   );
   if (!useStartUp()) return null;
   return (
     <SafeAreaProvider>
       <Provider store={store}>
         <QueryClientProvider client={queries}>
-          <AppFrame>
-            <CrashNet>
+          <RootView>
+            <ErrorBoundary>
               <RootNavigator />
-            </CrashNet>
-          </AppFrame>
+            </ErrorBoundary>
+          </RootView>
         </QueryClientProvider>
       </Provider>
     </SafeAreaProvider>

@@ -11,7 +11,10 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 const QUARTER_MS = 15 * 60_000;
 const QUARTERS_IN_LONGEST_DAY = 27 * 4;
 
-/** Midday in the device's own zone: no clock change moves it to another day. */
+/**
+ * A date as a Date in the device's zone. It is noon, so that no clock change can move it to another
+ * day.
+ */
 export const noonOf = (date) => parseISO(`${date}T12:00`);
 
 /** The date that a Date has in the device's own zone. */
@@ -28,7 +31,10 @@ export function clubWallClock(instant, timeZone) {
 
 const wallDate = (instant, timeZone) => clubWallClock(instant, timeZone).toISOString().slice(0, 10);
 
-/** Searches for the change of date, since some days have no 00:00 to convert. */
+/**
+ * Finds the date at `instant` and when it ends. It searches for the end, because a clock change can
+ * skip 00:00.
+ */
 function findDay(instant, timeZone) {
   const date = wallDate(instant, timeZone);
   let inside = Math.floor(instant / QUARTER_MS);
@@ -58,8 +64,8 @@ export const dayEndsAt = (instant, timeZone) => new Date(dayAt(+instant, timeZon
 
 export const daysBetween = (from, to) => differenceInCalendarDays(noonOf(to), noonOf(from));
 
-/** Keeps the answers of a pure function of dates: every streak asks for the same year of them. */
-function remembering(compute) {
+/** Caches a pure function of dates, because every streak asks about the same year of them. */
+function memoize(compute) {
   const known = new Map();
   return (...args) => {
     const key = args.join();
@@ -69,10 +75,10 @@ function remembering(compute) {
   };
 }
 
-export const shiftDate = remembering((date, days) => dateOf(addDays(noonOf(date), days)));
+export const shiftDate = memoize((date, days) => dateOf(addDays(noonOf(date), days)));
 
 /** The seven dates, Monday to Sunday, of the week that holds `date`. The list is shared. */
-export const weekOf = remembering((date) => {
+export const weekOf = memoize((date) => {
   const monday = startOfISOWeek(noonOf(date));
   return Array.from({ length: 7 }, (_, day) => dateOf(addDays(monday, day)));
 });

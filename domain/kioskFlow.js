@@ -3,12 +3,13 @@ import { LIMITS } from './limits.js';
 const FREE_MISSES = 5;
 
 /**
- * The kiosk between two members. Every way home starts again from here, so nothing of one member
- * is left for the next. `turn` counts screens shown, and `misses` unknown numbers in a row.
+ * The kiosk's state between two members. Returning to welcome resets to this, so nothing of one
+ * member is left for the next. `screenKey` changes with each screen shown, and `misses` counts
+ * unknown numbers in a row.
  */
-export const AT_REST = {
+export const INITIAL_FLOW = {
   screen: 'welcome',
-  turn: 0,
+  screenKey: 0,
   misses: 0,
   language: null,
   typed: '',
@@ -22,13 +23,13 @@ const SCREEN_FOR = { ok: 'greeting', already_today: 'already', needs_renewal: 'r
 const show = (flow, screen, changes) => ({
   ...flow,
   screen,
-  turn: flow.turn + 1,
+  screenKey: flow.screenKey + 1,
   notice: null,
   busy: false,
   ...changes,
 });
 
-/** The digits stay, so that one can be corrected. */
+/** Shows a notice on the pad. The typed digits stay, so that the member can correct one. */
 const backToPad = (flow, notice) =>
   flow.screen === 'pad'
     ? { ...flow, notice, busy: false }
@@ -52,7 +53,8 @@ function answered(flow, reply) {
 
 /** An event that does not belong to the screen showing, such as a late reply, changes nothing. */
 const EVENTS = {
-  wentHome: (flow) => show({ ...AT_REST, turn: flow.turn, misses: flow.misses }, 'welcome'),
+  wentHome: (flow) =>
+    show({ ...INITIAL_FLOW, screenKey: flow.screenKey, misses: flow.misses }, 'welcome'),
   opened: (flow, screen) => show(flow, screen),
   choseLanguage: (flow, language) => ({ ...flow, language }),
   pressedKey: (flow, key) =>
@@ -64,11 +66,11 @@ const EVENTS = {
   answered: (flow, reply) => flow.busy && answered(flow, reply),
   failed: (flow, notice) => flow.busy && backToPad(flow, notice),
   paid: (flow, reply) => flow.screen === 'renewal' && !flow.busy && answered(flow, reply),
-  signedOut: (flow, firstName) =>
+  memberLeft: (flow, firstName) =>
     flow.screen === 'roster' && show(flow, 'goodbye', { member: { firstName } }),
 };
 
-export const advanceKiosk = (flow, [event, detail]) => EVENTS[event](flow, detail) || flow;
+export const kioskReducer = (flow, [event, detail]) => EVENTS[event](flow, detail) || flow;
 
 /** Guessing numbers is slowed, never stopped: the pad must work for whoever comes next. */
 export const mustPause = (flow) => flow.misses >= FREE_MISSES;

@@ -21,7 +21,10 @@ export function checkInOutcome({ member, visitedToday, today }) {
 
 export const weeklyGoalOf = (member, club) => member.weeklyGoal ?? club.defaultWeeklyGoal;
 
-/** `goalReached` says that the count equals the goal; it is news only on the visit just made. */
+/**
+ * The week so far. `goalReached` says that the count equals the goal; callers celebrate it only for
+ * a new visit.
+ */
 export function weekProgress({ visitDates, today, goal }) {
   const weekDates = weekOf(today).filter((date) => visitDates.includes(date));
   return { weekDates, weekCount: weekDates.length, goalReached: weekDates.length === goal };

@@ -13,8 +13,8 @@ const EITHER_WAY = /^[1-9]\d{0,2}[.,]\d{3}$/;
 function splitAmount(amount) {
   if (GROUPED.test(amount)) return [amount, ''];
   const [, whole = amount, mark, decimals = ''] = amount.match(/^(.*)([.,])(\d*)$/) ?? [];
-  const isSound = UNGROUPED.test(whole) || (GROUPED.test(whole) && !whole.includes(mark));
-  return isSound && /\d/.test(amount) ? [whole, decimals] : null;
+  const isValid = UNGROUPED.test(whole) || (GROUPED.test(whole) && !whole.includes(mark));
+  return isValid && /\d/.test(amount) ? [whole, decimals] : null;
 }
 
 /**

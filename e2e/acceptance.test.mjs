@@ -1,17 +1,12 @@
 // The product's twelve acceptance checks, in Chromium against the real server.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually, withClock } from './support/gestures.mjs';
+import { CLUB, PIN } from './support/club.mjs';
 import {
   button,
   checkIn,
-  CLUB,
   field,
-  openKiosk,
   openPinPrompt,
-  openServer,
-  openTablet,
-  PIN,
   see,
   seeWelcome,
   signInOperator,
@@ -19,9 +14,11 @@ import {
   tap,
   text,
   typeNumber,
-} from './support/index.mjs';
+} from './support/controls.mjs';
+import { eventually, withClock } from './support/gestures.mjs';
+import { openKiosk, openServer, openTablet } from './support/index.mjs';
 import { PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
-import { ANA, ana, BEA, bea, ledgerOf, MONDAY, WEDNESDAY } from './support/people.mjs';
+import { accountOf, ANA, ana, BEA, bea, MONDAY, WEDNESDAY } from './support/people.mjs';
 
 const openWith = (t, members, options) => openKiosk(t, { now: WEDNESDAY, members, ...options });
 
@@ -103,7 +100,7 @@ test('4. once per day', async (t) => {
   await checkIn(page, ANA);
   await see(page, "You've already checked in today, Ana");
   assert.doesNotMatch(await page.getByRole('main').innerText(), /\d/);
-  assert.deepEqual(await ledgerOf(api, members[0]), { left: 5, visits: ['open'] });
+  assert.deepEqual(await accountOf(api, members[0]), { left: 5, visits: ['open'] });
 });
 
 test('5. unknown number', async (t) => {
@@ -136,7 +133,7 @@ test('7. sign-out', async (t) => {
   await tap(page, 'Sign Out');
   await see(page, 'Bea T.');
   assert.equal(await button(page, 'Ana M.').count(), 0);
-  await eventually(() => ledgerOf(api, members[0]), { left: 5, visits: ['closed'] });
+  await eventually(() => accountOf(api, members[0]), { left: 5, visits: ['closed'] });
 });
 
 test('8. renewal, by the QR code and a phone', async (t) => {
@@ -166,7 +163,7 @@ test('9. duplicate payment event', async (t) => {
   assert.equal(await send(), 204);
   await see(page, '9 visits left');
   assert.equal(await send(), 204);
-  assert.deepEqual(await ledgerOf(api, members[0]), { left: 9, visits: ['open'] });
+  assert.deepEqual(await accountOf(api, members[0]), { left: 9, visits: ['open'] });
 });
 
 test('10. offline', async (t) => {
@@ -179,7 +176,7 @@ test('10. offline', async (t) => {
   await page.context().setOffline(false);
   await withdrawn;
   await see(page, 'Kiosk is offline', { state: 'detached' });
-  assert.deepEqual(await ledgerOf(api, members[0]), { left: 5, visits: [] });
+  assert.deepEqual(await accountOf(api, members[0]), { left: 5, visits: [] });
 });
 
 test('11. leave kiosk', async (t) => {

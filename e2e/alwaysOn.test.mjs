@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { centreOf, eventually, fingersOn, withClock } from './support/gestures.mjs';
+import { CLUB, PIN } from './support/club.mjs';
 import {
   button,
   checkIn,
-  CLUB,
   field,
-  openKiosk,
-  openOperator,
   openPinPrompt,
-  PIN,
   see,
   seeWelcome,
   signInOperator,
@@ -17,7 +13,9 @@ import {
   tap,
   text,
   typeNumber,
-} from './support/index.mjs';
+} from './support/controls.mjs';
+import { centreOf, eventually, fingersOn, withClock } from './support/gestures.mjs';
+import { openKiosk, openOperator } from './support/index.mjs';
 import { ANA, ana, BEA, bea, WEDNESDAY } from './support/people.mjs';
 
 const openWithClock = (t, options) =>

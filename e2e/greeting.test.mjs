@@ -1,17 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { button, checkIn, see, seeWelcome, tap, text, typeNumber } from './support/controls.mjs';
 import { doubleTap, eventually, withClock } from './support/gestures.mjs';
-import {
-  button,
-  checkIn,
-  openKiosk,
-  see,
-  seeWelcome,
-  tap,
-  text,
-  typeNumber,
-} from './support/index.mjs';
-import { ANA, ana, BEA, bea, ledgerOf, MONDAY, TUESDAY, WEDNESDAY } from './support/people.mjs';
+import { openKiosk } from './support/index.mjs';
+import { accountOf, ANA, ana, BEA, bea, MONDAY, TUESDAY, WEDNESDAY } from './support/people.mjs';
 
 const FINISH = 'Tap anywhere to finish';
 
@@ -67,7 +59,7 @@ test('a double tap on Submit sends once and keeps the greeting, which leaves by 
   assert.equal(await text(page, 'Welcome, Ana').count(), 1);
   await seeWelcome(page);
   assert.equal(sent, 1);
-  assert.deepEqual(await ledgerOf(api, members[0]), { left: 4, visits: ['open'] });
+  assert.deepEqual(await accountOf(api, members[0]), { left: 4, visits: ['open'] });
 });
 
 test('a reply that comes after Back shows to nobody, and its visit is given back', async (t) => {
@@ -85,11 +77,11 @@ test('a reply that comes after Back shows to nobody, and its visit is given back
   await page.route('**/kiosk/checkin', holdReply, { times: 1 });
   await checkIn(page, ANA);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await eventually(() => ledgerOf(api, members[0]), { left: 4, visits: ['open'] });
+  await eventually(() => accountOf(api, members[0]), { left: 4, visits: ['open'] });
   await tap(page, 'Back');
   await tap(page, 'Sign In');
   release();
-  await eventually(() => ledgerOf(api, members[0]), { left: 5, visits: [] });
+  await eventually(() => accountOf(api, members[0]), { left: 5, visits: [] });
   await typeNumber(page, BEA);
   await tap(page, 'Submit');
   await see(page, 'Welcome, Bea');

@@ -1,16 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
+import { seedClub } from './support/club.mjs';
+import { field, see, signInOperator, tap } from './support/controls.mjs';
 import { fillIn, memberRow } from './support/forms.mjs';
-import {
-  field,
-  openServer,
-  openTablet,
-  see,
-  seedClub,
-  signInOperator,
-  tap,
-} from './support/index.mjs';
+import { openServer, openTablet } from './support/index.mjs';
 
 const members = [{ firstName: 'W'.repeat(100), phoneE164: '+12015550123', checkedIn: true }];
 

@@ -1,25 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { choose, fillIn, seeAtField } from './support/forms.mjs';
+import { CLUB, operatorApi, seedClub } from './support/club.mjs';
 import {
   button,
-  CLUB,
   field,
-  openOperator,
   openPinPrompt,
-  openServer,
-  openTablet,
-  operatorApi,
-  PLAIN_HTTP_HOST,
   see,
-  seedClub,
   seeWelcome,
   signInOperator,
   startKiosk,
   tap,
   text,
   typeNumber,
-} from './support/index.mjs';
+} from './support/controls.mjs';
+import { choose, fillIn, seeAtField } from './support/forms.mjs';
+import { openOperator, openServer, openTablet, PLAIN_HTTP_HOST } from './support/index.mjs';
 
 const SETUP = {
   'Club name': ' Sol  Nutrición ',

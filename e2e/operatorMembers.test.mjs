@@ -2,8 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PHONE_CASES } from '../domain/test/phoneCases.js';
+import { button, field, see, tap, text } from './support/controls.mjs';
 import { fillIn, memberRow, seeAtField } from './support/forms.mjs';
-import { button, field, openOperator, see, tap, text } from './support/index.mjs';
+import { openOperator } from './support/index.mjs';
 
 const ANA = { firstName: 'Ana', lastName: 'Martins', phoneE164: '+12015550123' };
 const JOSE = { firstName: 'José', lastName: 'Núñez', phoneE164: '+12125550188' };

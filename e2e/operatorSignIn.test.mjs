@@ -1,17 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { OPERATOR_PHONE } from './support/club.mjs';
+import { button, field, see, signInOperator, tap } from './support/controls.mjs';
 import { fillIn, seeAtField } from './support/forms.mjs';
-import {
-  button,
-  field,
-  openOperator,
-  openServer,
-  openTablet,
-  OPERATOR_PHONE,
-  see,
-  signInOperator,
-  tap,
-} from './support/index.mjs';
+import { openOperator, openServer, openTablet } from './support/index.mjs';
 
 async function openSignIn(t, tablet) {
   const server = await openServer(t);

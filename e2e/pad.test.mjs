@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PHONE_CASES } from '../domain/test/phoneCases.js';
+import { button, checkIn, see, tap, typeNumber } from './support/controls.mjs';
 import { centreOf, doubleTap, fingersOn } from './support/gestures.mjs';
-import { button, checkIn, openKiosk, see, tap, typeNumber } from './support/index.mjs';
+import { openKiosk } from './support/index.mjs';
 import { ANA, ana } from './support/people.mjs';
 
 for (const [size, least] of [

@@ -5,23 +5,19 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { WEB_DIR } from '../scripts/lib/project.mjs';
 import { finishWebBuild } from '../scripts/lib/webBuild.mjs';
-import { eventually } from './support/gestures.mjs';
+import { CLUB, PIN } from './support/club.mjs';
 import {
   button,
   checkIn,
-  CLUB,
   field,
-  openKiosk,
-  openOperator,
   openPinPrompt,
-  openServer,
-  openTablet,
-  PIN,
   see,
   seeWelcome,
   tap,
   typeNumber,
-} from './support/index.mjs';
+} from './support/controls.mjs';
+import { eventually } from './support/gestures.mjs';
+import { openKiosk, openOperator, openServer, openTablet } from './support/index.mjs';
 
 const ANA = { firstName: 'Ana', lastName: 'Mora', phoneE164: '+12015550123' };
 

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkIn, CLUB, openKiosk, see, seeWelcome, tap } from './support/index.mjs';
+import { CLUB } from './support/club.mjs';
+import { checkIn, see, seeWelcome, tap } from './support/controls.mjs';
+import { openKiosk } from './support/index.mjs';
 import { PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
-import { ANA, ana, ledgerOf, WEDNESDAY } from './support/people.mjs';
+import { accountOf, ANA, ana, WEDNESDAY } from './support/people.mjs';
 
 async function openRenewal(t) {
   const kiosk = await openKiosk(t, {
@@ -45,7 +47,7 @@ test('a payment after Cancel is credited and signs the member in, with nothing s
   await paymentEvent(server, 'payment.succeeded', id)();
   await tap(page, 'Sign Out');
   await see(page, 'Ana M.');
-  assert.deepEqual(await ledgerOf(api, member), { left: 9, visits: ['open'] });
+  assert.deepEqual(await accountOf(api, member), { left: 9, visits: ['open'] });
 });
 
 test('the price shown is the one that the link charges, though the package has changed', async (t) => {

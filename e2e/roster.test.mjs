@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { centreOf, doubleTap, eventually, fingersOn, withClock } from './support/gestures.mjs';
 import {
   button,
   checkIn,
-  openKiosk,
-  openTablet,
   see,
   seeWelcome,
   signInOperator,
   startKiosk,
   tap,
   text,
-} from './support/index.mjs';
-import { ANA, ana, BEA, bea, ledgerOf, person, WEDNESDAY } from './support/people.mjs';
+} from './support/controls.mjs';
+import { centreOf, doubleTap, eventually, fingersOn, withClock } from './support/gestures.mjs';
+import { openKiosk, openTablet } from './support/index.mjs';
+import { accountOf, ANA, ana, BEA, bea, person, WEDNESDAY } from './support/people.mjs';
 
 const IN = { checkedIn: true };
 const present = (names) => names.map((name, at) => person(10 + at, ...name.split(' '), IN));
@@ -197,5 +196,5 @@ test('an offline list empties at Santiago’s missing midnight; a late tap spare
   await page.context().setOffline(false);
   await replayed;
   await eventually(() => tilesOf(page), ['Bea T.']);
-  assert.deepEqual(await ledgerOf(api, members[1]), { left: 4, visits: ['open', 'autoClosed'] });
+  assert.deepEqual(await accountOf(api, members[1]), { left: 4, visits: ['open', 'autoClosed'] });
 });

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { watchInput } from '../utils/personInput';
+import { watchActivity } from '../utils/userActivity';
 
 /**
  * Calls `onIdle` after `timeoutMs` without a person's input. Gives the seconds left during the
@@ -29,7 +29,7 @@ export function useIdleCountdown({ timeoutMs, warningMs = 0, onIdle = () => {} }
     const stop = () => timers.forEach((timer) => clearTimeout(timer));
 
     start();
-    const stopWatching = watchInput(() => {
+    const stopWatching = watchActivity(() => {
       stop();
       setSecondsLeft(null);
       start();

@@ -4,7 +4,7 @@ import { LIMITS } from '../domain/limits.js';
 /** Collects a PIN from the keys, hands it over at its last digit, and starts afresh. */
 export function usePinDigits(onComplete) {
   const [count, setCount] = useState(0);
-  // Keys can arrive faster than renders.
+  // Keys can arrive faster than React renders, so the digits are kept in a ref and not in state.
   const digits = useRef('');
   const complete = useRef(onComplete);
   useLayoutEffect(() => {

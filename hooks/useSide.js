@@ -10,10 +10,11 @@ import { useAppState } from './useAppState';
 export function useSide() {
   const side = useSelector(selectSide);
   const isKioskDevice = useSelector((state) => state.lock.mode === 'kiosk');
-  const inUse = side !== 'signedOut';
+  const inUse = side !== 'signIn';
 
   useEffect(() => (inUse ? watchReachability() : undefined), [inUse]);
-  // Also behind the PIN: a tablet that slept there would be dark when it went back to the kiosk.
+  // The screen also stays awake on the operator's side. A tablet that fell asleep there would be
+  // dark when it locked itself again.
   useEffect(() => (isKioskDevice ? holdScreenAwake() : undefined), [isKioskDevice]);
   useAppState('active', followStoredMode);
 

@@ -53,6 +53,6 @@ export const en = {
     forgot: 'Forgot PIN',
     progress: '%{count} of %{total} digits entered',
   },
-  signedOut: { title: 'Kiosk signed out – staff needed', staffSignIn: 'Staff sign-in' },
+  staffNeeded: { title: 'Kiosk signed out – staff needed', staffSignIn: 'Staff sign-in' },
   relock: { warning: 'Back to the kiosk in %{count} s. Touch the screen to stay.' },
 };

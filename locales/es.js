@@ -54,7 +54,7 @@ export const es = {
     forgot: 'Olvidé el PIN',
     progress: '%{count} de %{total} dígitos escritos',
   },
-  signedOut: {
+  staffNeeded: {
     title: 'Sesión del kiosco cerrada – avisa al personal',
     staffSignIn: 'Acceso del personal',
   },

@@ -1,6 +1,6 @@
 import { catalogue, TRANSLATORS } from './catalogue';
 
-// These join the catalogue when the operator's side loads, so the kiosk starts without them.
+// These texts load with the operator's side, so the kiosk starts without them.
 const operator = {
   save: 'Save',
   cancel: 'Cancel',

@@ -54,6 +54,6 @@ export const pt = {
     forgot: 'Esqueci o PIN',
     progress: '%{count} de %{total} dígitos digitados',
   },
-  signedOut: { title: 'Quiosque desconectado – chame a equipe', staffSignIn: 'Acesso da equipe' },
+  staffNeeded: { title: 'Quiosque desconectado – chame a equipe', staffSignIn: 'Acesso da equipe' },
   relock: { warning: 'Volta ao quiosque em %{count} s. Toque na tela para continuar aqui.' },
 };

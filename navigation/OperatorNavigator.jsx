@@ -10,15 +10,15 @@ import { ClubSettings } from '../screens/operator/ClubSettings';
 import { MemberEdit } from '../screens/operator/MemberEdit';
 import { MemberList } from '../screens/operator/MemberList';
 import { OperatorHome } from '../screens/operator/OperatorHome';
-import { trapBack } from '../services/device/backGuard';
+import { interceptBack } from '../services/device/backGuard';
 
 const Stack = createNativeStackNavigator();
 
-function AroundStack({ navigation, children }) {
+function StackLayout({ navigation, children }) {
   const queries = useQueryClient();
   // No member's details stay in memory behind the kiosk.
   useEffect(() => () => queries.removeQueries({ queryKey: KEYS.all }), [queries]);
-  useEffect(() => trapBack(() => navigation.canGoBack() && navigation.goBack()), [navigation]);
+  useEffect(() => interceptBack(() => navigation.canGoBack() && navigation.goBack()), [navigation]);
   return (
     <>
       {children}
@@ -32,7 +32,7 @@ export function OperatorNavigator() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      layout={(props) => <AroundStack {...props} />}
+      layout={(props) => <StackLayout {...props} />}
     >
       {hasClub ? (
         <>

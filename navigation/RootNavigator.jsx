@@ -1,25 +1,25 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
-import { deferred } from '../components/common/deferred';
-import { EchoShield } from '../components/frame/EchoShield';
-import { FootNotes, IdlePill } from '../components/frame/FootNotes';
+import { lazyScreen } from '../components/common/lazyScreen';
+import { DoubleTapGuard } from '../components/layout/DoubleTapGuard';
+import { IdlePill, StatusPills } from '../components/layout/StatusPills';
 import { TIMING } from '../constants/timing';
-import { useLook } from '../hooks/useLook';
 import { useSide } from '../hooks/useSide';
+import { useTheme } from '../hooks/useTheme';
 import { useTimeout } from '../hooks/useTimeout';
 import { lockKiosk } from '../services/kioskLock';
 import { KioskNavigator } from './KioskNavigator';
 
 const NAVIGATORS = {
   kiosk: KioskNavigator,
-  operator: deferred(() => import('./OperatorNavigator'), 'OperatorNavigator'),
-  signedOut: deferred(() => import('./SignedOutNavigator'), 'SignedOutNavigator'),
+  operator: lazyScreen(() => import('./OperatorNavigator'), 'OperatorNavigator'),
+  signIn: lazyScreen(() => import('./SignInNavigator'), 'SignInNavigator'),
 };
 
 const DOCUMENT_TITLE = { enabled: false };
 
-function navigationTheme(dark, { brand, page, panel, ink, hairline }) {
+function navigationTheme(dark, { brand, page, panel, text, border }) {
   const base = dark ? DarkTheme : DefaultTheme;
   return {
     ...base,
@@ -28,8 +28,8 @@ function navigationTheme(dark, { brand, page, panel, ink, hairline }) {
       primary: brand,
       background: page,
       card: panel,
-      text: ink,
-      border: hairline,
+      text: text,
+      border: border,
     },
   };
 }
@@ -37,12 +37,12 @@ function navigationTheme(dark, { brand, page, panel, ink, hairline }) {
 /** Stored state picks the one navigator that is mounted; no screen navigates between them. */
 export function RootNavigator() {
   const { side, isKioskDevice } = useSide();
-  const { dark, palette } = useLook();
+  const { dark, palette } = useTheme();
   const theme = useMemo(() => navigationTheme(dark, palette), [dark, palette]);
   const Navigator = NAVIGATORS[side];
 
   // Fetched ahead, since the PIN must open it with no network.
-  useTimeout(TIMING.startUpLead, NAVIGATORS.operator.preload);
+  useTimeout(TIMING.preloadDelay, NAVIGATORS.operator.preload);
 
   return (
     <>
@@ -50,7 +50,7 @@ export function RootNavigator() {
         <Navigator />
       </NavigationContainer>
       {side === 'operator' && (
-        <FootNotes>
+        <StatusPills>
           {isKioskDevice && (
             <IdlePill
               textKey="relock.warning"
@@ -59,10 +59,10 @@ export function RootNavigator() {
               onIdle={lockKiosk}
             />
           )}
-        </FootNotes>
+        </StatusPills>
       )}
       {/* The PIN's last key acts on touch-down, so its finger lifts over the operator's screen. */}
-      {side === 'operator' && <EchoShield />}
+      {side === 'operator' && <DoubleTapGuard />}
       <StatusBar style="auto" hidden={side === 'kiosk'} />
     </>
   );

@@ -1,5 +1,5 @@
-/** Which navigator is mounted: 'kiosk', 'operator' or 'signedOut'. */
-export function selectSide({ lock, link }) {
-  if (lock.mode === 'kiosk') return lock.unlocked && link.signedIn ? 'operator' : 'kiosk';
-  return lock.mode === 'operator' && link.signedIn ? 'operator' : 'signedOut';
+/** Which navigator is mounted: 'kiosk', 'operator' or 'signIn'. */
+export function selectSide({ lock, connection }) {
+  if (lock.mode === 'kiosk') return lock.unlocked && connection.hasSession ? 'operator' : 'kiosk';
+  return lock.mode === 'operator' && connection.hasSession ? 'operator' : 'signIn';
 }

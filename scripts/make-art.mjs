@@ -1,6 +1,6 @@
 // Draws the app's icons from the Ionicons leaf, and synthesises the chime.
 import { readFile, writeFile } from 'node:fs/promises';
-import { launchBrowser } from '../e2e/support/browser.mjs';
+import { launchBrowser } from './lib/browser.mjs';
 import { inRoot } from './lib/project.mjs';
 
 const TEAL = '#0A4149';
@@ -8,24 +8,24 @@ const MINT = '#2BDFB1';
 
 // `leaf` is its share of the side, small enough for the masks that launchers cut.
 const ICONS = [
-  { file: 'assets/images/icon.png', side: 1024, leaf: 0.6, ground: TEAL },
-  { file: 'assets/images/leaf.png', side: 1024, leaf: 0.44, ground: 'transparent' },
-  { file: 'public/icons/icon-512.png', side: 512, leaf: 0.56, ground: TEAL },
-  { file: 'public/icons/icon-192.png', side: 192, leaf: 0.6, ground: TEAL },
-  { file: 'public/icons/icon-64.png', side: 64, leaf: 0.75, ground: TEAL },
+  { file: 'assets/images/icon.png', side: 1024, leaf: 0.6, background: TEAL },
+  { file: 'assets/images/leaf.png', side: 1024, leaf: 0.44, background: 'transparent' },
+  { file: 'public/icons/icon-512.png', side: 512, leaf: 0.56, background: TEAL },
+  { file: 'public/icons/icon-192.png', side: 192, leaf: 0.6, background: TEAL },
+  { file: 'public/icons/icon-64.png', side: 64, leaf: 0.75, background: TEAL },
 ];
 
 async function drawIcons() {
   const font = await readFile(inRoot('assets/fonts/Ionicons.ttf'), 'base64');
-  const glyphs = JSON.parse(await readFile(inRoot('constants/glyphs.json'), 'utf8'));
+  const icons = JSON.parse(await readFile(inRoot('constants/icons.json'), 'utf8'));
   const browser = await launchBrowser();
-  for (const { file, side, leaf, ground } of ICONS) {
+  for (const { file, side, leaf, background } of ICONS) {
     const page = await browser.newPage({ viewport: { width: side, height: side } });
     await page.setContent(`<style>
       @font-face { font-family: icons; src: url(data:font/ttf;base64,${font}) }
       body { margin: 0; height: 100vh; display: grid; place-items: center;
-        background: ${ground}; color: ${MINT}; font: ${side * leaf}px/1 icons }
-    </style><body>&#${glyphs.leaf};`);
+        background: ${background}; color: ${MINT}; font: ${side * leaf}px/1 icons }
+    </style><body>&#${icons.leaf};`);
     await page.evaluate(() => document.fonts.ready);
     await page.screenshot({ path: inRoot(file), omitBackground: true });
   }

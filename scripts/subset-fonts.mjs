@@ -1,5 +1,5 @@
 // Cuts the app's fonts down to what it draws. To use another icon, add its Ionicons name as a key
-// of constants/glyphs.json and run this: it fills in the code point.
+// of constants/icons.json and run this: it fills in the code point.
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 
@@ -39,10 +39,10 @@ await cut(`${INTER}/700Bold/Inter_700Bold.ttf`, 'Inter-Bold.ttf', letters, featu
 await copyFile(at(`${INTER}/LICENSE_FONT`), at('assets/fonts/Inter-LICENSE.txt'));
 
 const allIcons = await readJson(`${ICONS}/glyphmaps/Ionicons.json`);
-const names = Object.keys(await readJson('constants/glyphs.json')).sort();
+const names = Object.keys(await readJson('constants/icons.json')).sort();
 const unknown = names.filter((name) => !(name in allIcons));
 if (unknown.length) throw new Error(`Ionicons has no icon called ${unknown.join(', ')}`);
 
-const glyphs = Object.fromEntries(names.map((name) => [name, allIcons[name]]));
-await writeFile(at('constants/glyphs.json'), `${JSON.stringify(glyphs, null, 2)}\n`);
-await cut(`${ICONS}/Fonts/Ionicons.ttf`, 'Ionicons.ttf', Object.values(glyphs), []);
+const icons = Object.fromEntries(names.map((name) => [name, allIcons[name]]));
+await writeFile(at('constants/icons.json'), `${JSON.stringify(icons, null, 2)}\n`);
+await cut(`${ICONS}/Fonts/Ionicons.ttf`, 'Ionicons.ttf', Object.values(icons), []);

@@ -6,12 +6,12 @@ import { smsSender } from './auth/sms.js';
 import { clubRoutes } from './clubs/routes.js';
 import { openDatabase } from './db/open.js';
 import { acceptJsonBodies } from './http/bodies.js';
-import { sendError } from './http/errors.js';
+import { sendError } from './http/error-handler.js';
 import { VALIDATION } from './http/fields.js';
 import { healthRoute } from './http/health.js';
+import { HttpError } from './http/http-error.js';
 import { LOG_OPTIONS } from './http/logging.js';
 import { errorRecord } from './http/records.js';
-import { Refusal } from './http/refusal.js';
 import { secureResponses } from './http/security.js';
 import { serveWebApp } from './http/web-app.js';
 import { memberRoutes } from './members/routes.js';
@@ -50,7 +50,8 @@ export async function buildApp(config, options = {}) {
   const database = await openDatabase(config);
   const app = Fastify({
     logger: logger !== false && { ...LOG_OPTIONS, ...logger },
-    // Nothing is logged for a call that goes well, so none needs a logger of its own.
+    // Fastify would create a logger for each request. Successful calls log nothing, so all share
+    // one.
     childLoggerFactory: (shared) => shared,
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.bodyBytes,
@@ -65,7 +66,7 @@ export async function buildApp(config, options = {}) {
   app.decorate('publicUrl', () => config.publicUrl ?? listeningUrl(app));
   app.addSchema(errorRecord);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
+  app.setNotFoundHandler((request, reply) => sendError(new HttpError('not_found'), request, reply));
   acceptJsonBodies(app);
   await prepare?.(app);
   await secureResponses(app, config);

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import envSchema from 'env-schema';
 import { Webhook } from 'standardwebhooks';
-import { PlainError } from './plain-error.js';
+import { SetupError } from './setup-error.js';
 
 const PACKAGE_ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -40,7 +40,7 @@ export const SETTINGS = {
 };
 
 // The message never repeats the value, which may hold a password.
-const badSetting = (name) => new PlainError(`${name} must be ${SETTINGS[name].description}.`);
+const badSetting = (name) => new SetupError(`${name} must be ${SETTINGS[name].description}.`);
 
 function webAddress(value) {
   const url = new URL(value);
@@ -104,20 +104,20 @@ function readSettings(env) {
 
 function smsGateway({ SMS_URL: url, SMS_BODY: body, SMS_HEADERS: headers }) {
   if (!url) {
-    if (body || headers) throw new PlainError('SMS_BODY and SMS_HEADERS need SMS_URL.');
+    if (body || headers) throw new SetupError('SMS_BODY and SMS_HEADERS need SMS_URL.');
     return null;
   }
   const missing = ['{to}', '{text}'].find((slot) => !`${url} ${body}`.includes(slot));
-  if (missing) throw new PlainError(`SMS_URL or SMS_BODY must hold ${missing}.`);
+  if (missing) throw new SetupError(`SMS_URL or SMS_BODY must hold ${missing}.`);
   return { url, body, headers };
 }
 
 function payments({ PAYMENT_URL: url, PAYMENT_WEBHOOK_SECRET: secret, TEST_CARDS: testCards }) {
   if (url && testCards) {
-    throw new PlainError('PAYMENT_URL cannot be used with TEST_CARDS, which gives visits away.');
+    throw new SetupError('PAYMENT_URL cannot be used with TEST_CARDS, which gives visits away.');
   }
   if (url && !secret) {
-    throw new PlainError('PAYMENT_URL needs PAYMENT_WEBHOOK_SECRET, or no payment is credited.');
+    throw new SetupError('PAYMENT_URL needs PAYMENT_WEBHOOK_SECRET, or no payment is credited.');
   }
   return { url, secret, testCards };
 }

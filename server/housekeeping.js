@@ -8,7 +8,7 @@ import { forgetOldAttempts } from './visits/attempts.js';
 import { midnightSweeper } from './visits/midnight.js';
 
 /** No answer depends on these having run, and any number of servers may run them at once. */
-export function chores(database, { databaseUrl, dataDir }) {
+export function housekeepingJobs(database, { databaseUrl, dataDir }) {
   const inTransaction = (work) => () => database.write(work);
   return [
     ['Closing visits at midnight', MINUTE, midnightSweeper(database)],
@@ -26,7 +26,7 @@ export function chores(database, { databaseUrl, dataDir }) {
 export function startHousekeeping({ database, log }, config) {
   const stopping = new AbortController();
   const { signal } = stopping;
-  const loops = chores(database, config).map(async ({ name, every, run }) => {
+  const loops = housekeepingJobs(database, config).map(async ({ name, every, run }) => {
     while (!signal.aborted) {
       await run(signal).catch((error) => {
         if (!signal.aborted) log.error({ err: error }, `${name} failed, and will be tried again.`);

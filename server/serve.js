@@ -3,7 +3,7 @@ import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { buildApp, listeningUrl } from './app.js';
 import { startHousekeeping } from './housekeeping.js';
-import { PlainError } from './plain-error.js';
+import { SetupError } from './setup-error.js';
 import { SECOND } from './time.js';
 
 // Longer than the slowest call, which is one that waits for the SMS gateway.
@@ -30,9 +30,9 @@ async function open(config) {
   try {
     return await buildApp(config);
   } catch (error) {
-    if (error instanceof PlainError) throw error;
+    if (error instanceof SetupError) throw error;
     const place = config.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${config.dataDir})`;
-    throw new PlainError(`Cannot open the database ${place}: ${error.message || error.code}`);
+    throw new SetupError(`Cannot open the database ${place}: ${error.message || error.code}`);
   }
 }
 
@@ -46,7 +46,7 @@ export async function serve(config, { beforeListening } = {}) {
     await app.close();
     const place = `HOST ${config.host}, PORT ${config.port}`;
     const reason = error.code === 'EADDRINUSE' ? 'the port is in use' : error.message;
-    throw new PlainError(`Cannot listen on ${place}: ${reason}.`);
+    throw new SetupError(`Cannot listen on ${place}: ${reason}.`);
   }
 
   const stopHousekeeping = startHousekeeping(app, config);

@@ -1,19 +1,22 @@
 import { selectClub } from '../redux/slices/club';
 import { kioskUnlocked, operatorModeChosen } from '../redux/slices/lock';
 import { persistor, store } from '../redux/store';
+import { ApiError } from './api/ApiError';
 import { postCode, postCodeRequest, postSignOut } from './api/authCalls';
-import { CallFailure } from './api/CallFailure';
-import { ignoreCallFailure } from './background';
+import { ignoreApiError } from './background';
 import { secretsOf, showClub } from './clubSettings';
 import { drainOutbox } from './offline/delivery';
 import { currentSession, forgetSession, updateSession } from './session';
 
 const isKiosk = () => store.getState().lock.mode === 'kiosk';
 
-const notThisClub = () => new CallFailure('refused', { reply: { error: 'not_this_club' } });
+const notThisClub = () => new ApiError('refused', { reply: { error: 'not_this_club' } });
 
-/** A device that is offline keeps no copy of the token, so nobody is left to use it. */
-const revoke = (refreshToken) => refreshToken && postSignOut(refreshToken).catch(ignoreCallFailure);
+/**
+ * Asks the server to end a session, and carries on if the server cannot be told. That is safe: the
+ * caller erases the only copy of the token.
+ */
+const revoke = (refreshToken) => refreshToken && postSignOut(refreshToken).catch(ignoreApiError);
 
 /** A kiosk sends a code to its own operator only; any other number is `not_this_club`. */
 export async function sendSecurityCode(phoneE164) {
@@ -22,7 +25,10 @@ export async function sendSecurityCode(phoneE164) {
   await postCodeRequest(phoneE164);
 }
 
-/** A kiosk that has lost its keychain no longer knows the number, but may still know its club. */
+/**
+ * Whether this operator may unlock the kiosk. The number that signed it in decides. If the keychain
+ * has lost that number, the operator must own the club that the kiosk last showed.
+ */
 function ownsThisKiosk(operator, club) {
   const { operatorPhone, clubId } = currentSession();
   if (operatorPhone) return operatorPhone === operator.phoneE164;
@@ -50,9 +56,12 @@ export async function signInWithCode(phoneE164, code) {
   store.dispatch(kioskUnlocked());
 }
 
-/** Whatever the outbox could not deliver stays in it until that club signs in here again. */
+/**
+ * Signs this device out. Outbox entries that cannot be sent now are kept, and go out when the same
+ * club signs in here again.
+ */
 export async function signOutOfDevice() {
-  if (store.getState().link.online) await drainOutbox();
+  if (store.getState().connection.online) await drainOutbox();
   revoke(currentSession().refreshToken);
   await forgetSession();
   store.dispatch(operatorModeChosen());

@@ -1,12 +1,12 @@
 import { TIMING } from '../constants/timing';
-import { reachabilityFound } from '../redux/slices/link';
+import { reachabilityFound } from '../redux/slices/connection';
 import { store } from '../redux/store';
-import { withinBudget } from './api/budget';
-import { CallFailure } from './api/CallFailure';
+import { ApiError } from './api/ApiError';
+import { withTimeout } from './api/timeout';
 import { postCheckIn } from './api/visitCalls';
 import { newId } from './device/ids';
 import { hurryWithdrawals, withdraw } from './offline/delivery';
-import { putInOutbox, strikeFromOutbox } from './offline/outbox';
+import { addToOutbox, removeFromOutbox } from './offline/outbox';
 import { currentSession } from './session';
 
 /**
@@ -18,13 +18,14 @@ export async function attemptCheckIn(phoneE164, signal) {
   const { clubId } = currentSession();
   const attempt = { kind: 'attempt', id: newId(), clubId };
   try {
-    const reply = await withinBudget(TIMING.callBudget, signal, async (budget) => {
-      await Promise.all([putInOutbox(attempt), hurryWithdrawals(budget)]);
-      return postCheckIn({ phoneE164, attemptId: attempt.id }, { clubId, signal: budget });
+    const reply = await withTimeout(TIMING.requestTimeout, signal, async (timeoutSignal) => {
+      await Promise.all([addToOutbox(attempt), hurryWithdrawals(timeoutSignal)]);
+      return postCheckIn({ phoneE164, attemptId: attempt.id }, { clubId, signal: timeoutSignal });
     });
-    // Another browser tab, starting up, may have taken the attempt for an abandoned one.
-    if (!(await strikeFromOutbox(attempt))) throw new CallFailure('server');
-    if (signal?.aborted) throw new CallFailure('cancelled');
+    // A browser tab that starts up withdraws every attempt in the outbox. If one has withdrawn this
+    // attempt, the visit is being given back, so the member must not be greeted.
+    if (!(await removeFromOutbox(attempt))) throw new ApiError('server');
+    if (signal?.aborted) throw new ApiError('cancelled');
     return reply;
   } catch (failure) {
     if (failure.kind === 'unreachable') store.dispatch(reachabilityFound(false));

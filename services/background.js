@@ -1,27 +1,27 @@
-import { CallFailure } from './api/CallFailure';
+import { ApiError } from './api/ApiError';
 import { reportCrash } from './device/crashReports';
 
-/** For work that nobody waits on: a failed call is ordinary, and anything else is a bug. */
-export function ignoreCallFailure(error) {
-  if (!(error instanceof CallFailure)) reportCrash(error);
+/** An error handler that reports bugs as crashes, and ignores failed calls, which are routine. */
+export function ignoreApiError(error) {
+  if (!(error instanceof ApiError)) reportCrash(error);
 }
 
 /**
- * Runs `task` now and again `gapMs()` after each run ends, so runs never overlap. `hurry` brings
- * the next run forward.
+ * Runs `task` now, and again `intervalMs()` after each run ends, so runs never overlap. `runNow`
+ * starts the next run early.
  */
-export function keepRepeating(task, gapMs) {
+export function startPolling(task, intervalMs) {
   let timer;
   let phase = 'waiting';
 
-  async function hurry() {
+  async function runNow() {
     if (phase === 'running') phase = 'wanted again';
     if (phase !== 'waiting') return;
     clearTimeout(timer);
     phase = 'running';
-    await task().catch(ignoreCallFailure);
+    await task().catch(ignoreApiError);
     if (phase === 'stopped') return;
-    timer = setTimeout(hurry, phase === 'wanted again' ? 0 : gapMs());
+    timer = setTimeout(runNow, phase === 'wanted again' ? 0 : intervalMs());
     phase = 'waiting';
   }
 
@@ -30,6 +30,6 @@ export function keepRepeating(task, gapMs) {
     clearTimeout(timer);
   }
 
-  hurry();
-  return { hurry, stop };
+  runNow();
+  return { runNow, stop };
 }

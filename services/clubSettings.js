@@ -5,7 +5,7 @@ import { getClub, putClub } from './api/clubCalls';
 import { setCrashClub } from './device/crashReports';
 import { amendSession, currentSession } from './session';
 
-/** Puts a club, or none, in the store. Another club's members never stay on the list. */
+/** Puts a club, or null, in the store. If the club differs, the last club's list is cleared. */
 export function showClub(club) {
   const { kioskPinHash, ...settings } = club ?? {};
   if (settings.id !== selectClub(store.getState())?.id) store.dispatch(rosterCleared());

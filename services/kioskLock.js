@@ -1,7 +1,7 @@
 import { pinMatches, pinWaitMs } from '../domain/pin.js';
 import { kioskLocked, kioskUnlocked, pinRefused } from '../redux/slices/lock';
 import { persistor, readStoredMode, store } from '../redux/store';
-import { trueNow } from './clock';
+import { serverNow } from './clock';
 import { currentSession } from './session';
 
 export const hasPin = () => currentSession().pinHash !== null;
@@ -14,23 +14,29 @@ export function lockKiosk() {
 
 export const relockIfKiosk = () => store.getState().lock.mode === 'kiosk' && lockKiosk();
 
-/** A browser tab left on the operator's side follows another tab that started the kiosk. */
+/**
+ * Another browser tab may have started the kiosk. If so, this tab locks too, so that it does not
+ * leave the operator's screens open.
+ */
 export async function followStoredMode() {
   const mode = await readStoredMode().catch(() => null);
   if (mode === 'kiosk' && store.getState().lock.mode !== 'kiosk') await lockKiosk();
 }
 
-/** A clock that is set back cannot stretch the wait, since distance either way counts. */
+/**
+ * How long the PIN prompt still refuses tries. Setting the clock back would lengthen the wait, so
+ * time counts as passed in either direction.
+ */
 export function pinWaitLeftMs() {
   const { wrongPins, lastWrongPinAt } = store.getState().lock;
-  return Math.max(0, pinWaitMs(wrongPins) - Math.abs(trueNow() - lastWrongPinAt));
+  return Math.max(0, pinWaitMs(wrongPins) - Math.abs(serverNow() - lastWrongPinAt));
 }
 
 /** Checks the PIN on the tablet itself, so it works offline. */
 export function unlockWithPin(pin) {
   if (pinWaitLeftMs() > 0) return false;
   const isRight = pinMatches(pin, currentSession().pinHash);
-  store.dispatch(isRight ? kioskUnlocked() : pinRefused(trueNow()));
+  store.dispatch(isRight ? kioskUnlocked() : pinRefused(serverNow()));
   persistor.flush();
   return isRight;
 }

@@ -2,14 +2,14 @@ import { dayEndsAt } from '../domain/calendar.js';
 import { selectClub } from '../redux/slices/club';
 import { memberArrived, membersLeft, rosterReceived } from '../redux/slices/roster';
 import { persistor, store } from '../redux/store';
-import { shared } from '../utils/oneAtATime';
+import { singleFlight } from '../utils/concurrency';
 import { getOpenVisits } from './api/visitCalls';
-import { trueNow } from './clock';
+import { serverNow } from './clock';
 import { drainOutbox } from './offline/delivery';
-import { putInOutbox } from './offline/outbox';
+import { addToOutbox } from './offline/outbox';
 import { currentSession } from './session';
 
-export const refreshRoster = shared(async () => {
+export const refreshRoster = singleFlight(async () => {
   const { etag, arrivals } = store.getState().roster;
   const reply = await getOpenVisits(etag);
   if (reply) store.dispatch(rosterReceived({ ...reply, arrivals }));
@@ -22,15 +22,16 @@ export function addToRoster({ visitId: id, firstName, lastInitial, localDate: da
   const endsAt =
     date === state.roster.date || !club
       ? state.roster.endsAt
-      : +dayEndsAt(trueNow(), club.timeZone);
+      : +dayEndsAt(serverNow(), club.timeZone);
   store.dispatch(memberArrived({ visit: { id, firstName, lastInitial }, date, endsAt }));
 }
 
 /** Resolves once the tap is on disk. It reaches the server now or on reconnect. */
 export async function signOutVisit(id) {
-  const at = new Date(trueNow()).toISOString();
-  await putInOutbox({ kind: 'signOut', id, clubId: currentSession().clubId, at });
+  const at = new Date(serverNow()).toISOString();
+  await addToOutbox({ kind: 'signOut', id, clubId: currentSession().clubId, at });
   store.dispatch(membersLeft([id]));
-  // The list is saved before the outbox lets go of the tap, so a power cut cannot lose both.
+  // The outbox drops a sign-out once it is sent. The list is saved first, or a power cut could
+  // bring the name back.
   persistor.flush().then(drainOutbox);
 }

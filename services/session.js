@@ -1,7 +1,7 @@
 import { TIMING } from '../constants/timing';
-import { sessionChanged } from '../redux/slices/link';
+import { sessionChanged } from '../redux/slices/connection';
 import { store } from '../redux/store';
-import { inTurn } from '../utils/oneAtATime';
+import { serialQueue } from '../utils/concurrency';
 import { readJson } from '../utils/readJson';
 import { reportCrash } from './device/crashReports';
 import { readSecret, writeSecret } from './device/secrets';
@@ -13,26 +13,29 @@ import { readSecret, writeSecret } from './device/secrets';
 const FIELDS = ['token', 'refreshToken', 'clubId', 'operatorPhone', 'pinHash'];
 const SECRET_NAME = 'session';
 
-const keychainTurn = inTurn();
-let session = soundFields(null);
+const keychainQueue = serialQueue();
+let session = validFields(null);
 let nextRead;
 
-function soundFields(record) {
+function validFields(record) {
   return Object.fromEntries(
     FIELDS.map((name) => [name, typeof record?.[name] === 'string' ? record[name] : null]),
   );
 }
 
 function adopt(record) {
-  session = soundFields(record);
+  session = validFields(record);
   store.dispatch(sessionChanged(Boolean(session.token && session.refreshToken)));
 }
 
 export const currentSession = () => session;
 
-/** A keychain that cannot be read, as just after a reboot, counts as no session until it can. */
+/**
+ * Reads the session from the keychain. That can fail just after a reboot, so the device counts as
+ * signed out and tries again.
+ */
 export const restoreSession = () =>
-  keychainTurn(async () => {
+  keychainQueue(async () => {
     try {
       adopt(readJson(await readSecret(SECRET_NAME)));
     } catch {
@@ -43,7 +46,7 @@ export const restoreSession = () =>
 const save = (record) => writeSecret(SECRET_NAME, JSON.stringify(record));
 
 export const updateSession = (changes) =>
-  keychainTurn(async () => {
+  keychainQueue(async () => {
     const record = { ...session, ...changes };
     await save(record);
     clearTimeout(nextRead);
@@ -51,11 +54,12 @@ export const updateSession = (changes) =>
   });
 
 /**
- * Takes in what the server said to the session of `refreshToken`, and resolves to whether that is
- * still this device's session. It holds even if the keychain fails, as the server will say it again.
+ * Applies changes from a server reply, unless the device has since left the session of
+ * `refreshToken`. It resolves to whether they were applied. A failed keychain write is only
+ * reported, because the server will send the same values again.
  */
 export const amendSession = (refreshToken, changes) =>
-  keychainTurn(async () => {
+  keychainQueue(async () => {
     if (session.refreshToken !== refreshToken) return false;
     if (Object.entries(changes).some(([name, value]) => session[name] !== value)) {
       adopt({ ...session, ...changes });
@@ -64,4 +68,4 @@ export const amendSession = (refreshToken, changes) =>
     return true;
   });
 
-export const forgetSession = () => updateSession(soundFields(null));
+export const forgetSession = () => updateSession(validFields(null));

@@ -8,7 +8,8 @@ import { currentSession, restoreSession } from './session';
 
 async function recoverOutbox() {
   await abandonAttempts();
-  // The outbox is written before the list is, so it may know of a tap that the list does not.
+  // A power cut can fall between storing a sign-out and saving the list, so the list is corrected
+  // from the outbox.
   const signOuts = (await readOutbox()).filter(({ kind }) => kind === 'signOut');
   store.dispatch(membersLeft(signOuts.map(({ id }) => id)));
 }
@@ -19,7 +20,8 @@ export async function restoreDevice() {
   await Promise.all([restoreSession(), recoverOutbox().catch(reportCrash)]);
   const club = selectClub(store.getState());
   setCrashClub(club?.id);
-  // A device that has been in use but has lost its mode may be a kiosk, so it becomes one.
+  // If the stored mode was damaged, this device may have been a kiosk. Locking it is the safe
+  // guess.
   const hasBeenUsed = club || Object.values(currentSession()).some(Boolean);
   if (store.getState().lock.mode === null && hasBeenUsed) lockKiosk();
 }

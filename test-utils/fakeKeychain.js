@@ -14,5 +14,3 @@ export const setGenericPassword = jest.fn(async (username, password, { service }
 export const getGenericPassword = jest.fn(
   async ({ service }) => entries.has(service) && { service, password: entries.get(service) },
 );
-
-export const resetGenericPassword = jest.fn(async ({ service }) => entries.delete(service));

@@ -56,7 +56,7 @@ export function newTablet(server, { storage = {}, keychain = {} } = {}) {
           keychainRead(service).then((password) => password !== undefined && { password }),
         setGenericPassword: (_name, password, { service }) => keychainWrite(service, password),
       }));
-      const adapter = new MockAdapter(require('../services/api/exchange').http);
+      const adapter = new MockAdapter(require('../services/api/http').http);
       adapter.onAny().reply(async (config) => {
         await whileOn();
         const carried = tablet.network.carry(requestOf(config));

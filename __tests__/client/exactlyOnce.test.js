@@ -63,7 +63,7 @@ test.each([
   ['a copy of the request arrives at once', FATE.duplicated(0)],
   ['a copy of the request arrives later', FATE.duplicated(20 * SECOND)],
   ['the reply comes just in time', FATE.slowReply(9999)],
-])('it is Welcome and one visit when %s', async (_case, fate) => {
+])('it is a greeting and one visit when %s', async (_case, fate) => {
   tablet.network.plan(CHECK_IN, fate);
   expect(await tryPad()).toMatchObject({ outcome: 'ok', firstName: 'Ana', visitsLeft: 4 });
   await expectInTheEnd(ONE_SPENT);
@@ -80,7 +80,7 @@ test('a body that never ends is aborted at 10 s, which cover the refresh and the
   await expectInTheEnd(UNTOUCHED);
 });
 
-test('an immediate retry gets Welcome, and spends one visit', async () => {
+test('an immediate retry gets the greeting, and spends one visit', async () => {
   await loseReplyAndNetwork();
   expect(await tryPad()).toMatchObject({ outcome: 'ok', visitsLeft: 4 });
   await expectInTheEnd(ONE_SPENT);
@@ -98,7 +98,7 @@ test('a retry that overtakes the withdrawal keeps its visit, and waits 2 s at mo
 test.each([
   ['at once', 0],
   ['the next day', DAY],
-])('a last visit lost this way gives Welcome, not Renewal, %s', async (_when, later) => {
+])('a last visit lost this way gives the greeting, not Renewal, %s', async (_when, later) => {
   const bea = await club.addMember({ firstName: 'Bea', visitsRemaining: 1 });
   await loseReplyAndNetwork(bea);
   jumpTo(Date.now() + later);
@@ -141,7 +141,7 @@ describe('while the reply is on its way', () => {
   });
 });
 
-test('a restart just after Welcome keeps the visit', async () => {
+test('a restart just after the greeting keeps the visit', async () => {
   await tryPad();
   client = await tablet.launch();
   await expectInTheEnd(ONE_SPENT);

@@ -119,7 +119,7 @@ test('the queue survives the kiosk being signed out and in again', async () => {
   await tap(ana);
   await reconnect();
   client = await tablet.launch();
-  expect([client.state().link.signedIn, await statusOf(ana)]).toEqual([false, 'open']);
+  expect([client.state().connection.hasSession, await statusOf(ana)]).toEqual([false, 'open']);
 
   await finish(signInAs(client, club));
   await reconnect();

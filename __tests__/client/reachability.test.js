@@ -17,7 +17,7 @@ beforeEach(async () => {
   await pass(SECOND);
 });
 
-const isOnline = () => client.state().link.online;
+const isOnline = () => client.state().connection.online;
 
 test.each([
   ['goes silent', FATE.requestLost],

@@ -26,8 +26,8 @@ beforeEach(async () => {
   ({ tablet, client } = await kioskTablet(club));
 });
 
-const isSignedIn = () => client.state().link.signedIn;
-const expectWelcome = async () => expect((await finish(submit(client, ana))).outcome).toBe('ok');
+const isSignedIn = () => client.state().connection.hasSession;
+const expectGreeting = async () => expect((await finish(submit(client, ana))).outcome).toBe('ok');
 
 describe('once the token has expired', () => {
   beforeEach(() => jumpTo(Date.now() + 2 * HOUR));
@@ -50,16 +50,16 @@ describe('once the token has expired', () => {
     ['a proxy’s 401 in JSON', () => ({ status: 401, data: { error: 'denied', message: 'No' } })],
   ])('%s to the refresh does not sign the kiosk out', async (_case, fate) => {
     tablet.network.plan(REFRESH, fate, fate);
-    await expect(finish(client.refreshClub())).rejects.toMatchObject({ name: 'CallFailure' });
+    await expect(finish(client.refreshClub())).rejects.toMatchObject({ name: 'ApiError' });
     tablet.network.recover();
     client = await tablet.launch();
     expect(isSignedIn()).toBe(true);
-    await expectWelcome();
+    await expectGreeting();
   });
 
   test('a keychain that takes no writes does not stop check-ins', async () => {
     tablet.beforeDisk = (_operation, key) => key in tablet.keychain && Promise.reject(new Error());
-    await expectWelcome();
+    await expectGreeting();
   });
 });
 
@@ -69,7 +69,7 @@ test.each([
 ])('it is still signed in after 45 days, %s', async (_case, days) => {
   for (let day = 0; day < 45; day += days) {
     jumpTo(Date.now() + days * DAY);
-    await expectWelcome();
+    await expectGreeting();
   }
   expect(await club.accountOf(ana)).toEqual({ balance: 100 - 45 / days, visits: 45 / days });
 });
@@ -80,15 +80,15 @@ test('a keychain that cannot be read at launch is tried again', async () => {
   expect([client.side(), isSignedIn()]).toEqual(['kiosk', false]);
   tablet.beforeDisk = () => {};
   await pass(10 * SECOND);
-  await expectWelcome();
+  await expectGreeting();
 });
 
 test('signing in again is not undone by a call that was made under the old session', async () => {
   tablet.beforeDisk = (_operation, key) => key in tablet.keychain && sleep(SECOND);
   await club.ask('POST', '/auth/signout', client.currentSession());
-  const signedIn = signInAs(client, club);
+  const hasSession = signInAs(client, club);
   await pass(100);
-  await finish(Promise.allSettled([signedIn, client.refreshClub()]));
+  await finish(Promise.allSettled([hasSession, client.refreshClub()]));
   await pass(5 * SECOND);
   expect(client.side()).toBe('operator');
 });
@@ -96,7 +96,7 @@ test('signing in again is not undone by a call that was made under the old sessi
 describe('once the server has ended the session', () => {
   beforeEach(async () => {
     await club.ask('POST', '/auth/signout', client.currentSession());
-    expect(await finish(submit(client, ana))).toEqual({ failure: 'signedOut' });
+    expect(await finish(submit(client, ana))).toEqual({ failure: 'noSession' });
   });
 
   test('the kiosk stays locked, even to the PIN, until its operator signs in', async () => {

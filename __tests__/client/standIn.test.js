@@ -6,7 +6,7 @@ import { newStandIn } from '../../test-utils/standIn';
 import { DAY, jumpTo, MINUTE, startClock } from '../../test-utils/virtualTime';
 
 const real = realServerForEachTest();
-const refusalOf = ({ status, data }) => [status, data.error];
+const errorOf = ({ status, data }) => [status, data.error];
 
 describe.each([
   ['the stand-in', newStandIn],
@@ -24,7 +24,7 @@ describe.each([
     const post = (url, data) => server.answer({ method: 'POST', url, data });
     const newcomer = await signInOperator(server);
     expect(newcomer.session.club).toBeNull();
-    expect(refusalOf(await newcomer.call('GET', '/club'))).toEqual([404, 'no_club']);
+    expect(errorOf(await newcomer.call('GET', '/club'))).toEqual([404, 'no_club']);
     expect(club.settings).toMatchObject({ region: 'US', defaultWeeklyGoal: 3, idleTimeoutSec: 30 });
     expect(pinMatches(PIN, club.settings.kioskPinHash)).toBe(true);
 
@@ -37,8 +37,8 @@ describe.each([
     expect(statuses).toEqual([401, 401, 401, 401, 429]);
 
     await post('/auth/signout', club.session);
-    expect(refusalOf(await club.call('GET', '/club'))).toEqual([401, 'unauthorized']);
-    expect(refusalOf(await post('/auth/refresh', club.session))).toEqual([401, 'session_expired']);
+    expect(errorOf(await club.call('GET', '/club'))).toEqual([401, 'unauthorized']);
+    expect(errorOf(await post('/auth/refresh', club.session))).toEqual([401, 'session_expired']);
   });
 
   test('keeps members: search, pages, a taken number, a stale balance, deletion', async () => {
@@ -50,7 +50,7 @@ describe.each([
     expect(await list(`cursor=${nextCursor}`)).toEqual({ members: [zoe], nextCursor: null });
     expect((await list('search=zoe')).members).toEqual([zoe]);
 
-    const edit = async (data) => refusalOf(await club.call('PUT', `/members/${ana.id}`, data));
+    const edit = async (data) => errorOf(await club.call('PUT', `/members/${ana.id}`, data));
     expect(await edit({ phoneE164: zoe.phoneE164 })).toEqual([409, 'phone_taken']);
     await club.checkIn(ana);
     const stale = { visitsRemaining: 9, expected: { visitsRemaining: 5, expiresOn: null } };

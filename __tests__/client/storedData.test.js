@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { formatPrice } from '../../domain/money.js';
 import { FATE } from '../../test-utils/network';
-import { anyDamage, damaged } from '../../test-utils/storeDamage';
 import { PIN } from '../../test-utils/sampleClub';
 import { newStandIn } from '../../test-utils/standIn';
+import { anyDamage, damaged } from '../../test-utils/storeDamage';
 import { newTablet } from '../../test-utils/tablet';
 import { finish, pass, SECOND, startClock } from '../../test-utils/virtualTime';
 import FORMAT_1 from '../fixtures/tablet-format-1.json';
@@ -21,7 +21,7 @@ describe('a tablet last used with the first release', () => {
   });
 
   test('opens as the same kiosk, with its club, list and clock', () => {
-    expect([client.side(), client.state().link.signedIn]).toEqual(['kiosk', true]);
+    expect([client.side(), client.state().connection.hasSession]).toEqual(['kiosk', true]);
     expect(client.state().club.settings).toMatchObject({
       id: CLUB_ID,
       name: 'Sunrise Nutrition',
@@ -33,7 +33,7 @@ describe('a tablet last used with the first release', () => {
     });
     expect(client.names()).toEqual(['Bea', 'Zoë']);
     expect(client.state().roster.endsAt).toBe(Date.parse('2027-01-07T06:00:00.000Z'));
-    expect(client.trueNow()).toBe(Date.parse('2027-01-06T15:02:40.000Z'));
+    expect(client.serverNow()).toBe(Date.parse('2027-01-06T15:02:40.000Z'));
     expect(client.currentSession()).toMatchObject({
       refreshToken: '48c73f17-a09a-4137-9217-73268c15f423',
       operatorPhone: '+15552000001',
@@ -71,7 +71,7 @@ test('damage to any stored value leaves a locked kiosk whose state is sound', as
     client.unlockWithPin('1234');
     expect(client.side()).toBe('kiosk');
 
-    expect(typeof client.trueNow()).toBe('number');
+    expect(typeof client.serverNow()).toBe('number');
     expect(client.pinWaitLeftMs()).toBeLessThanOrEqual(60 * 60 * SECOND);
     expect(client.names()).toEqual(client.names().map(String));
     const { settings } = client.state().club;

@@ -1,11 +1,11 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, selectionAsync } from 'expo-haptics';
-import { feelKey, feelOutcome, playChime } from '../../services/device/feedback';
+import { keyHaptic, outcomeHaptic, playChime } from '../../services/device/feedback';
 
 test('a key and each outcome have their own feel', async () => {
-  await feelKey();
-  await feelOutcome('success');
-  await feelOutcome('warning');
+  await keyHaptic();
+  await outcomeHaptic('success');
+  await outcomeHaptic('warning');
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
   expect(notificationAsync.mock.calls).toEqual([['success'], ['warning']]);
@@ -32,6 +32,6 @@ test('a tablet with no motor or no speaker carries on', async () => {
   notificationAsync.mockRejectedValueOnce(new Error('Not available'));
   createAudioPlayer().play.mockImplementationOnce(broken);
 
-  const results = await Promise.all([feelKey(), feelOutcome('success'), playChime()]);
+  const results = await Promise.all([keyHaptic(), outcomeHaptic('success'), playChime()]);
   expect(results).toEqual([false, false, false]);
 });

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { AppState, BackHandler, Platform } from 'react-native';
-import { trapBack } from '../../services/device/backGuard';
+import { interceptBack } from '../../services/device/backGuard';
 import { hideSystemBars } from '../../services/device/systemBars';
 import { holdScreenAwake, wakeLockProblem } from '../../services/device/wakeLock';
 import { listenersOf } from '../../test-utils/systemEvents';
@@ -41,7 +41,7 @@ describe('the screen', () => {
 test('Back goes to the kiosk and not to the system, until released', () => {
   const listeners = listenersOf(BackHandler);
   const onBack = jest.fn();
-  const release = trapBack(onBack);
+  const release = interceptBack(onBack);
 
   expect([...listeners].map((listener) => listener())).toEqual([true]);
   expect(onBack).toHaveBeenCalledTimes(1);

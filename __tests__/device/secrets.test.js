@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
-import { eraseSecret, readSecret, writeSecret } from '../../services/device/secrets';
+import { readSecret, writeSecret } from '../../services/device/secrets';
 
-test('secrets are kept apart by name, and erased one at a time', async () => {
+test('secrets are kept apart by name, and one that was never written is null', async () => {
   await writeSecret('token', 'one');
   await writeSecret('pin', 'two');
-  await eraseSecret('token');
 
-  expect(await readSecret('token')).toBeNull();
+  expect(await readSecret('other')).toBeNull();
+  expect(await readSecret('token')).toBe('one');
   expect(await readSecret('pin')).toBe('two');
 });
 

@@ -1,38 +1,38 @@
-import { CORNER, GAP, THUMB_SIZE } from '../../constants/tokens';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
-import { Glyph } from './Glyph';
+import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppIcon } from './AppIcon';
+import { AppPressable } from './AppPressable';
+import { AppText, useTextSize } from './AppText';
 import { raisedSurface, tonedSurface } from './Panel';
 import { Spinner } from './Spinner';
-import { Tappable } from './Tappable';
-import { useTextSize, Words } from './Words';
 
-const useStyles = stylesFromLook((look) => ({
-  main: { backgroundColor: look.palette.brand },
-  plain: raisedSurface(look),
-  chosen: { ...tonedSurface(look, 'brand'), borderColor: look.palette.brand },
-  danger: tonedSurface(look, 'danger'),
+const useStyles = themedStyles((theme) => ({
+  main: { backgroundColor: theme.palette.brand },
+  plain: raisedSurface(theme),
+  chosen: { ...tonedSurface(theme, 'brand'), borderColor: theme.palette.brand },
+  danger: tonedSurface(theme, 'danger'),
   bare: {},
   button: {
-    minHeight: THUMB_SIZE,
-    paddingHorizontal: GAP.wide,
-    paddingVertical: GAP.tight,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: GAP.large,
+    paddingVertical: GAP.small,
     borderRadius: CORNER.field,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: GAP.snug,
+    gap: GAP.medium,
   },
   pill: {
     borderRadius: CORNER.round,
-    minHeight: Math.max(look.fit(64), THUMB_SIZE),
-    paddingHorizontal: look.fit(30),
+    minHeight: Math.max(theme.scale(64), MIN_TOUCH_SIZE),
+    paddingHorizontal: theme.scale(30),
   },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
 }));
 
-const inkOf = (variant, { onBrand, ink, brand, tones }) =>
-  ({ main: onBrand, plain: ink, chosen: brand, danger: tones.danger.ink, bare: brand })[variant];
+const textColorOf = (variant, { onBrand, text, brand, tones }) =>
+  ({ main: onBrand, plain: text, chosen: brand, danger: tones.danger.text, bare: brand })[variant];
 
 /**
  * `variant` is 'main', 'plain', 'chosen', 'danger' or 'bare'. A `pill` is the kiosk's larger,
@@ -43,7 +43,7 @@ export function Button({
   onPress,
   variant = 'main',
   pill,
-  as = pill ? 'cue' : 'strong',
+  as = pill ? 'label' : 'strong',
   icon,
   busy = false,
   disabled,
@@ -51,10 +51,10 @@ export function Button({
   ...rest
 }) {
   const styles = useStyles();
-  const color = inkOf(variant, useLook().palette);
+  const color = textColorOf(variant, useTheme().palette);
   const iconSize = useTextSize(as) * 1.15;
   return (
-    <Tappable
+    <AppPressable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
@@ -68,11 +68,11 @@ export function Button({
       ]}
       {...rest}
     >
-      {icon && <Glyph name={icon} size={iconSize} color={color} />}
-      <Words as={as} centred color={color} style={styles.label}>
+      {icon && <AppIcon name={icon} size={iconSize} color={color} />}
+      <AppText as={as} centred color={color} style={styles.label}>
         {label}
-      </Words>
+      </AppText>
       {busy && <Spinner color={color} size="small" />}
-    </Tappable>
+    </AppPressable>
   );
 }

@@ -1,21 +1,21 @@
 import { View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
-import { Glyph } from './Glyph';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppIcon } from './AppIcon';
+import { AppText, useTextSize } from './AppText';
 import { tonedSurface } from './Panel';
-import { useTextSize, Words } from './Words';
 
-const useStyles = stylesFromLook((look) => ({
-  brand: tonedSurface(look, 'brand'),
-  caution: tonedSurface(look, 'caution'),
-  danger: tonedSurface(look, 'danger'),
+const useStyles = themedStyles((theme) => ({
+  brand: tonedSurface(theme, 'brand'),
+  caution: tonedSurface(theme, 'caution'),
+  danger: tonedSurface(theme, 'danger'),
   callout: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP.snug,
+    gap: GAP.medium,
     paddingHorizontal: GAP.base,
-    paddingVertical: GAP.snug,
+    paddingVertical: GAP.medium,
     borderRadius: CORNER.field,
   },
   text: { flexShrink: 1 },
@@ -31,15 +31,15 @@ export function Callout({
   style,
 }) {
   const styles = useStyles();
-  const { ink } = useLook().palette.tones[tone];
+  const color = useTheme().palette.tones[tone].text;
   const iconSize = useTextSize(as) * 1.15;
   useAnnouncement(!quiet && text);
   return (
     <View role={quiet ? undefined : 'alert'} style={[styles[tone], styles.callout, style]}>
-      <Glyph name={icon} size={iconSize} color={ink} />
-      <Words as={as} color={ink} style={styles.text}>
+      <AppIcon name={icon} size={iconSize} color={color} />
+      <AppText as={as} color={color} style={styles.text}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }

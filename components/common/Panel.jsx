@@ -1,24 +1,24 @@
 import { View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
-import { stylesFromLook } from '../../hooks/useLook';
+import { themedStyles } from '../../hooks/useTheme';
 
 /** The raised surface of panels, keys and tiles. */
 export const raisedSurface = ({ palette }) => ({
   backgroundColor: palette.panel,
-  borderColor: palette.hairline,
+  borderColor: palette.border,
   borderWidth: 1,
   borderRadius: CORNER.panel,
-  boxShadow: palette.lift,
+  boxShadow: palette.shadow,
 });
 
 /** The surface of a status tone: 'brand', 'caution' or 'danger'. */
 export const tonedSurface = ({ palette }, tone) => ({
-  backgroundColor: palette.tones[tone].ground,
-  borderColor: palette.tones[tone].edge,
+  backgroundColor: palette.tones[tone].background,
+  borderColor: palette.tones[tone].border,
   borderWidth: 1,
 });
 
-const useStyles = stylesFromLook((look) => ({ panel: raisedSurface(look) }));
+const useStyles = themedStyles((theme) => ({ panel: raisedSurface(theme) }));
 
 export function Panel({ style, ...rest }) {
   return <View style={[useStyles().panel, style]} {...rest} />;

@@ -1,14 +1,14 @@
 import { ActivityIndicator } from 'react-native';
 import { TIMING } from '../../constants/timing';
-import { useLasted } from '../../hooks/useLasted';
-import { useLook } from '../../hooks/useLook';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useTexts } from '../../hooks/useTexts';
+import { useTheme } from '../../hooks/useTheme';
 
 /** Mount it for as long as a call runs. It shows only if the call is slow. */
 export function Spinner({ color, size = 'large', style }) {
   const t = useTexts();
-  const { palette } = useLook();
-  const isSlow = useLasted(true, TIMING.spinnerDelay);
+  const { palette } = useTheme();
+  const isSlow = useDelayedFlag(true, TIMING.spinnerDelay);
   return (
     isSlow && (
       <ActivityIndicator

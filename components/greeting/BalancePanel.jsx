@@ -1,14 +1,14 @@
 import { Text } from 'react-native';
-import { stylesFromLook } from '../../hooks/useLook';
+import { themedStyles } from '../../hooks/useTheme';
+import { AppText, textStyleOf } from '../common/AppText';
 import { Callout } from '../common/Callout';
 import { Panel } from '../common/Panel';
-import { textStyleOf, Words } from '../common/Words';
 
-const useStyles = stylesFromLook((look) => ({
+const useStyles = themedStyles((theme) => ({
   // One text holds both sizes, so that it is read as "4 visits left". Each line finds its own height.
-  phrase: { ...textStyleOf('lead', look), lineHeight: undefined },
-  count: { color: look.palette.brand },
-  notice: { marginTop: look.fit(6) },
+  phrase: { ...textStyleOf('subheading', theme), lineHeight: undefined },
+  count: { color: theme.palette.brand },
+  notice: { marginTop: theme.scale(6) },
 }));
 
 export function BalancePanel({ count, unit, expiry, notice, style }) {
@@ -16,15 +16,17 @@ export function BalancePanel({ count, unit, expiry, notice, style }) {
   return (
     <Panel style={style}>
       <Text allowFontScaling={false} style={styles.phrase}>
-        <Words as="figure" style={styles.count}>
+        <AppText as="bigNumber" style={styles.count}>
           {count}
-        </Words>
+        </AppText>
         {`\n${unit}`}
       </Text>
-      <Words as="aside" soft>
+      <AppText as="detail" soft>
         {expiry}
-      </Words>
-      {notice && <Callout quiet as="cue" icon="time-outline" text={notice} style={styles.notice} />}
+      </AppText>
+      {notice && (
+        <Callout quiet as="label" icon="time-outline" text={notice} style={styles.notice} />
+      )}
     </Panel>
   );
 }

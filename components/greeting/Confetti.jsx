@@ -2,32 +2,32 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, cubicBezier } from 'react-native-reanimated';
 import { CONFETTI_COLORS } from '../../constants/tokens';
-import { useLasted } from '../../hooks/useLasted';
-import { useLook } from '../../hooks/useLook';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
+import { useTheme } from '../../hooks/useTheme';
 
-const PUFFS = 6;
-const PIECES_IN_PUFF = 11;
-const PUFF_SHARE_OF_SCREEN = 0.42;
+const BURSTS = 6;
+const PIECES_IN_BURST = 11;
+const BURST_SHARE_OF_SCREEN = 0.42;
 const FLIGHT_MS = 3600;
-const VOLLEY_GAP_MS = 220;
+const BURST_INTERVAL_MS = 220;
 
 /** Evenly scattered numbers from 0 to 1, by multiples of an irrational. */
 const scatter = (index, seed) => (index * Math.sqrt(seed)) % 1;
 
 /**
- * A puff is shot from a lower corner, slows at the top and drifts down. It moves as one layer, so
- * its many pieces cost a cheap tablet only one animation. Lengths are shares of its own
- * size, which lets every screen use the same keyframes.
+ * A burst is shot from a lower corner, slows at the top and drifts down. It moves as one layer, so
+ * its many pieces cost a cheap tablet only one animation. Lengths are percentages of its own size,
+ * which lets every screen use the same keyframes.
  */
-function puff(index) {
+function burst(index) {
   const side = index % 2 ? -1 : 1;
   const across = side * (10 + 130 * scatter(index + 1, 2));
   const up = -(170 + 90 * scatter(index + 1, 3));
-  const at = (x, y, turn, scale) => ({
+  const at = (x, y, degrees, scale) => ({
     transform: [
       { translateX: `${x}%` },
       { translateY: `${y}%` },
-      { rotate: `${side * turn}deg` },
+      { rotate: `${side * degrees}deg` },
       { scale },
     ],
   });
@@ -40,10 +40,10 @@ function puff(index) {
         to: at(across * 1.25, 60, 280, 1.3),
       }),
       animationDuration: FLIGHT_MS + 900 * scatter(index, 5),
-      animationDelay: Math.floor(index / 2) * VOLLEY_GAP_MS,
+      animationDelay: Math.floor(index / 2) * BURST_INTERVAL_MS,
     },
-    pieces: Array.from({ length: PIECES_IN_PUFF }, (_, place) => {
-      const piece = index * PIECES_IN_PUFF + place;
+    pieces: Array.from({ length: PIECES_IN_BURST }, (_, place) => {
+      const piece = index * PIECES_IN_BURST + place;
       return {
         left: `${90 * scatter(piece, 14)}%`,
         top: `${90 * scatter(piece, 43)}%`,
@@ -54,25 +54,25 @@ function puff(index) {
   };
 }
 
-const SHOW = Array.from({ length: PUFFS }, (_, index) => puff(index));
+const ALL_BURSTS = Array.from({ length: BURSTS }, (_, index) => burst(index));
 
 const styles = StyleSheet.create({
-  sky: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
-  puff: { position: 'absolute', top: '100%' },
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  burst: { position: 'absolute', top: '100%' },
   piece: { position: 'absolute', width: 13, height: 24, borderRadius: 3 },
 });
 
 /** It starts a moment after the greeting, so that the name is never kept waiting for it. */
 export const Confetti = memo(function Confetti() {
-  const { height } = useLook();
-  const size = PUFF_SHARE_OF_SCREEN * height;
-  if (!useLasted(true, 80)) return null;
+  const { height } = useTheme();
+  const size = BURST_SHARE_OF_SCREEN * height;
+  if (!useDelayedFlag(true, 80)) return null;
   return (
-    <View aria-hidden testID="confetti" style={styles.sky}>
-      {SHOW.map(({ corner, flight, pieces }, index) => (
+    <View aria-hidden testID="confetti" style={styles.layer}>
+      {ALL_BURSTS.map(({ corner, flight, pieces }, index) => (
         <Animated.View
           key={index}
-          style={[styles.puff, { [corner]: -size / 2, width: size, height: size }, flight]}
+          style={[styles.burst, { [corner]: -size / 2, width: size, height: size }, flight]}
         >
           {pieces.map((piece, place) => (
             <View key={place} style={[styles.piece, piece]} />

@@ -1,8 +1,8 @@
 import Animated, { css } from 'react-native-reanimated';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
-import { Glyph } from '../common/Glyph';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 import { tonedSurface } from '../common/Panel';
-import { Words } from '../common/Words';
 
 const POP = {
   animationName: css.keyframes({
@@ -14,34 +14,38 @@ const POP = {
   animationTimingFunction: 'ease-out',
 };
 
-const useStyles = stylesFromLook((look) => ({
+const useStyles = themedStyles((theme) => ({
   badge: {
-    ...tonedSurface(look, 'brand'),
+    ...tonedSurface(theme, 'brand'),
     alignSelf: 'center',
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: look.fit(14),
-    paddingHorizontal: look.fit(32),
-    paddingVertical: look.fit(14),
-    borderRadius: look.fit(40),
+    columnGap: theme.scale(14),
+    paddingHorizontal: theme.scale(32),
+    paddingVertical: theme.scale(14),
+    borderRadius: theme.scale(40),
   },
   line: { flexShrink: 1 },
 }));
 
 /** `praise` is the goal's line, then the streak's if there is one. */
-export function GoalBadge({ praise }) {
+export function GoalBadge({ goalLines }) {
   const styles = useStyles();
-  const { palette, fit, still } = useLook();
+  const { palette, scale, prefersReducedMotion } = useTheme();
   return (
-    <Animated.View style={[styles.badge, !still && POP]}>
-      <Glyph name={praise.length > 1 ? 'flame' : 'trophy'} size={fit(40)} color={palette.brand} />
-      {praise.map((line) => (
-        <Words key={line} as="lead" centred color={palette.brand} style={styles.line}>
+    <Animated.View style={[styles.badge, !prefersReducedMotion && POP]}>
+      <AppIcon
+        name={goalLines.length > 1 ? 'flame' : 'trophy'}
+        size={scale(40)}
+        color={palette.brand}
+      />
+      {goalLines.map((line) => (
+        <AppText key={line} as="subheading" centred color={palette.brand} style={styles.line}>
           {line}
-        </Words>
+        </AppText>
       ))}
     </Animated.View>
   );

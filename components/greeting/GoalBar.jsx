@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { CORNER } from '../../constants/tokens';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 
-const useStyles = stylesFromLook(({ fit, palette }) => ({
+const useStyles = themedStyles(({ scale, palette }) => ({
   track: {
-    height: fit(32),
+    height: scale(32),
     borderRadius: CORNER.round,
-    backgroundColor: palette.well,
+    backgroundColor: palette.mutedFill,
     overflow: 'hidden',
   },
   fill: { height: '100%', borderRadius: CORNER.round, backgroundColor: palette.brand },
@@ -34,7 +34,7 @@ function growthTo(filled) {
 export function GoalBar({ count, goal, label }) {
   const styles = useStyles();
   const filled = Math.min(count, goal);
-  const grows = !useLook().still && count > 0 && count <= goal;
+  const grows = !useTheme().prefersReducedMotion && count > 0 && count <= goal;
   return (
     <View
       accessible

@@ -1,23 +1,23 @@
 import { View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
-import { Glyph } from '../common/Glyph';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
-import { Words } from '../common/Words';
 import { GoalBar } from './GoalBar';
 
-const useStyles = stylesFromLook(({ fit, palette }) => ({
-  panel: { gap: fit(26) },
+const useStyles = themedStyles(({ scale, palette }) => ({
+  panel: { gap: scale(26) },
   days: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { alignItems: 'center', gap: fit(8) },
+  day: { alignItems: 'center', gap: scale(8) },
   disc: {
-    width: fit(60),
-    height: fit(60),
+    width: scale(60),
+    height: scale(60),
     borderRadius: CORNER.round,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.well,
+    backgroundColor: palette.mutedFill,
   },
   visited: { backgroundColor: palette.brand },
 }));
@@ -25,13 +25,13 @@ const useStyles = stylesFromLook(({ fit, palette }) => ({
 export function WeekPanel({ summary, count, goal, days, style }) {
   const t = useTexts();
   const styles = useStyles();
-  const { palette, fit } = useLook();
+  const { palette, scale } = useTheme();
   const visitedNames = days.filter(({ visited }) => visited).map(({ name }) => name);
   return (
     <Panel style={[style, styles.panel]}>
-      <Words as="prompt" figures>
+      <AppText as="heading" tabular>
         {summary}
-      </Words>
+      </AppText>
       <GoalBar count={count} goal={goal} label={summary} />
       <View
         accessible
@@ -42,11 +42,11 @@ export function WeekPanel({ summary, count, goal, days, style }) {
         {days.map(({ name, visited, today }) => (
           <View key={name} style={styles.day}>
             <View style={[styles.disc, visited && styles.visited]}>
-              {visited && <Glyph name="checkmark" size={fit(38)} color={palette.onBrand} />}
+              {visited && <AppIcon name="checkmark" size={scale(38)} color={palette.onBrand} />}
             </View>
-            <Words as="tick" soft={!today}>
+            <AppText as="smallDetail" soft={!today}>
               {name}
-            </Words>
+            </AppText>
           </View>
         ))}
       </View>

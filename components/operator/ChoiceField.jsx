@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { t } from '../../locales/operator';
 import { matchingChoices } from '../../utils/forms/choices';
 import { Button } from '../common/Button';
-import { NothingHere } from '../common/NothingHere';
+import { EmptyMessage } from '../common/EmptyMessage';
+import { Dialog } from './Dialog';
 import { Field } from './Field';
-import { Overlay } from './Overlay';
 import { RowList } from './RowList';
 import { SearchField } from './SearchField';
 
@@ -15,7 +15,7 @@ function ChoiceList({ title, chosen, listChoices, onChoose, onClose }) {
   const [search, setSearch] = useState('');
   const rows = matchingChoices(choices, search);
   return (
-    <Overlay tall title={title} onClose={onClose}>
+    <Dialog tall title={title} onClose={onClose}>
       <SearchField
         value={search}
         onChange={setSearch}
@@ -29,10 +29,10 @@ function ChoiceList({ title, chosen, listChoices, onChoose, onClose }) {
           icon: value === chosen ? 'checkmark' : undefined,
           onPress: () => onChoose(value),
         })}
-        empty={<NothingHere icon="search" text={t('noMatch')} />}
+        empty={<EmptyMessage icon="search" text={t('noMatch')} />}
       />
       <Button variant="plain" label={t('cancel')} onPress={onClose} />
-    </Overlay>
+    </Dialog>
   );
 }
 

@@ -2,16 +2,16 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { dateOf, noonOf } from '../../domain/calendar.js';
-import { useLook } from '../../hooks/useLook';
+import { useTheme } from '../../hooks/useTheme';
 import { t } from '../../locales/operator';
 import { longDate } from '../../utils/operatorText';
 import { Button } from '../common/Button';
+import { Dialog } from './Dialog';
 import { Field, FieldAction } from './Field';
-import { Overlay } from './Overlay';
 
 /** Android's picker is a dialog with its own buttons. The iPad's is a view, so it is given ours. */
 function Calendar({ title, date, onPick, onClose }) {
-  const { dark, palette } = useLook();
+  const { dark, palette } = useTheme();
   const [day, setDay] = useState(() => (date ? noonOf(date) : new Date()));
   const picker = { testID: 'date-picker', mode: 'date', value: day };
   if (Platform.OS === 'android') {
@@ -24,7 +24,7 @@ function Calendar({ title, date, onPick, onClose }) {
     );
   }
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <DateTimePicker
         {...picker}
         display="inline"
@@ -34,7 +34,7 @@ function Calendar({ title, date, onPick, onClose }) {
       />
       <Button label={t('member.useDate')} onPress={() => onPick(day)} />
       <Button variant="plain" label={t('cancel')} onPress={onClose} />
-    </Overlay>
+    </Dialog>
   );
 }
 

@@ -4,7 +4,7 @@ import { readDate } from '../../utils/forms/rules';
 import { longDate } from '../../utils/operatorText';
 import { Field, FieldAction } from './Field';
 
-const UNSEEN = { position: 'absolute', right: 0, bottom: 0, width: 1, visibility: 'hidden' };
+const HIDDEN = { position: 'absolute', right: 0, bottom: 0, width: 1, visibility: 'hidden' };
 
 /**
  * The date is typed as text, because a browser's date input reports a half-typed date as empty,
@@ -31,7 +31,7 @@ export function ExpiryField(field) {
               type="date"
               value={date ?? ''}
               onChange={(event) => field.onChange(event.target.value)}
-              style={UNSEEN}
+              style={HIDDEN}
             />
           </>
         )

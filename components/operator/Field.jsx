@@ -1,56 +1,62 @@
 import { useId, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
-import { CORNER, GAP, THUMB_SIZE } from '../../constants/tokens';
+import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
-import { noteInput } from '../../utils/personInput';
-import { Glyph } from '../common/Glyph';
-import { Tappable } from '../common/Tappable';
-import { textStyleOf, Words } from '../common/Words';
-import { OVERLAY_ID } from './Overlay';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { reportActivity } from '../../utils/userActivity';
+import { AppIcon } from '../common/AppIcon';
+import { AppPressable } from '../common/AppPressable';
+import { AppText, textStyleOf } from '../common/AppText';
+import { DIALOG_ID } from './Dialog';
 
-const useStyles = stylesFromLook((look) => ({
-  field: { gap: GAP.hair + 2 },
+const useStyles = themedStyles((theme) => ({
+  field: { gap: GAP.tiny + 2 },
   box: {
-    minHeight: THUMB_SIZE + GAP.hair,
+    minHeight: MIN_TOUCH_SIZE + GAP.tiny,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: CORNER.field,
     borderWidth: 1,
-    borderColor: look.palette.outline,
-    backgroundColor: look.palette.panel,
+    borderColor: theme.palette.fieldBorder,
+    backgroundColor: theme.palette.panel,
   },
-  focused: { borderColor: look.palette.brand, boxShadow: `0 0 0 1px ${look.palette.brand}` },
+  focused: { borderColor: theme.palette.brand, boxShadow: `0 0 0 1px ${theme.palette.brand}` },
   wrong: {
-    borderColor: look.palette.tones.danger.ink,
-    boxShadow: `0 0 0 1px ${look.palette.tones.danger.ink}`,
+    borderColor: theme.palette.tones.danger.text,
+    boxShadow: `0 0 0 1px ${theme.palette.tones.danger.text}`,
   },
   inside: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: GAP.base,
-    paddingVertical: GAP.tight,
+    paddingVertical: GAP.small,
   },
-  // The box shows the focus. A line height would put iOS's text off centre.
+  // The browser's focus outline is off because the box shows the focus. A line height would put the
+  // text off centre on iOS.
   input: {
-    ...textStyleOf('plain', look),
+    ...textStyleOf('plain', theme),
     lineHeight: undefined,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  opener: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight },
+  opener: { flexDirection: 'row', alignItems: 'center', gap: GAP.small },
   shown: { flex: 1 },
   icon: { marginLeft: GAP.base },
-  action: { width: THUMB_SIZE, height: THUMB_SIZE, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));
 
 /** A button at the end of a field's box. */
 export function FieldAction({ icon, label, onPress }) {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={useStyles().action}>
-      <Glyph name={icon} color={useLook().palette.softInk} />
-    </Tappable>
+    <AppPressable aria-label={label} onPress={onPress} style={useStyles().action}>
+      <AppIcon name={icon} color={useTheme().palette.softText} />
+    </AppPressable>
   );
 }
 
@@ -75,7 +81,7 @@ export function Field({
   ...input
 }) {
   const styles = useStyles();
-  const { palette } = useLook();
+  const { palette } = useTheme();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const note = error ?? hint;
@@ -89,31 +95,31 @@ export function Field({
   return (
     <View style={[styles.field, style]}>
       {!icon && (
-        <Words as="note" soft aria-hidden>
+        <AppText as="note" soft aria-hidden>
           {label}
-        </Words>
+        </AppText>
       )}
       <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>
         {icon && (
           <View style={styles.icon}>
-            <Glyph name={icon} color={palette.softInk} />
+            <AppIcon name={icon} color={palette.softText} />
           </View>
         )}
         {onOpen ? (
-          <Tappable
+          <AppPressable
             {...described}
             ref={inputRef}
             role="combobox"
             aria-haspopup="dialog"
             aria-expanded={isOpen}
-            aria-controls={isOpen ? OVERLAY_ID : undefined}
+            aria-controls={isOpen ? DIALOG_ID : undefined}
             accessibilityValue={{ text: value }}
             onPress={onOpen}
             style={[styles.inside, styles.opener]}
           >
-            <Words style={styles.shown}>{value}</Words>
-            <Glyph name={openIcon} color={palette.softInk} />
-          </Tappable>
+            <AppText style={styles.shown}>{value}</AppText>
+            <AppIcon name={openIcon} color={palette.softText} />
+          </AppPressable>
         ) : (
           <TextInput
             {...described}
@@ -122,11 +128,11 @@ export function Field({
             allowFontScaling={false}
             autoComplete="off"
             autoCorrect={false}
-            placeholderTextColor={palette.softInk}
+            placeholderTextColor={palette.softText}
             value={value}
             onChangeText={(text) => {
               // An on-screen keyboard makes no touches.
-              noteInput();
+              reportActivity();
               onChange(text);
             }}
             onSubmitEditing={() => onEnter?.()}
@@ -140,15 +146,15 @@ export function Field({
         {action}
       </View>
       {note && (
-        <Words
+        <AppText
           key={error ? 'error' : 'hint'}
           id={noteId}
           as="note"
           soft
-          {...(error && { role: 'alert', color: palette.tones.danger.ink })}
+          {...(error && { role: 'alert', color: palette.tones.danger.text })}
         >
           {note}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -1,10 +1,10 @@
 import { t } from '../../locales/operator';
 import { Button } from '../common/Button';
+import { DiscardDialog } from './ConfirmDialog';
 import { Page } from './Page';
-import { LeaveQuestion } from './Question';
 
 /** A page with Save at its head, and the question that is asked before typed text is lost. */
-export function FormPage({ form, leaveQuestion, children, ...page }) {
+export function FormPage({ form, discardDialog, children, ...page }) {
   return (
     <Page
       {...page}
@@ -12,7 +12,7 @@ export function FormPage({ form, leaveQuestion, children, ...page }) {
       action={<Button icon="checkmark" label={t('save')} busy={form.busy} onPress={form.submit} />}
     >
       {children}
-      {leaveQuestion && <LeaveQuestion {...leaveQuestion} />}
+      {discardDialog && <DiscardDialog {...discardDialog} />}
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import { Callout } from '../common/Callout';
 import { Spinner } from '../common/Spinner';
 
 const styles = StyleSheet.create({
-  block: { gap: GAP.snug, paddingVertical: GAP.base },
+  block: { gap: GAP.medium, paddingVertical: GAP.base },
   retry: { alignSelf: 'center' },
 });
 

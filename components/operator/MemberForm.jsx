@@ -3,10 +3,10 @@ import { useMemberForm } from '../../hooks/operator/useMemberForm';
 import { t } from '../../locales/operator';
 import { fullName } from '../../utils/operatorText';
 import { Button } from '../common/Button';
+import { ConfirmDialog } from './ConfirmDialog';
 import { ExpiryField } from './ExpiryField';
 import { Field } from './Field';
 import { FormPage } from './FormPage';
-import { Question } from './Question';
 import { Section, SideBySide } from './Section';
 import { VisitHistory } from './VisitHistory';
 
@@ -14,10 +14,10 @@ const styles = StyleSheet.create({ delete: { alignSelf: 'flex-start' } });
 
 /** The form of `member`, or of a new one. */
 export function MemberForm({ member, ...page }) {
-  const { form, clubGoal, leaveQuestion, askToDelete, deleteQuestion } = useMemberForm(member);
+  const { form, clubGoal, discardDialog, askToDelete, deleteDialog } = useMemberForm(member);
   const field = (name) => ({ label: t(`member.${name}`), ...form.field(name) });
   return (
-    <FormPage {...page} form={form} leaveQuestion={leaveQuestion}>
+    <FormPage {...page} form={form} discardDialog={discardDialog}>
       <Section title={t('member.person')}>
         <SideBySide>
           <Field {...field('firstName')} autoCapitalize="words" />
@@ -48,13 +48,13 @@ export function MemberForm({ member, ...page }) {
           />
         </>
       )}
-      {deleteQuestion && (
-        <Question
+      {deleteDialog && (
+        <ConfirmDialog
           title={t('member.deleteTitle', { name: fullName(member) })}
           text={t('member.deleteText')}
           confirm={t('member.confirmDelete')}
           cancel={t('cancel')}
-          {...deleteQuestion}
+          {...deleteDialog}
         />
       )}
     </FormPage>

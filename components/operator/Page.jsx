@@ -1,31 +1,31 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { GAP, PILL_ROOM } from '../../constants/tokens';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
+import { GAP, STATUS_PILLS_HEIGHT } from '../../constants/tokens';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
 import { Callout } from '../common/Callout';
-import { Words } from '../common/Words';
 
 const WIDEST = 860;
 
 /** Whether the screen, at the system's text size, has room for things side by side. */
-export const isRoomy = ({ width, textScale }) => width / textScale >= 560;
+export const isWide = ({ width, textScale }) => width / textScale >= 560;
 
-const useStyles = stylesFromLook((look) => {
-  const roomy = isRoomy(look);
+const useStyles = themedStyles((theme) => {
+  const wide = isWide(theme);
   const column = {
     width: '100%',
     maxWidth: WIDEST,
     alignSelf: 'center',
-    paddingHorizontal: roomy ? GAP.wide : GAP.base,
+    paddingHorizontal: wide ? GAP.large : GAP.base,
   };
   return {
-    page: { flex: 1, backgroundColor: look.palette.page },
-    head: { ...column, paddingVertical: GAP.base, gap: GAP.snug },
+    page: { flex: 1, backgroundColor: theme.palette.page },
+    head: { ...column, paddingVertical: GAP.base, gap: GAP.medium },
     bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.base },
     title: { flex: 1 },
     action: { marginLeft: 'auto', flexShrink: 1 },
-    body: { ...column, flexGrow: 1, gap: GAP.base, paddingBottom: PILL_ROOM },
+    body: { ...column, flexGrow: 1, gap: GAP.base, paddingBottom: STATUS_PILLS_HEIGHT },
     fixed: { flex: 1 },
   };
 });
@@ -36,11 +36,11 @@ const useStyles = stylesFromLook((look) => {
  */
 export function Page({ title, onBack, action, notice, fixed, children }) {
   const styles = useStyles();
-  const isTitleInBar = isRoomy(useLook()) || !onBack;
+  const isTitleInBar = isWide(useTheme()) || !onBack;
   const heading = title && (
-    <Words as="title" heading={1} numberOfLines={2} style={isTitleInBar && styles.title}>
+    <AppText as="title" heading={1} numberOfLines={2} style={isTitleInBar && styles.title}>
       {title}
-    </Words>
+    </AppText>
   );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>

@@ -1,61 +1,61 @@
 import { View } from 'react-native';
-import { CORNER, GAP, THUMB_SIZE } from '../../constants/tokens';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
-import { Glyph } from '../common/Glyph';
-import { Monogram } from '../common/Monogram';
+import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppAvatar } from '../common/AppAvatar';
+import { AppIcon } from '../common/AppIcon';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { tonedSurface } from '../common/Panel';
-import { Tappable } from '../common/Tappable';
-import { Words } from '../common/Words';
 
-const useStyles = stylesFromLook((look) => ({
-  brand: tonedSurface(look, 'brand'),
-  caution: tonedSurface(look, 'caution'),
+const useStyles = themedStyles((theme) => ({
+  brand: tonedSurface(theme, 'brand'),
+  caution: tonedSurface(theme, 'caution'),
   row: {
-    minHeight: THUMB_SIZE + GAP.tight,
+    minHeight: MIN_TOUCH_SIZE + GAP.small,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP.snug,
-    paddingVertical: GAP.snug,
+    gap: GAP.medium,
+    paddingVertical: GAP.medium,
   },
-  divided: { borderTopWidth: 1, borderColor: look.palette.hairline },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.hair },
+  divided: { borderTopWidth: 1, borderColor: theme.palette.border },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.tiny },
   texts: { flexGrow: 1, flexShrink: 1 },
   tag: {
-    backgroundColor: look.palette.well,
+    backgroundColor: theme.palette.mutedFill,
     borderRadius: CORNER.round,
-    paddingHorizontal: GAP.snug,
-    paddingVertical: GAP.hair,
+    paddingHorizontal: GAP.medium,
+    paddingVertical: GAP.tiny,
   },
 }));
 
 /** One line of a list. `tag` is `{text, tone}`; with `onPress` the whole line is a button. */
-export function Row({ title, detail, monogram, tag, icon, first, onPress, ...rest }) {
+export function Row({ title, detail, avatar, tag, icon, first, onPress, ...rest }) {
   const styles = useStyles();
-  const { palette } = useLook();
-  const Line = onPress ? Tappable : View;
+  const { palette } = useTheme();
+  const Line = onPress ? AppPressable : View;
   return (
     <Line style={[styles.row, !first && styles.divided]} {...(onPress && { onPress })} {...rest}>
-      {monogram && <Monogram name={title} />}
+      {avatar && <AppAvatar name={title} />}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Words as="strong" numberOfLines={2}>
+          <AppText as="strong" numberOfLines={2}>
             {title}
-          </Words>
+          </AppText>
           {detail && (
-            <Words as="note" soft>
+            <AppText as="note" soft>
               {detail}
-            </Words>
+            </AppText>
           )}
         </View>
         {tag && (
           <View style={[styles.tag, styles[tag.tone]]}>
-            <Words as="note" soft color={palette.tones[tag.tone]?.ink}>
+            <AppText as="note" soft color={palette.tones[tag.tone]?.text}>
               {tag.text}
-            </Words>
+            </AppText>
           </View>
         )}
       </View>
-      {icon && <Glyph name={icon} color={palette.softInk} />}
+      {icon && <AppIcon name={icon} color={palette.softText} />}
     </Line>
   );
 }

@@ -1,23 +1,23 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 import { GAP } from '../../constants/tokens';
-import { stylesFromLook } from '../../hooks/useLook';
+import { themedStyles } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
-import { Words } from '../common/Words';
-import { isRoomy } from './Page';
+import { isWide } from './Page';
 
-const useStyles = stylesFromLook((look) => ({
-  section: { padding: isRoomy(look) ? GAP.wide : GAP.base, gap: GAP.base },
-  line: { flexDirection: isRoomy(look) ? 'row' : 'column', gap: GAP.base },
-  share: isRoomy(look) ? { flex: 1 } : {},
+const useStyles = themedStyles((theme) => ({
+  section: { padding: isWide(theme) ? GAP.large : GAP.base, gap: GAP.base },
+  line: { flexDirection: isWide(theme) ? 'row' : 'column', gap: GAP.base },
+  share: isWide(theme) ? { flex: 1 } : {},
 }));
 
 export function Section({ title, children }) {
   return (
     <Panel style={useStyles().section}>
-      <Words as="strong" heading={2}>
+      <AppText as="strong" heading={2}>
         {title}
-      </Words>
+      </AppText>
       {children}
     </Panel>
   );

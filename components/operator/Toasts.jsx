@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { CORNER, PILL_ROOM } from '../../constants/tokens';
+import { CORNER, STATUS_PILLS_HEIGHT } from '../../constants/tokens';
 import { Callout } from '../common/Callout';
 
 const styles = StyleSheet.create({
@@ -9,17 +9,17 @@ const styles = StyleSheet.create({
   pill: { borderRadius: CORNER.round, pointerEvents: 'none' },
 });
 
-const LOOKS = {
+const TOAST_TYPES = {
   success: ({ text1, isVisible }) =>
     isVisible && <Callout tone="brand" icon="checkmark-circle" text={text1} style={styles.pill} />,
 };
 
 /** Says that something was saved, just above the offline pill's place. */
 export function Toasts() {
-  const bottomOffset = useSafeAreaInsets().bottom + PILL_ROOM;
+  const bottomOffset = useSafeAreaInsets().bottom + STATUS_PILLS_HEIGHT;
   return (
     <View style={styles.layer}>
-      <Toast config={LOOKS} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+      <Toast config={TOAST_TYPES} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useVisitHistory } from '../../hooks/operator/useMemberRecord';
 import { t } from '../../locales/operator';
 import { longDate, visitRow } from '../../utils/operatorText';
-import { Words } from '../common/Words';
+import { AppText } from '../common/AppText';
 import { LoadState, ShowMore } from './LoadState';
 import { Row } from './Row';
 import { Section } from './Section';
@@ -13,7 +13,7 @@ export function VisitHistory({ memberId }) {
   return (
     <Section title={t('member.history')}>
       <View>
-        {isEmpty && <Words soft>{t('member.noHistory')}</Words>}
+        {isEmpty && <AppText soft>{t('member.noHistory')}</AppText>}
         {visits.rows.map((visit) => (
           <Row key={visit.id} title={longDate(visit.localDate)} {...visitRow(visit, timeZone)} />
         ))}

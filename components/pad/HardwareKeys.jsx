@@ -1,8 +1,10 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { noteInput } from '../../utils/personInput';
+import { reportActivity } from '../../utils/userActivity';
 
-/** Text for Backspace to remove, since a key press alone is not reported on Android. */
+/**
+ * Android reports Backspace only when it removes text, so the field starts with spaces to remove.
+ */
 const SPARE_TEXT = ' '.repeat(200);
 
 const styles = StyleSheet.create({
@@ -17,7 +19,7 @@ export function HardwareKeys({ onKey, onEnter }) {
     const removed = Math.max(0, length.current - text.length);
     const added = text.slice(length.current).match(/[\d+]/g) ?? [];
     length.current = text.length;
-    noteInput();
+    reportActivity();
     [...Array(removed).fill('delete'), ...added].forEach((key) => onKey(key));
   }
 

@@ -1,14 +1,14 @@
 import { memo, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
-import { feelKey } from '../../services/device/feedback';
-import { fingerlessProps, fingerProps } from '../../utils/fingerProps';
-import { noteInput } from '../../utils/personInput';
-import { Glyph } from '../common/Glyph';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { keyHaptic } from '../../services/device/feedback';
+import { activationHandlers, touchHandlers } from '../../utils/touchHandlers';
+import { reportActivity } from '../../utils/userActivity';
+import { AppIcon } from '../common/AppIcon';
+import { pressedStyle } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { raisedSurface } from '../common/Panel';
-import { pressedLook } from '../common/Tappable';
-import { Words } from '../common/Words';
 
 const ROWS = [
   ['1', '2', '3'],
@@ -17,14 +17,14 @@ const ROWS = [
   ['+', '0', 'delete'],
 ];
 
-export const keyGapOf = ({ fit }) => fit(14);
+export const keyGapOf = ({ scale }) => scale(14);
 
-const useStyles = stylesFromLook((look) => ({
-  pad: { flex: 1, gap: keyGapOf(look) },
-  row: { flex: 1, flexDirection: 'row', gap: keyGapOf(look) },
+const useStyles = themedStyles((theme) => ({
+  pad: { flex: 1, gap: keyGapOf(theme) },
+  row: { flex: 1, flexDirection: 'row', gap: keyGapOf(theme) },
   blank: { flex: 1 },
   key: {
-    ...raisedSurface(look),
+    ...raisedSurface(theme),
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -32,12 +32,12 @@ const useStyles = stylesFromLook((look) => ({
     cursor: 'pointer',
     pointerEvents: 'box-only',
   },
-  pressed: { ...pressedLook(look), backgroundColor: look.palette.tones.brand.edge },
+  pressed: { ...pressedStyle(theme), backgroundColor: theme.palette.tones.brand.border },
 }));
 
 function Key({ value, row, column, press }) {
   const t = useTexts();
-  const look = useLook();
+  const theme = useTheme();
   const styles = useStyles();
   const [pressed, setPressed] = useState(false);
   const [size, setSize] = useState(null);
@@ -46,7 +46,7 @@ function Key({ value, row, column, press }) {
   // measured from that key. So the position, not the target, says which key was meant.
   function keyUnder({ locationX, locationY }) {
     if (!size) return value;
-    const gap = keyGapOf(look);
+    const gap = keyGapOf(theme);
     const keysAway = (offset, length) => Math.floor((offset + gap / 2) / (length + gap));
     return ROWS[row + keysAway(locationY, size.height)]?.[column + keysAway(locationX, size.width)];
   }
@@ -66,13 +66,13 @@ function Key({ value, row, column, press }) {
       onLayout={
         Platform.OS === 'android' ? (event) => setSize(event.nativeEvent.layout) : undefined
       }
-      {...fingerProps({ onDown, onUp: () => setPressed(false) })}
-      {...fingerlessProps(() => press(value))}
+      {...touchHandlers({ onDown, onUp: () => setPressed(false) })}
+      {...activationHandlers(() => press(value))}
     >
       {value === 'delete' ? (
-        <Glyph name="backspace-outline" size={look.fit(52)} />
+        <AppIcon name="backspace-outline" size={theme.scale(52)} />
       ) : (
-        <Words as="key">{value}</Words>
+        <AppText as="key">{value}</AppText>
       )}
     </View>
   );
@@ -82,9 +82,9 @@ function Key({ value, row, column, press }) {
 export const Keypad = memo(function Keypad({ onKey, withPlus }) {
   const styles = useStyles();
   function press(key) {
-    noteInput();
+    reportActivity();
     onKey(key);
-    feelKey();
+    keyHaptic();
   }
   return (
     <View style={styles.pad}>

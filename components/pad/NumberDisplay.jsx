@@ -1,28 +1,28 @@
-import { stylesFromLook, useLook } from '../../hooks/useLook';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppText, textSizeOf, textStyleOf } from '../common/AppText';
 import { Panel } from '../common/Panel';
-import { textSizeOf, textStyleOf, Words } from '../common/Words';
 import { padColumnOf } from './PadLayout';
 
-const ROLES = ['key', 'prompt', 'lead', 'cue', 'tick'];
+const ROLES = ['key', 'heading', 'subheading', 'label', 'smallDetail'];
 const CHARACTER_WIDTH = 0.6;
 
-const useStyles = stylesFromLook((look) => ({
+const useStyles = themedStyles((theme) => ({
   display: {
-    height: textStyleOf('key', look).lineHeight + look.fit(look.landscape ? 52 : 24),
+    height: textStyleOf('key', theme).lineHeight + theme.scale(theme.landscape ? 52 : 24),
     justifyContent: 'center',
   },
 }));
 
 /** The number so far, in the largest type that fits it on a line. Its box never changes size. */
 export function NumberDisplay({ number }) {
-  const look = useLook();
+  const theme = useTheme();
   const fits = (role) =>
-    number.length * CHARACTER_WIDTH * textSizeOf(role, look) <= padColumnOf(look);
+    number.length * CHARACTER_WIDTH * textSizeOf(role, theme) <= padColumnOf(theme);
   return (
     <Panel aria-live="polite" style={useStyles().display}>
-      <Words as={ROLES.find(fits) ?? 'note'} centred figures>
+      <AppText as={ROLES.find(fits) ?? 'note'} centred tabular>
         {number}
-      </Words>
+      </AppText>
     </Panel>
   );
 }

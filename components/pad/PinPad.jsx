@@ -1,16 +1,21 @@
 import { View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
 import { LIMITS } from '../../domain/limits.js';
-import { stylesFromLook } from '../../hooks/useLook';
 import { usePinDigits } from '../../hooks/usePinDigits';
 import { useTexts } from '../../hooks/useTexts';
+import { themedStyles } from '../../hooks/useTheme';
 import { PadLayout } from './PadLayout';
 
-const useStyles = stylesFromLook(({ fit, palette }) => ({
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: fit(28), paddingVertical: fit(24) },
+const useStyles = themedStyles(({ scale, palette }) => ({
+  dots: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: scale(28),
+    paddingVertical: scale(24),
+  },
   dot: {
-    width: fit(36),
-    height: fit(36),
+    width: scale(36),
+    height: scale(36),
     borderRadius: CORNER.round,
     borderWidth: 3,
     borderColor: palette.brand,

@@ -1,30 +1,30 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { CORNER, GAP, THUMB_SIZE } from '../../constants/tokens';
+import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { foldText, initialOf } from '../../domain/names.js';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { tonedSurface } from '../common/Panel';
-import { Tappable } from '../common/Tappable';
-import { Words } from '../common/Words';
 
 /** This many letters are enough to land near any name, in any number of scripts. */
 const MOST_LETTERS = 30;
-const PITCH = THUMB_SIZE + GAP.hair;
+const PITCH = MIN_TOUCH_SIZE + GAP.tiny;
 
-const useStyles = stylesFromLook((look) => ({
+const useStyles = themedStyles((theme) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: GAP.hair,
-    paddingBottom: GAP.tight,
+    gap: GAP.tiny,
+    paddingBottom: GAP.small,
   },
   letter: {
-    ...tonedSurface(look, 'brand'),
-    width: THUMB_SIZE,
-    minHeight: THUMB_SIZE,
+    ...tonedSurface(theme, 'brand'),
+    width: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     borderRadius: CORNER.field,
     alignItems: 'center',
     justifyContent: 'center',
@@ -46,23 +46,23 @@ function lettersOf(visits) {
 export const LetterRow = memo(function LetterRow({ visits, onJump }) {
   const t = useTexts();
   const styles = useStyles();
-  const { palette, width } = useLook();
+  const { palette, width } = useTheme();
   const letters = useMemo(() => lettersOf(visits), [visits]);
-  const rows = Math.ceil(letters.length / Math.floor((width - 2 * GAP.vast) / PITCH));
+  const rows = Math.ceil(letters.length / Math.floor((width - 2 * GAP.huge) / PITCH));
   return (
     <View style={[styles.row, { maxWidth: Math.ceil(letters.length / rows) * PITCH }]}>
       {letters.map(([letter, place]) => (
-        <Tappable
+        <AppPressable
           key={letter}
           aria-label={letter}
           accessibilityHint={t('roster.jumpTo', { letter })}
           onPress={() => onJump(place)}
           style={styles.letter}
         >
-          <Words as="cue" color={palette.brand}>
+          <AppText as="label" color={palette.brand}>
             {letter}
-          </Words>
-        </Tappable>
+          </AppText>
+        </AppPressable>
       ))}
     </View>
   );

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSteadyList } from '../../hooks/kiosk/useSteadyList';
-import { useLook } from '../../hooks/useLook';
+import { useStableList } from '../../hooks/kiosk/useStableList';
 import { useTexts } from '../../hooks/useTexts';
-import { NothingHere } from '../common/NothingHere';
-import { textSizeOf } from '../common/Words';
+import { useTheme } from '../../hooks/useTheme';
+import { textSizeOf } from '../common/AppText';
+import { EmptyMessage } from '../common/EmptyMessage';
 import { LetterRow } from './LetterRow';
 import { cellHeightOf, NameTile } from './NameTile';
 
@@ -21,14 +21,14 @@ const idOf = ({ id }) => id;
 /** The tiles, with a row of letters above them when they overflow a box of `height`. */
 export function NameGrid({ visits, height, onPick }) {
   const t = useTexts();
-  const look = useLook();
+  const theme = useTheme();
   const list = useRef(null);
-  const { shown, settling, touchProps, onScroll } = useSteadyList(visits);
+  const { shown, settling, touchProps, onScroll } = useStableList(visits);
 
-  const cellHeight = cellHeightOf(look);
+  const cellHeight = cellHeightOf(theme);
   const columns = Math.max(
     1,
-    Math.floor(look.width / (LETTERS_IN_TILE * textSizeOf('lead', look))),
+    Math.floor(theme.width / (LETTERS_IN_TILE * textSizeOf('subheading', theme))),
   );
   const overflows = Math.ceil(shown.length / columns) * cellHeight > height;
 
@@ -41,12 +41,12 @@ export function NameGrid({ visits, height, onPick }) {
     [columns, cellHeight],
   );
   const drawTile = useCallback(
-    ({ item }) => <NameTile visit={item} deaf={settling} onPress={onPick} />,
+    ({ item }) => <NameTile visit={item} disabled={settling} onPress={onPick} />,
     [settling, onPick],
   );
 
   if (shown.length === 0)
-    return <NothingHere icon="people-outline" as="lead" text={t('roster.empty')} />;
+    return <EmptyMessage icon="people-outline" as="subheading" text={t('roster.empty')} />;
   return (
     <View style={styles.grid} {...touchProps}>
       {overflows && <LetterRow visits={shown} onJump={jumpTo} />}

@@ -1,47 +1,48 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
-import { Monogram } from '../common/Monogram';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AppAvatar } from '../common/AppAvatar';
+import { AppPressable } from '../common/AppPressable';
+import { AppText, textStyleOf } from '../common/AppText';
 import { raisedSurface } from '../common/Panel';
-import { Tappable } from '../common/Tappable';
-import { textStyleOf, Words } from '../common/Words';
 
 /** Every cell has one height, with room for two lines, so a row's place is known without measuring. */
-export const cellHeightOf = (look) => 2 * textStyleOf('lead', look).lineHeight + look.fit(48);
+export const cellHeightOf = (theme) =>
+  2 * textStyleOf('subheading', theme).lineHeight + theme.scale(48);
 
-const useStyles = stylesFromLook((look) => ({
-  cell: { height: cellHeightOf(look), padding: look.fit(9) },
-  deaf: { pointerEvents: 'none' },
+const useStyles = themedStyles((theme) => ({
+  cell: { height: cellHeightOf(theme), padding: theme.scale(9) },
+  disabled: { pointerEvents: 'none' },
   tile: {
-    ...raisedSurface(look),
+    ...raisedSurface(theme),
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: look.fit(18),
-    paddingHorizontal: look.fit(20),
+    gap: theme.scale(18),
+    paddingHorizontal: theme.scale(20),
   },
   name: { flex: 1, minWidth: 0 },
 }));
 
 const LONG_NAME = 22;
 
-export const NameTile = memo(function NameTile({ visit, deaf, onPress }) {
+export const NameTile = memo(function NameTile({ visit, disabled, onPress }) {
   const styles = useStyles();
-  const { fit } = useLook();
+  const { scale } = useTheme();
   const name = visit.lastInitial ? `${visit.firstName} ${visit.lastInitial}.` : visit.firstName;
   const longestWord = Math.max(...visit.firstName.split(' ').map((word) => word.length));
   return (
-    <View style={[styles.cell, deaf && styles.deaf]}>
-      <Tappable onPress={() => onPress(visit)} style={styles.tile}>
-        <Monogram name={visit.firstName} size={fit(72)} />
-        <Words
-          as={name.length > LONG_NAME || longestWord > LONG_NAME / 2 ? 'cue' : 'lead'}
+    <View style={[styles.cell, disabled && styles.disabled]}>
+      <AppPressable onPress={() => onPress(visit)} style={styles.tile}>
+        <AppAvatar name={visit.firstName} size={scale(72)} />
+        <AppText
+          as={name.length > LONG_NAME || longestWord > LONG_NAME / 2 ? 'label' : 'subheading'}
           numberOfLines={2}
           style={styles.name}
         >
           {name}
-        </Words>
-      </Tappable>
+        </AppText>
+      </AppPressable>
     </View>
   );
 });

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { stylesFromLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
+import { themedStyles } from '../../hooks/useTheme';
 import { LANGUAGES, TRANSLATORS } from '../../locales/catalogue';
 import { Button } from '../common/Button';
 
-const useStyles = stylesFromLook(({ fit }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: fit(14) },
+const useStyles = themedStyles(({ scale }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: scale(14) },
 }));
 
 /** Each language under its own name. */

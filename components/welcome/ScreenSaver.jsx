@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { stylesFromLook } from '../../hooks/useLook';
+import { themedStyles } from '../../hooks/useTheme';
 
 const DRIFT = 10;
 
-const useStyles = stylesFromLook(({ palette }) => ({
+const useStyles = themedStyles(({ palette }) => ({
   screen: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
   dimmer: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim, pointerEvents: 'none' },

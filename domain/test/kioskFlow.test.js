@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { advanceKiosk, AT_REST, mustPause } from '../kioskFlow.js';
+import { INITIAL_FLOW, kioskReducer, mustPause } from '../kioskFlow.js';
 
-const after = (...events) => events.flat().reduce(advanceKiosk, AT_REST);
+const after = (...events) => events.flat().reduce(kioskReducer, INITIAL_FLOW);
 const typing = (keys) => [['opened', 'pad'], ...[...keys].map((key) => ['pressedKey', key])];
 const answer = (reply) => [['asked'], ['answered', reply]];
 const ANA = { outcome: 'ok', firstName: 'Ana', visitsLeft: 4 };
@@ -29,9 +29,9 @@ test('a reply that comes after its member left is not shown to the next', () => 
     ['answered', ANA],
     ['paid', ANA],
     ['failed', 'offline'],
-    ['signedOut', 'Ana'],
+    ['memberLeft', 'Ana'],
   ]) {
-    assert.equal(advanceKiosk(left, late), left);
+    assert.equal(kioskReducer(left, late), left);
   }
 });
 
@@ -49,12 +49,12 @@ test('whatever came before, going home leaves nothing of the member', () => {
     ...MISS,
     ['choseLanguage', 'es'],
     ['opened', 'roster'],
-    ['signedOut', 'Ana'],
+    ['memberLeft', 'Ana'],
     ['answered', { ...ANA, outcome: 'needs_renewal' }],
   );
   fc.assert(
     fc.property(fc.array(event, { maxLength: 30 }), (events) => {
-      assert.deepEqual({ ...after(events, [['wentHome']]), turn: 0, misses: 0 }, AT_REST);
+      assert.deepEqual({ ...after(events, [['wentHome']]), screenKey: 0, misses: 0 }, INITIAL_FLOW);
     }),
     { seed: 3 },
   );

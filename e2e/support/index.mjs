@@ -1,6 +1,6 @@
 // What a browser test imports. Whatever is opened with a test's `t` is closed when it ends.
 import { after } from 'node:test';
-import { launchBrowser } from './browser.mjs';
+import { launchBrowser } from '../../scripts/lib/browser.mjs';
 import { seedClub } from './club.mjs';
 import { signInOperator, startKiosk } from './controls.mjs';
 import { startServer } from './server.mjs';

@@ -19,7 +19,7 @@ export const ANA = digitsOf(1);
 export const BEA = digitsOf(2);
 
 /** What the server holds for a member: `{ left, visits }`, the visits' statuses newest first. */
-export async function ledgerOf(api, { id }) {
+export async function accountOf(api, { id }) {
   const { visitsRemaining } = await api.get(`/members/${id}`);
   const { visits } = await api.get(`/members/${id}/visits`);
   return { left: visitsRemaining, visits: visits.map(({ status }) => status) };

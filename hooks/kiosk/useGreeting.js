@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { weekOf } from '../../domain/calendar.js';
 import { renewalIsNear } from '../../domain/membership.js';
-import { feelOutcome, playChime } from '../../services/device/feedback';
+import { outcomeHaptic, playChime } from '../../services/device/feedback';
 import { dateText } from '../../utils/dateText';
 import { useTexts } from '../useTexts';
 
@@ -24,7 +24,7 @@ export function useGreeting(reply) {
 
   useEffect(() => {
     if (!goalReached) return;
-    feelOutcome('success');
+    outcomeHaptic('success');
     playChime();
   }, [goalReached]);
 
@@ -48,17 +48,17 @@ export function useGreeting(reply) {
       today: date === localDate,
     })),
   };
-  const praise = goalReached ? [t('greeting.goalReached')] : [];
+  const goalLines = goalReached ? [t('greeting.goalReached')] : [];
   if (goalReached && streakWeeks >= SHORTEST_STREAK)
-    praise.push(t('greeting.streak', { count: streakWeeks }));
+    goalLines.push(t('greeting.streak', { count: streakWeeks }));
 
   const spoken = [
     title,
-    ...praise,
+    ...goalLines,
     `${visitsLeft} ${balance.unit}`,
     balance.expiry,
     balance.notice,
     week.summary,
   ];
-  return { title, balance, week, praise, spoken: spoken.filter(Boolean).join('. ') };
+  return { title, balance, week, goalLines, spoken: spoken.filter(Boolean).join('. ') };
 }

@@ -5,10 +5,10 @@ import { TIMING } from '../../constants/timing';
 import { LIMITS } from '../../domain/limits.js';
 import { LANGUAGES } from '../../locales/catalogue';
 import { selectClub } from '../../redux/slices/club';
-import { selectOnline, selectSignedIn } from '../../redux/slices/link';
-import { keepRepeating } from '../../services/background';
+import { selectHasSession, selectOnline } from '../../redux/slices/connection';
+import { startPolling } from '../../services/background';
 import { refreshClub } from '../../services/clubSettings';
-import { trapBack } from '../../services/device/backGuard';
+import { interceptBack } from '../../services/device/backGuard';
 import { hideSystemBars } from '../../services/device/systemBars';
 import { refreshRoster } from '../../services/roster';
 import { useAppState } from '../useAppState';
@@ -22,31 +22,31 @@ function tabletLanguage() {
 const refreshAll = () => Promise.all([refreshClub(), refreshRoster()]);
 
 /** Keeps the settings and the list fresh, at once when the server comes back. */
-function useUpkeep(signedIn) {
+function useBackgroundSync(hasSession) {
   const online = useSelector(selectOnline);
   useEffect(() => {
-    if (!signedIn || !online) return undefined;
-    return keepRepeating(refreshAll, () => TIMING.upkeepGap).stop;
-  }, [signedIn, online]);
+    if (!hasSession || !online) return undefined;
+    return startPolling(refreshAll, () => TIMING.syncInterval).stop;
+  }, [hasSession, online]);
 }
 
 /** All that holds for as long as the kiosk is showing, whichever its screen. */
 export function useKiosk() {
   const flow = useKioskFlow();
   const { goHome } = flow;
-  const signedIn = useSelector(selectSignedIn);
+  const hasSession = useSelector(selectHasSession);
   const idleTimeoutSec = useSelector(selectClub)?.idleTimeoutSec ?? LIMITS.idleTimeoutSec.default;
   const [ownLanguage] = useState(tabletLanguage);
 
   useEffect(() => hideSystemBars(), []);
-  useEffect(() => trapBack(goHome), [goHome]);
+  useEffect(() => interceptBack(goHome), [goHome]);
   useAppState('background', goHome);
-  useUpkeep(signedIn);
+  useBackgroundSync(hasSession);
 
-  const needsStaff = !signedIn && ['welcome', 'pad', 'roster', 'renewal'].includes(flow.screen);
+  const needsStaff = !hasSession && ['welcome', 'pad', 'roster', 'renewal'].includes(flow.screen);
   return {
     flow,
-    screen: needsStaff ? 'signedOut' : flow.screen,
+    screen: needsStaff ? 'staffNeeded' : flow.screen,
     language: flow.language ?? ownLanguage,
     idleTimeoutMs: idleTimeoutSec * 1000,
   };

@@ -1,19 +1,19 @@
 import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
-import { advanceKiosk, AT_REST, mustPause } from '../../domain/kioskFlow.js';
+import { INITIAL_FLOW, kioskReducer, mustPause } from '../../domain/kioskFlow.js';
 import { readPhone } from '../../domain/phone.js';
 import { selectClub } from '../../redux/slices/club';
-import { pause } from '../../services/api/budget';
+import { pause } from '../../services/api/timeout';
 import { attemptCheckIn } from '../../services/attempt';
-import { ignoreCallFailure } from '../../services/background';
-import { feelOutcome } from '../../services/device/feedback';
+import { ignoreApiError } from '../../services/background';
+import { outcomeHaptic } from '../../services/device/feedback';
 import { addToRoster } from '../../services/roster';
 import { noticeFor } from '../../utils/noticeFor';
 
 /** The kiosk's state and the events that move it. Leaving a screen withdraws a check-in under way. */
 export function useKioskFlow() {
-  const [flow, send] = useReducer(advanceKiosk, AT_REST);
+  const [flow, send] = useReducer(kioskReducer, INITIAL_FLOW);
   const region = useSelector(selectClub)?.region;
   const asking = useRef(null);
 
@@ -29,12 +29,12 @@ export function useKioskFlow() {
   }, [stopAsking]);
 
   const pressKey = useCallback((key) => send(['pressedKey', key]), []);
-  const sayGoodbye = useCallback((firstName) => send(['signedOut', firstName]), []);
+  const sayGoodbye = useCallback((firstName) => send(['memberLeft', firstName]), []);
 
   function show(event, reply) {
     send([event, reply]);
     if (reply.outcome === 'ok') addToRoster(reply);
-    if (reply.outcome === 'not_found') feelOutcome('warning');
+    if (reply.outcome === 'not_found') outcomeHaptic('warning');
   }
 
   async function submit() {
@@ -42,7 +42,7 @@ export function useKioskFlow() {
     const phoneE164 = readPhone(flow.typed, region);
     if (!phoneE164) {
       send(['mistyped']);
-      feelOutcome('warning');
+      outcomeHaptic('warning');
       return;
     }
     const { signal } = (asking.current = new AbortController());
@@ -51,7 +51,7 @@ export function useKioskFlow() {
       if (mustPause(flow)) await pause(TIMING.missPause, signal);
       show('answered', await attemptCheckIn(phoneE164, signal));
     } catch (failure) {
-      ignoreCallFailure(failure);
+      ignoreApiError(failure);
       if (!signal.aborted) send(['failed', noticeFor(failure)]);
     }
     if (!signal.aborted) asking.current = null;
@@ -64,7 +64,7 @@ export function useKioskFlow() {
     submit,
     open: (screen) => send(['opened', screen]),
     chooseLanguage: (language) => send(['choseLanguage', language]),
-    welcomeAfterPayment: (reply) => show('paid', reply),
+    greetAfterPayment: (reply) => show('paid', reply),
     sayGoodbye,
   };
 }

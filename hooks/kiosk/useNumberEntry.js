@@ -1,10 +1,13 @@
 import { useSelector } from 'react-redux';
 import { formatTypedPhone } from '../../domain/phone.js';
 import { selectClub } from '../../redux/slices/club';
-import { selectOnline } from '../../redux/slices/link';
+import { selectOnline } from '../../redux/slices/connection';
 import { useTexts } from '../useTexts';
 
-/** Offline is said before the member types, yet Submit still tries: the banner may be wrong. */
+/**
+ * The pad's number and notice. While offline the notice shows before the member types, but Submit
+ * still works, because the server may be back.
+ */
 export function useNumberEntry({ typed, notice, busy }) {
   const t = useTexts();
   const region = useSelector(selectClub)?.region;

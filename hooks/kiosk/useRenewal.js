@@ -7,7 +7,7 @@ import { noticeFor } from '../../utils/noticeFor';
 import { useTexts } from '../useTexts';
 
 /** Nothing of a member's renewal stays in the cache once its screen has gone. */
-const FORGETFUL = { gcTime: 0, staleTime: Infinity };
+const UNCACHED = { gcTime: 0, staleTime: Infinity };
 
 const describe = ({ name, visits, validityDays, priceMinor, currency }, t) => ({
   name,
@@ -19,29 +19,29 @@ const describe = ({ name, visits, validityDays, priceMinor, currency }, t) => ({
  * A checkout link and its result. A new code is asked for by submitting the number again, so a
  * member who has been credited meanwhile is checked in, not asked to pay twice.
  */
-export function useRenewal({ member, turn, busy, submit, welcomeAfterPayment }) {
+export function useRenewal({ member, screenKey, busy, submit, greetAfterPayment }) {
   const t = useTexts();
   const link = useQuery({
-    ...FORGETFUL,
-    queryKey: ['checkout link', member.memberId, turn],
+    ...UNCACHED,
+    queryKey: ['checkout link', member.memberId, screenKey],
     queryFn: ({ signal }) => postRenewal(member.memberId, signal),
   });
   const id = link.data?.id;
   const progress = useQuery({
-    ...FORGETFUL,
-    queryKey: ['checkout progress', id, turn],
+    ...UNCACHED,
+    queryKey: ['checkout progress', id, screenKey],
     queryFn: ({ signal }) => getRenewal(id, signal),
     enabled: Boolean(id) && !busy,
     refetchInterval: ({ state }) =>
-      (!state.data || state.data.status === 'pending') && TIMING.renewalGap,
+      (!state.data || state.data.status === 'pending') && TIMING.renewalInterval,
   });
 
-  const { status, welcome } = progress.data ?? {};
+  const { status, welcome: greeting } = progress.data ?? {};
   const credited = link.error?.code === 'not_needed';
-  const moveOn = useEffectEvent(() => (welcome ? welcomeAfterPayment(welcome) : submit()));
+  const moveOn = useEffectEvent(() => (greeting ? greetAfterPayment(greeting) : submit()));
   useEffect(() => {
-    if (welcome || credited) moveOn();
-  }, [welcome, credited]);
+    if (greeting || credited) moveOn();
+  }, [greeting, credited]);
 
   const ended = status === 'failed' || status === 'expired';
   const failure = credited ? null : (link.error ?? progress.error);

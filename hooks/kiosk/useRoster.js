@@ -2,10 +2,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
 import { selectPresent } from '../../redux/slices/roster';
-import { ignoreCallFailure, keepRepeating } from '../../services/background';
-import { trueNow } from '../../services/clock';
+import { ignoreApiError, startPolling } from '../../services/background';
+import { serverNow } from '../../services/clock';
 import { refreshRoster, signOutVisit } from '../../services/roster';
-import { useTicking } from '../useTicking';
+import { useClockValue } from '../useClockValue';
 
 const NOBODY = [];
 
@@ -13,11 +13,11 @@ const NOBODY = [];
 export function useRoster({ sayGoodbye }) {
   const present = useSelector(selectPresent);
   const endsAt = useSelector((state) => state.roster.endsAt);
-  const dayIsOver = useTicking(() => trueNow() >= endsAt);
+  const dayIsOver = useClockValue(() => serverNow() >= endsAt);
   const [failed, setFailed] = useState(false);
   const leaving = useRef(false);
 
-  useEffect(() => keepRepeating(refreshRoster, () => TIMING.rosterGap).stop, []);
+  useEffect(() => startPolling(refreshRoster, () => TIMING.rosterInterval).stop, []);
 
   // The same function each time, or every tile would be drawn again with the screen.
   const signOut = useCallback(
@@ -28,7 +28,7 @@ export function useRoster({ sayGoodbye }) {
         await signOutVisit(id);
         sayGoodbye(firstName);
       } catch (error) {
-        ignoreCallFailure(error);
+        ignoreApiError(error);
         leaving.current = false;
         setFailed(true);
       }

@@ -5,9 +5,9 @@ import { regionOfPhone } from '../../domain/phone.js';
 import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { signOutOfDevice } from '../../services/account';
-import { ignoreCallFailure } from '../../services/background';
+import { ignoreApiError } from '../../services/background';
 import { refreshClub, saveClub } from '../../services/clubSettings';
-import { deviceCurrency, deviceTimeZone } from '../../services/device/whereabouts';
+import { deviceCurrency, deviceTimeZone } from '../../services/device/deviceLocale';
 import { currentSession } from '../../services/session';
 import {
   blankClubTexts,
@@ -17,8 +17,8 @@ import {
   clubTexts,
 } from '../../utils/forms/clubForm';
 import { changedFields } from '../../utils/forms/rules';
-import { useCheckedForm } from './useCheckedForm';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useUnsavedGuard } from './useUnsavedGuard';
+import { useValidatedForm } from './useValidatedForm';
 
 function startingTexts() {
   const region = regionOfPhone(currentSession().operatorPhone);
@@ -40,9 +40,9 @@ export function useClubForm() {
   const [opened] = useState(useSelector(selectClub));
   const [texts] = useState(() => (opened ? clubTexts(opened) : startingTexts()));
 
-  const form = useCheckedForm({ texts, schema: clubSchema, send });
-  const guard = useLeaveGuard(form.dirty);
-  const signingOut = useMutation({ mutationFn: signOutOfDevice, onError: ignoreCallFailure });
+  const form = useValidatedForm({ texts, schema: clubSchema, send });
+  const guard = useUnsavedGuard(form.dirty);
+  const signingOut = useMutation({ mutationFn: signOutOfDevice, onError: ignoreApiError });
 
   async function send(values) {
     if (!opened) return saveClub(clubFrom(values));
@@ -52,14 +52,14 @@ export function useClubForm() {
 
   // Another device may have set the club up since this one signed in.
   useEffect(() => {
-    if (!opened) refreshClub().catch(ignoreCallFailure);
+    if (!opened) refreshClub().catch(ignoreApiError);
   }, [opened]);
 
   return {
     form,
     isSetup: !opened,
     ownZones: [texts.timeZone, deviceTimeZone()],
-    leaveQuestion: guard.question,
+    discardDialog: guard.dialog,
     signOut: () => guard.guarded(() => signingOut.mutate()),
     signingOut: signingOut.isPending,
   };

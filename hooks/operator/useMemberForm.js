@@ -9,8 +9,8 @@ import { balanceOf, memberSchema, memberTexts } from '../../utils/forms/memberFo
 import { changedFields } from '../../utils/forms/rules';
 import { failureText, longDate } from '../../utils/operatorText';
 import { KEYS } from './queryKeys';
-import { useCheckedForm } from './useCheckedForm';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useUnsavedGuard } from './useUnsavedGuard';
+import { useValidatedForm } from './useValidatedForm';
 
 const balanceChangedText = ({ visitsRemaining, expiresOn }) =>
   t('member.balanceChanged', {
@@ -33,10 +33,13 @@ export function useMemberForm(member) {
   const tries = useRef([]);
 
   const schema = memberSchema(region, seen?.visitsRemaining);
-  const form = useCheckedForm({ texts, schema, send, explain });
-  const guard = useLeaveGuard(form.dirty);
+  const form = useValidatedForm({ texts, schema, send, explain });
+  const guard = useUnsavedGuard(form.dirty);
 
-  /** An earlier try may have arrived though its reply did not, and a repeat changes nothing. */
+  /**
+   * Adds the member. If an earlier try arrived but its reply was lost, the server returns that
+   * member unchanged, so any fields retyped since then are sent as an edit.
+   */
   async function add(fields) {
     tries.current.push(fields);
     const saved = await postMember({ id, ...fields });
@@ -58,7 +61,10 @@ export function useMemberForm(member) {
     guard.finish(t('member.saved'));
   }
 
-  /** Keeps what was typed, and shows the new value of whatever was not. */
+  /**
+   * Handles a balance that changed during the edit. Typed values stay, and the other fields are
+   * updated.
+   */
   function meetNewBalance(current) {
     const edited = editedBalance(schema.cast(form.values));
     for (const [name, text] of Object.entries(balanceOf(memberTexts(current, region)))) {
@@ -86,12 +92,12 @@ export function useMemberForm(member) {
   return {
     form,
     clubGoal: club.defaultWeeklyGoal,
-    leaveQuestion: guard.question,
+    discardDialog: guard.dialog,
     askToDelete() {
       deleting.reset();
       setConfirming(true);
     },
-    deleteQuestion: isConfirming && {
+    deleteDialog: isConfirming && {
       busy: deleting.isPending,
       failure: deleting.error && failureText(deleting.error),
       onConfirm: () => deleting.mutate(),

@@ -6,9 +6,9 @@ import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { selectClub } from '../../redux/slices/club';
 import { getMembers } from '../../services/api/memberCalls';
-import { trueNow } from '../../services/clock';
+import { serverNow } from '../../services/clock';
 import { KEYS } from './queryKeys';
-import { usePages } from './usePages';
+import { usePagedList } from './usePagedList';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -24,7 +24,7 @@ export function useMemberList() {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const members = usePages({
+  const members = usePagedList({
     queryKey: KEYS.list(search),
     listed: 'members',
     fetchPage: (cursor, signal) => getMembers({ search, cursor }, signal),
@@ -33,7 +33,7 @@ export function useMemberList() {
   return {
     members,
     region,
-    today: clubDate(trueNow(), timeZone),
+    today: clubDate(serverNow(), timeZone),
     typed,
     setTyped,
     isWholeClub: search === '' && !members.outdated,

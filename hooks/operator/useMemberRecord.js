@@ -4,7 +4,7 @@ import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { getMember, getMemberVisits } from '../../services/api/memberCalls';
 import { KEYS } from './queryKeys';
-import { loadStateOf, usePages } from './usePages';
+import { loadStateOf, usePagedList } from './usePagedList';
 
 /** A member as they are now. A form never starts from the list's copy, whose balance may be old. */
 export function useMemberRecord(id) {
@@ -23,7 +23,7 @@ export function useMemberRecord(id) {
 
 export function useVisitHistory(id) {
   const { timeZone } = useSelector(selectClub);
-  const visits = usePages({
+  const visits = usePagedList({
     queryKey: KEYS.history(id),
     listed: 'visits',
     fetchPage: (cursor, signal) => getMemberVisits(id, { cursor, limit: 10 }, signal),

@@ -3,15 +3,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
 import { selectClub } from '../../redux/slices/club';
-import { selectOnline } from '../../redux/slices/link';
+import { selectOnline } from '../../redux/slices/connection';
 import { getTodaysVisits } from '../../services/api/visitCalls';
-import { ignoreCallFailure } from '../../services/background';
+import { ignoreApiError } from '../../services/background';
 import { refreshClub } from '../../services/clubSettings';
 import { wakeLockProblem } from '../../services/device/wakeLock';
 import { hasPin, lockKiosk } from '../../services/kioskLock';
 import { drainOutbox } from '../../services/offline/delivery';
 import { KEYS } from './queryKeys';
-import { loadStateOf } from './usePages';
+import { loadStateOf } from './usePagedList';
 
 /** Sign-outs that wait on this tablet go first, so the counts agree with the kiosk's list. */
 async function readToday() {
@@ -30,18 +30,18 @@ export function useOperatorHome() {
     queryKey: KEYS.today,
     queryFn: readToday,
     enabled: isShowing,
-    refetchInterval: TIMING.rosterGap,
+    refetchInterval: TIMING.rosterInterval,
   });
   const wakeLock = useQuery({ queryKey: KEYS.wakeLock, queryFn: wakeLockProblem });
 
   const starting = useMutation({
     async mutationFn() {
       // Another device may have chosen or changed the PIN.
-      if (online) await refreshClub().catch(ignoreCallFailure);
+      if (online) await refreshClub().catch(ignoreApiError);
       if (hasPin()) await lockKiosk();
       else navigation.navigate('ChoosePin');
     },
-    onError: ignoreCallFailure,
+    onError: ignoreApiError,
   });
 
   return {

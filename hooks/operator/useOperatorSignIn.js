@@ -5,10 +5,10 @@ import { formatStoredPhone } from '../../domain/phone.js';
 import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { sendSecurityCode, signInWithCode } from '../../services/account';
-import { deviceRegion } from '../../services/device/whereabouts';
+import { deviceRegion } from '../../services/device/deviceLocale';
 import { codeSchema, numberSchema } from '../../utils/forms/signInForm';
 import { failureText } from '../../utils/operatorText';
-import { useCheckedForm } from './useCheckedForm';
+import { useValidatedForm } from './useValidatedForm';
 
 const ENDS_THE_FLOW = ['too_many_attempts', 'not_this_club'];
 
@@ -30,7 +30,7 @@ export function useOperatorSignIn({ inKiosk }) {
     return {};
   }
 
-  const codeForm = useCheckedForm({
+  const codeForm = useValidatedForm({
     texts: { code: '' },
     schema: codeSchema,
     send({ code }) {
@@ -43,7 +43,7 @@ export function useOperatorSignIn({ inKiosk }) {
         : fail(failure),
   });
 
-  const numberForm = useCheckedForm({
+  const numberForm = useValidatedForm({
     texts: { phoneE164: '' },
     schema: numberSchema(region),
     async send(values) {

@@ -4,9 +4,9 @@ import { sortRoster } from '../../domain/names.js';
 const tile = ({ id, firstName, lastInitial }) => ({ id, firstName, lastInitial });
 
 /**
- * Who is checked in. `gone` holds the visits signed out on this tablet: a closed visit never
- * reopens, so they stay hidden whatever a slow reply says. `arrivals` counts check-ins made here,
- * so that a reply asked for before one of them is not taken for the newer truth.
+ * Who is checked in. A slow reply from the server can be older than what this tablet knows. So
+ * `gone` holds the visits signed out here, which stay hidden, and `arrivals` counts the check-ins
+ * made here, so that a reply requested before one of them is dropped.
  */
 export const rosterSlice = createSlice({
   name: 'roster',

@@ -1,4 +1,4 @@
-import { Confirmation } from '../../components/frame/Confirmation';
+import { TimedMessage } from '../../components/layout/TimedMessage';
 import { TIMING } from '../../constants/timing';
 import { useTexts } from '../../hooks/useTexts';
 
@@ -6,7 +6,7 @@ export function Goodbye({ flow }) {
   const t = useTexts();
   const title = t('roster.goodbye', { name: flow.member.firstName });
   return (
-    <Confirmation
+    <TimedMessage
       icon="checkmark"
       title={title}
       detail={t('roster.seeYou')}

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { deferred } from '../../components/common/deferred';
-import { EchoShield } from '../../components/frame/EchoShield';
-import { FootNotes, IdlePill } from '../../components/frame/FootNotes';
+import { lazyScreen } from '../../components/common/lazyScreen';
+import { DoubleTapGuard } from '../../components/layout/DoubleTapGuard';
+import { IdlePill, StatusPills } from '../../components/layout/StatusPills';
 import { TIMING } from '../../constants/timing';
 import { useKiosk } from '../../hooks/kiosk/useKiosk';
 import { LanguageContext } from '../../hooks/useTexts';
 import { useTimeout } from '../../hooks/useTimeout';
-import { AlreadyHere } from './AlreadyHere';
-import { Entrance } from './Entrance';
+import { AlreadyCheckedIn } from './AlreadyCheckedIn';
 import { Goodbye } from './Goodbye';
 import { Greeting } from './Greeting';
 import { NumberEntry } from './NumberEntry';
 import { PinPrompt } from './PinPrompt';
 import { Roster } from './Roster';
 import { StaffNeeded } from './StaffNeeded';
+import { Welcome } from './Welcome';
 
-const Renewal = deferred(() => import('./Renewal'), 'Renewal');
-const OperatorSignIn = deferred(() => import('../operator/OperatorSignIn'), 'OperatorSignIn');
+const Renewal = lazyScreen(() => import('./Renewal'), 'Renewal');
+const OperatorSignIn = lazyScreen(() => import('../operator/OperatorSignIn'), 'OperatorSignIn');
 
 function StaffSignIn({ flow }) {
   return (
@@ -28,20 +28,23 @@ function StaffSignIn({ flow }) {
 }
 
 const SCREENS = {
-  welcome: Entrance,
+  welcome: Welcome,
   pad: NumberEntry,
   greeting: Greeting,
-  already: AlreadyHere,
+  already: AlreadyCheckedIn,
   renewal: Renewal,
   roster: Roster,
   goodbye: Goodbye,
   pin: PinPrompt,
   staffSignIn: StaffSignIn,
-  signedOut: StaffNeeded,
+  staffNeeded: StaffNeeded,
 };
 
-/** These leave by themselves, or have only a language to lose, so they show no countdown. */
-const UNWARNED = ['welcome', 'greeting', 'already', 'goodbye'];
+/**
+ * These screens show no idle countdown. Results leave by themselves, and welcome only resets its
+ * language.
+ */
+const WITHOUT_COUNTDOWN = ['welcome', 'greeting', 'already', 'goodbye'];
 
 const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
 
@@ -51,7 +54,7 @@ export function Kiosk() {
   const Screen = SCREENS[screen];
 
   // Fetched ahead, since they may be needed when there is no network.
-  useTimeout(TIMING.startUpLead, () => {
+  useTimeout(TIMING.preloadDelay, () => {
     Renewal.preload();
     OperatorSignIn.preload();
   });
@@ -60,20 +63,20 @@ export function Kiosk() {
     <LanguageContext value={language}>
       <View lang={language} accessibilityLanguage={language} style={styles.fill}>
         <SafeAreaView style={styles.fill}>
-          <Screen key={flow.turn} flow={flow} />
+          <Screen key={flow.screenKey} flow={flow} />
         </SafeAreaView>
-        <FootNotes>
+        <StatusPills>
           {(flow.screen !== 'welcome' || flow.language) && (
             <IdlePill
-              key={flow.turn}
+              key={flow.screenKey}
               textKey="stillThere"
               timeoutMs={idleTimeoutMs}
-              warningMs={UNWARNED.includes(flow.screen) ? 0 : TIMING.idleWarning}
+              warningMs={WITHOUT_COUNTDOWN.includes(flow.screen) ? 0 : TIMING.idleWarning}
               onIdle={flow.goHome}
             />
           )}
-        </FootNotes>
-        <EchoShield key={flow.turn} />
+        </StatusPills>
+        <DoubleTapGuard key={flow.screenKey} />
       </View>
     </LanguageContext>
   );

@@ -3,11 +3,11 @@ import { NumberDisplay } from '../../components/pad/NumberDisplay';
 import { PadLayout } from '../../components/pad/PadLayout';
 import { CORNER } from '../../constants/tokens';
 import { useNumberEntry } from '../../hooks/kiosk/useNumberEntry';
-import { stylesFromLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
+import { themedStyles } from '../../hooks/useTheme';
 
-const useStyles = stylesFromLook(({ fit, landscape }) => ({
-  submit: { minHeight: fit(landscape ? 112 : 100), borderRadius: CORNER.panel },
+const useStyles = themedStyles(({ scale, landscape }) => ({
+  submit: { minHeight: scale(landscape ? 112 : 100), borderRadius: CORNER.panel },
 }));
 
 export function NumberEntry({ flow }) {
@@ -24,7 +24,7 @@ export function NumberEntry({ flow }) {
       onBack={flow.goHome}
       action={
         <Button
-          as="lead"
+          as="subheading"
           label={t('pad.submit')}
           busy={flow.busy}
           onPress={flow.submit}

@@ -1,34 +1,34 @@
 import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
 import { Panel } from '../../components/common/Panel';
 import { Spinner } from '../../components/common/Spinner';
-import { Words } from '../../components/common/Words';
-import { Headline } from '../../components/frame/Headline';
-import { Stage } from '../../components/frame/Stage';
+import { Headline } from '../../components/layout/Headline';
+import { KioskLayout } from '../../components/layout/KioskLayout';
 import { QrPanel } from '../../components/renewal/QrPanel';
 import { useRenewal } from '../../hooks/kiosk/useRenewal';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { stylesFromLook, useLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 
-const useStyles = stylesFromLook(({ fit, landscape }) => ({
-  body: { flexDirection: landscape ? 'row' : 'column-reverse', gap: fit(landscape ? 48 : 24) },
-  details: { gap: fit(20), justifyContent: 'center', ...(landscape && { flex: 1 }) },
-  offer: { padding: fit(28), gap: fit(4) },
+const useStyles = themedStyles(({ scale, landscape }) => ({
+  body: { flexDirection: landscape ? 'row' : 'column-reverse', gap: scale(landscape ? 48 : 24) },
+  details: { gap: scale(20), justifyContent: 'center', ...(landscape && { flex: 1 }) },
+  offer: { padding: scale(28), gap: scale(4) },
   cancel: { alignSelf: 'center' },
 }));
 
 export function Renewal({ flow }) {
   const t = useTexts();
   const styles = useStyles();
-  const { palette } = useLook();
+  const { palette } = useTheme();
   const { offer, checkoutUrl, notice, needsNewCode } = useRenewal(flow);
   const title = t('renewal.title', { name: flow.member.firstName });
-  const callout = notice && <Callout as="cue" text={notice} />;
+  const callout = notice && <Callout as="label" text={notice} />;
   useAnnouncement(title);
   return (
-    <Stage>
+    <KioskLayout>
       <View role="alert">
         <Headline as="display">{title}</Headline>
       </View>
@@ -36,16 +36,16 @@ export function Renewal({ flow }) {
         <View style={styles.details}>
           {offer && (
             <Panel style={styles.offer}>
-              <Words as="lead">{offer.name}</Words>
-              <Words as="aside" soft>
+              <AppText as="subheading">{offer.name}</AppText>
+              <AppText as="detail" soft>
                 {offer.terms}
-              </Words>
-              <Words as="display" color={palette.brand}>
+              </AppText>
+              <AppText as="display" color={palette.brand}>
                 {offer.price}
-              </Words>
+              </AppText>
             </Panel>
           )}
-          {checkoutUrl && (callout || <Words as="aside">{t('renewal.scan')}</Words>)}
+          {checkoutUrl && (callout || <AppText as="detail">{t('renewal.scan')}</AppText>)}
         </View>
         <QrPanel url={checkoutUrl}>
           {callout || <Spinner />}
@@ -67,6 +67,6 @@ export function Renewal({ flow }) {
         onPress={flow.goHome}
         style={styles.cancel}
       />
-    </Stage>
+    </KioskLayout>
   );
 }

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
 import { BackButton } from '../../components/common/BackButton';
 import { Callout } from '../../components/common/Callout';
-import { Words } from '../../components/common/Words';
 import { NameGrid } from '../../components/roster/NameGrid';
-import { GAP, PILL_ROOM } from '../../constants/tokens';
+import { GAP, STATUS_PILLS_HEIGHT } from '../../constants/tokens';
 import { useRoster } from '../../hooks/kiosk/useRoster';
-import { stylesFromLook } from '../../hooks/useLook';
 import { useTexts } from '../../hooks/useTexts';
+import { themedStyles } from '../../hooks/useTheme';
 
-const useStyles = stylesFromLook(({ fit, landscape }) => ({
-  screen: { flex: 1, paddingTop: GAP.wide, paddingBottom: PILL_ROOM, gap: fit(14) },
+const useStyles = themedStyles(({ scale, landscape }) => ({
+  screen: { flex: 1, paddingTop: GAP.large, paddingBottom: STATUS_PILLS_HEIGHT, gap: scale(14) },
   header: {
-    paddingHorizontal: GAP.wide,
-    gap: GAP.tight,
+    paddingHorizontal: GAP.large,
+    gap: GAP.small,
     ...(landscape && { flexDirection: 'row' }),
   },
   side: {
@@ -21,7 +21,7 @@ const useStyles = stylesFromLook(({ fit, landscape }) => ({
     ...(landscape && { flexGrow: 1, flexBasis: 0, minWidth: 'auto' }),
   },
   titles: { flexShrink: 1 },
-  names: { flex: 1, paddingHorizontal: fit(36) },
+  names: { flex: 1, paddingHorizontal: scale(36) },
   notice: { alignSelf: 'center' },
 }));
 
@@ -38,12 +38,12 @@ export function Roster({ flow }) {
           <BackButton onPress={flow.goHome} />
         </View>
         <View style={styles.titles}>
-          <Words as="prompt" heading={1} centred>
+          <AppText as="heading" heading={1} centred>
             {t('roster.title')}
-          </Words>
-          <Words as="aside" soft centred>
+          </AppText>
+          <AppText as="detail" soft centred>
             {visits.length > 0 ? t('roster.count', { count: visits.length }) : ' '}
-          </Words>
+          </AppText>
         </View>
         <View style={styles.side} />
       </View>
@@ -53,7 +53,7 @@ export function Roster({ flow }) {
       >
         <NameGrid visits={visits} height={height} onPick={signOut} />
       </View>
-      {failed && <Callout as="cue" text={t('notice.trouble')} style={styles.notice} />}
+      {failed && <Callout as="label" text={t('notice.trouble')} style={styles.notice} />}
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import { Button } from '../../components/common/Button';
-import { NothingHere } from '../../components/common/NothingHere';
+import { EmptyMessage } from '../../components/common/EmptyMessage';
 import { useTexts } from '../../hooks/useTexts';
 
 /** Stands in for welcome once the kiosk's session has ended. */
 export function StaffNeeded({ flow }) {
   const t = useTexts();
   return (
-    <NothingHere icon="lock-closed" as="prompt" heading={1} text={t('signedOut.title')}>
-      <Button pill label={t('signedOut.staffSignIn')} onPress={() => flow.open('staffSignIn')} />
-    </NothingHere>
+    <EmptyMessage icon="lock-closed" as="heading" heading={1} text={t('staffNeeded.title')}>
+      <Button pill label={t('staffNeeded.staffSignIn')} onPress={() => flow.open('staffSignIn')} />
+    </EmptyMessage>
   );
 }

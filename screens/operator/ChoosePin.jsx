@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Spinner } from '../../components/common/Spinner';
 import { PinPad } from '../../components/pad/PinPad';
-import { PILL_ROOM } from '../../constants/tokens';
+import { STATUS_PILLS_HEIGHT } from '../../constants/tokens';
 import { usePinChoice } from '../../hooks/operator/usePinChoice';
 import { t } from '../../locales/operator';
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  spinner: { position: 'absolute', bottom: PILL_ROOM / 4, alignSelf: 'center' },
+  spinner: { position: 'absolute', bottom: STATUS_PILLS_HEIGHT / 4, alignSelf: 'center' },
 });
 
 export function ChoosePin({ navigation }) {

@@ -20,14 +20,14 @@ const styles = StyleSheet.create({ signOut: { alignSelf: 'flex-start' } });
 
 /** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */
 export function ClubSettings({ navigation }) {
-  const { form, isSetup, ownZones, leaveQuestion, signOut, signingOut } = useClubForm();
+  const { form, isSetup, ownZones, discardDialog, signOut, signingOut } = useClubForm();
   const field = (name) => ({ label: t(`club.${name}`), ...form.field(name) });
   return (
     <FormPage
       title={t(isSetup ? 'club.setupTitle' : 'club.settingsTitle')}
       onBack={isSetup ? undefined : navigation.goBack}
       form={form}
-      leaveQuestion={leaveQuestion}
+      discardDialog={discardDialog}
     >
       <Section title={t('club.about')}>
         <SideBySide>

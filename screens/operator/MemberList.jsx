@@ -1,5 +1,5 @@
 import { Button } from '../../components/common/Button';
-import { NothingHere } from '../../components/common/NothingHere';
+import { EmptyMessage } from '../../components/common/EmptyMessage';
 import { Page } from '../../components/operator/Page';
 import { RowList } from '../../components/operator/RowList';
 import { SearchField } from '../../components/operator/SearchField';
@@ -13,7 +13,7 @@ export function MemberList({ navigation }) {
   const { members, region, today, typed, setTyped, isWholeClub, openMember } = useMemberList();
 
   const rowOf = (member) => ({
-    monogram: true,
+    avatar: true,
     title: fullName(member),
     detail: formatStoredPhone(member.phoneE164, region),
     tag: needsRenewal(member, today)
@@ -36,9 +36,9 @@ export function MemberList({ navigation }) {
         rowOf={rowOf}
         empty={
           isWholeClub ? (
-            <NothingHere icon="person-add-outline" text={t('members.empty')} />
+            <EmptyMessage icon="person-add-outline" text={t('members.empty')} />
           ) : (
-            <NothingHere icon="search" text={t('noMatch')} />
+            <EmptyMessage icon="search" text={t('noMatch')} />
           )
         }
       />

@@ -1,22 +1,22 @@
 import { Platform, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
-import { NothingHere } from '../../components/common/NothingHere';
-import { Words } from '../../components/common/Words';
+import { EmptyMessage } from '../../components/common/EmptyMessage';
 import { Page } from '../../components/operator/Page';
 import { RowList } from '../../components/operator/RowList';
 import { SideBySide } from '../../components/operator/Section';
-import { Tally } from '../../components/operator/Tally';
+import { StatPanel } from '../../components/operator/StatPanel';
 import { GAP } from '../../constants/tokens';
 import { useOperatorHome } from '../../hooks/operator/useOperatorHome';
 import { t } from '../../locales/operator';
 import { fullName, visitRow } from '../../utils/operatorText';
 
 const styles = StyleSheet.create({
-  header: { gap: GAP.base, paddingBottom: GAP.tight },
-  tallies: { flexDirection: 'row', gap: GAP.base },
+  header: { gap: GAP.base, paddingBottom: GAP.small },
+  stats: { flexDirection: 'row', gap: GAP.base },
   action: { minHeight: 64 },
-  listTitle: { marginTop: GAP.snug },
+  listTitle: { marginTop: GAP.medium },
 });
 
 export function OperatorHome() {
@@ -26,9 +26,9 @@ export function OperatorHome() {
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.tallies}>
-        <Tally label={t('home.visitsToday')} count={home.today?.count} />
-        <Tally label={t('home.checkedIn')} count={home.today?.openCount} />
+      <View style={styles.stats}>
+        <StatPanel label={t('home.visitsToday')} count={home.today?.count} />
+        <StatPanel label={t('home.checkedIn')} count={home.today?.openCount} />
       </View>
       <SideBySide>
         <Button
@@ -54,9 +54,9 @@ export function OperatorHome() {
         />
       </SideBySide>
       {home.mayDim && <Callout as="plain" text={t(`home.mayDim.${home.mayDim}`)} />}
-      <Words as="strong" heading={2} style={styles.listTitle}>
+      <AppText as="strong" heading={2} style={styles.listTitle}>
         {t('home.visits')}
-      </Words>
+      </AppText>
     </View>
   );
 
@@ -66,11 +66,11 @@ export function OperatorHome() {
         header={header}
         list={home.visits}
         rowOf={(visit) => ({
-          monogram: true,
+          avatar: true,
           title: fullName(visit),
           ...visitRow(visit, home.club.timeZone),
         })}
-        empty={<NothingHere icon="time-outline" as="plain" text={t('home.noVisits')} />}
+        empty={<EmptyMessage icon="time-outline" as="plain" text={t('home.noVisits')} />}
       />
     </Page>
   );

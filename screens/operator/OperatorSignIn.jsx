@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { AppAvatar } from '../../components/common/AppAvatar';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
-import { Monogram } from '../../components/common/Monogram';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/Words';
 import { Field } from '../../components/operator/Field';
 import { Page } from '../../components/operator/Page';
 import { GAP } from '../../constants/tokens';
@@ -11,9 +11,9 @@ import { useOperatorSignIn } from '../../hooks/operator/useOperatorSignIn';
 import { t } from '../../locales/operator';
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: 460, margin: 'auto', gap: GAP.snug },
-  mark: { alignSelf: 'center' },
-  panel: { padding: GAP.wide, gap: GAP.base, marginTop: GAP.snug },
+  column: { width: '100%', maxWidth: 460, margin: 'auto', gap: GAP.medium },
+  logo: { alignSelf: 'center' },
+  panel: { padding: GAP.large, gap: GAP.base, marginTop: GAP.medium },
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   other: { paddingHorizontal: GAP.base },
 });
@@ -26,13 +26,13 @@ export function OperatorSignIn({ onBack }) {
   return (
     <Page onBack={onBack}>
       <View style={styles.column}>
-        <Monogram icon="leaf" size={72} style={styles.mark} />
-        <Words as="title" heading={1} centred>
+        <AppAvatar icon="leaf" size={72} style={styles.logo} />
+        <AppText as="title" heading={1} centred>
           {t('signIn.title')}
-        </Words>
-        <Words soft centred>
+        </AppText>
+        <AppText soft centred>
           {sentTo ? t('signIn.sent', { phone: sentTo }) : t('signIn.intro')}
-        </Words>
+        </AppText>
         <Panel style={styles.panel}>
           {sentTo ? (
             <Field

@@ -9,11 +9,11 @@ const HERMES = 'no-restricted-properties';
 
 const CASES = [
   ['hooks/x.js', "import '../services/device/ids';", null],
-  ['utils/x.js', "import '../constants/glyphs.json';", null],
+  ['utils/x.js', "import '../constants/icons.json';", null],
   ['server/x.js', "import '../domain/phone.js';", null],
   ['redux/x.js', "import '../services/device/ids';", LAYER],
   ['redux/x.js', "import('../services/device/ids');", LAYER],
-  ['domain/x.js', "import '../constants/glyphs.json';", LAYER],
+  ['domain/x.js', "import '../constants/icons.json';", LAYER],
   ['screens/kiosk/X.jsx', "import '../../server/config.js';", LAYER],
   ['services/x.js', "import '../test-utils/fakeNetInfo';", LAYER],
   ['server/x.js', "import '../services/device/ids.js';", LAYER],

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
-import { Refusal } from '../http/refusal.js';
+import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
 
@@ -30,7 +30,8 @@ const updateCode = (trx, { phoneE164, serial }, changes) =>
 
 async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
   const since = (span) => trx.selectFrom('codes').where('createdAt', '>', timestamp(-span));
-  // A gateway's outage must not use up an operator's codes, but guesses at an unsent one do.
+  // Codes that the gateway failed to send do not count towards the limits, or an outage would lock
+  // the operator out. They do count once someone has guessed at them.
   const counts = (eb) => eb('status', '!=', 'failed').or('misses', '>', 0);
   const limits = [
     [
@@ -53,15 +54,16 @@ async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
   }
   for (const [codes, most, message] of limits) {
     const { count } = await codes.select(({ fn }) => fn.countAll().as('count')).executeTakeFirst();
-    if (Number(count) >= most) throw new Refusal('rate_limited', message);
+    if (Number(count) >= most) throw new HttpError('rate_limited', message);
   }
 }
 
 /** Stores a new code and resolves to it, or to null while the last one is fresh. */
 export function issueCode(database, phoneE164, address) {
   return database.write(async (trx) => {
-    // The limits span numbers and addresses, so no one row can serve as the lock.
-    await database.takeTurn(trx, 'codes');
+    // Two requests at once could both pass the limits. Those count rows across numbers and
+    // addresses, so a named lock is used instead of a row lock.
+    await database.advisoryLock(trx, 'codes');
     const last = await codesOf(trx, phoneE164).limit(1).executeTakeFirst();
     const usable = last?.status === 'sent' && last.misses < MOST_MISSES;
     if (usable && last.createdAt > timestamp(-RESEND_PAUSE)) return null;
@@ -88,9 +90,12 @@ export function issueCode(database, phoneE164, address) {
 export const markUnsent = (database, issued) =>
   database.write((trx) => updateCode(trx, issued, { status: 'failed' }));
 
-/** Spends the code, or gives the name of the refusal. It must not throw: a miss has to commit. */
-export async function spendCode(trx, { takeTurn }, phoneE164, code) {
-  await takeTurn(trx, 'codes');
+/**
+ * Marks a correct code as used and gives null, or gives the name of the error. It does not throw,
+ * because that would roll back the count of wrong guesses.
+ */
+export async function spendCode(trx, { advisoryLock }, phoneE164, code) {
+  await advisoryLock(trx, 'codes');
   const last = await codesOf(trx, phoneE164)
     .where('status', '!=', 'failed')
     .limit(1)

@@ -1,6 +1,6 @@
 import { findClub } from '../clubs/clubs.js';
 import { statement } from '../db/statement.js';
-import { Refusal } from '../http/refusal.js';
+import { HttpError } from '../http/http-error.js';
 import { digest, newId, newSecret } from '../ids.js';
 import { DAY, HOUR, timestamp } from '../time.js';
 import { spendCode } from './codes.js';
@@ -32,9 +32,9 @@ async function issueToken(trx, deviceId) {
 
 /** Trades a security code for a new device's pair of tokens. */
 export async function signInDevice(database, phoneE164, code) {
-  const { refusal, ...session } = await database.write(async (trx) => {
-    const refusal = await spendCode(trx, database, phoneE164, code);
-    if (refusal) return { refusal };
+  const { errorName, ...session } = await database.write(async (trx) => {
+    const errorName = await spendCode(trx, database, phoneE164, code);
+    if (errorName) return { errorName };
     const operator = await ensureOperator(trx, phoneE164);
     const id = newId();
     const refreshToken = newSecret();
@@ -50,11 +50,14 @@ export async function signInDevice(database, phoneE164, code) {
     const club = operator.clubId && (await findClub(trx, operator.clubId));
     return { token: await issueToken(trx, id), refreshToken, operator, club };
   });
-  if (refusal) throw new Refusal(refusal);
+  if (errorName) throw new HttpError(errorName);
   return session;
 }
 
-/** Earlier tokens run out their hour, so two tabs of one device never undo each other. */
+/**
+ * Issues a new access token. Earlier ones stay valid until they expire, or two tabs of one device
+ * would keep signing each other out.
+ */
 export function refreshDevice(database, refreshToken) {
   return database.write(async (trx) => {
     const device = await trx
@@ -64,7 +67,7 @@ export function refreshDevice(database, refreshToken) {
       .where('expiresAt', '>', timestamp())
       .returning('id')
       .executeTakeFirst();
-    if (!device) throw new Refusal('session_expired');
+    if (!device) throw new HttpError('session_expired');
     return issueToken(trx, device.id);
   });
 }

@@ -1,5 +1,5 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { Refusal } from '../http/refusal.js';
+import { HttpError } from '../http/http-error.js';
 import { MINUTE } from '../time.js';
 import { findCaller } from './devices.js';
 
@@ -32,9 +32,9 @@ export async function guardRoutes(app, { database, config }) {
     const { isExceeded, ttlInSeconds } = await countCall(request);
     if (isExceeded) {
       reply.header('retry-after', ttlInSeconds);
-      throw new Refusal('rate_limited');
+      throw new HttpError('rate_limited');
     }
-    if (access !== 'public' && !request.caller) throw new Refusal('unauthorized');
-    if (access === 'club' && !request.caller.club) throw new Refusal('no_club');
+    if (access !== 'public' && !request.caller) throw new HttpError('unauthorized');
+    if (access === 'club' && !request.caller.club) throw new HttpError('no_club');
   });
 }

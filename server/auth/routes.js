@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { digits, object, orNull, phoneField, plainText, storedPhone } from '../http/fields.js';
+import { HttpError } from '../http/http-error.js';
 import { clubRecord, noContent, operatorRecord, record, responses, text } from '../http/records.js';
-import { Refusal } from '../http/refusal.js';
 import { codeMessage, issueCode, markUnsent } from './codes.js';
 import { refreshDevice, signInDevice, signOutDevice } from './devices.js';
 import { addressOf } from './guard.js';
@@ -25,7 +25,7 @@ export async function authRoutes(app, { database, sendSms }) {
       } catch (error) {
         request.log.error({ err: error }, 'The SMS gateway did not accept a message.');
         await markUnsent(database, issued);
-        throw new Refusal('sms_failed');
+        throw new HttpError('sms_failed');
       }
       reply.code(204);
     },

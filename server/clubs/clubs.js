@@ -4,7 +4,7 @@ import { cleanName } from '../../domain/names.js';
 import { regionOfPhone } from '../../domain/phone.js';
 import { hashPin } from '../../domain/pin.js';
 import { locking } from '../db/statement.js';
-import { invalidInput } from '../http/refusal.js';
+import { invalidInput } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
 import { timestamp } from '../time.js';
 import { closeEarlierDays } from '../visits/midnight.js';

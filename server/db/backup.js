@@ -5,7 +5,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { newSecret } from '../ids.js';
-import { PlainError } from '../plain-error.js';
+import { SetupError } from '../setup-error.js';
 import { DAY, timestamp } from '../time.js';
 import { backupFolder, createPrivateFile, databaseFile } from './data-folder.js';
 
@@ -42,8 +42,8 @@ export async function copyDatabase(from, to, signal) {
 
 export async function backUpTo(dataDir, file) {
   const from = databaseFile(dataDir);
-  if (!existsSync(from)) throw new PlainError(`There is no database in ${dataDir} (DATA_DIR).`);
-  if (existsSync(file)) throw new PlainError(`${file} already exists. Choose a new name.`);
+  if (!existsSync(from)) throw new SetupError(`There is no database in ${dataDir} (DATA_DIR).`);
+  if (existsSync(file)) throw new SetupError(`${file} already exists. Choose a new name.`);
   await copyDatabase(from, file);
 }
 
@@ -52,7 +52,10 @@ export function backUpBeforeUpgrade(dataDir, format) {
   return copyDatabase(databaseFile(dataDir), file);
 }
 
-/** Makes today's copy if there is none. Old ones go by count, so a long stop never empties them. */
+/**
+ * Makes today's backup if there is none. Old ones are removed by count and not by age, so a server
+ * that was off for weeks keeps them.
+ */
 export async function keepDailyCopies(dataDir, signal) {
   const folder = backupFolder(dataDir);
   const today = path.join(folder, `daily-${timestamp().slice(0, 10)}.sqlite`);

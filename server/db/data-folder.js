@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { PlainError } from '../plain-error.js';
+import { SetupError } from '../setup-error.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'club-kiosk.sqlite');
 export const backupFolder = (dataDir) => path.join(dataDir, 'backups');
@@ -30,7 +30,7 @@ export function lockDataFolder(dataDir, { exclusive }) {
   } catch (error) {
     lock.close();
     if (error.code !== 'SQLITE_BUSY') throw error;
-    throw new PlainError(
+    throw new SetupError(
       exclusive
         ? `A server is using the data in ${dataDir}. Stop it, then restore.`
         : `A restore is running in ${dataDir}. Start again when it has finished.`,

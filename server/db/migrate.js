@@ -1,4 +1,4 @@
-import { PlainError } from '../plain-error.js';
+import { SetupError } from '../setup-error.js';
 import { createFirstTables } from './migrations/001-first-tables.js';
 
 /** Format n is the database after the first n of these. Add to the end; never change one. */
@@ -6,7 +6,7 @@ export const MIGRATIONS = [createFirstTables];
 
 export function refuseNewerFormat(format, known) {
   if (format <= known) return;
-  throw new PlainError(
+  throw new SetupError(
     `This database is from a newer release of club-kiosk (format ${format}; this release reads ` +
       `up to ${known}). Install the newer release, or restore an older backup.`,
   );
@@ -16,9 +16,9 @@ export function refuseNewerFormat(format, known) {
  * Brings the database to the newest format in one transaction, however many servers start at
  * once. Kysely's own migrator uses no transaction on SQLite.
  */
-export function migrate(db, migrations, { takeTurn, textType, backUp }) {
+export function migrate(db, migrations, { advisoryLock, textType, backUp }) {
   return db.transaction().execute(async (trx) => {
-    await takeTurn(trx, 'migrations');
+    await advisoryLock(trx, 'migrations');
     await trx.schema
       .createTable('formats')
       .ifNotExists()

@@ -9,19 +9,21 @@ function connect(connectionString, options) {
     keepAlive: true,
     ...options,
   });
-  // A lost connection fails its query and leaves the pool. Unheard, it would end the process too.
+  // An `error` event with no listener ends the process. These can be ignored, because a lost
+  // connection already fails its query and leaves the pool.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
-const takeTurn = (trx, name) => sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(trx);
+const advisoryLock = (trx, name) =>
+  sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(trx);
 
 export async function openPostgres({ databaseUrl }, migrations) {
   const patient = connect(databaseUrl, { max: 1 });
   try {
-    // Byte order is SQLite's order, and does not change with the system's locale data.
-    await migrate(patient, migrations, { takeTurn, textType: sql`text collate "C"` });
+    // The "C" collation sorts text by bytes, as SQLite does, whatever the system's locale.
+    await migrate(patient, migrations, { advisoryLock, textType: sql`text collate "C"` });
   } finally {
     await patient.destroy();
   }
@@ -33,8 +35,8 @@ export async function openPostgres({ databaseUrl }, migrations) {
   return {
     db,
     write: (work) => db.transaction().execute(work),
-    takeTurn,
-    // Autovacuum does this in its own time.
+    advisoryLock,
+    // PostgreSQL's autovacuum removes erased rows by itself.
     dropErased: async () => {},
     close: () => db.destroy(),
   };

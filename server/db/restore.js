@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { PlainError } from '../plain-error.js';
+import { SetupError } from '../setup-error.js';
 import { timestamp } from '../time.js';
 import { copyDatabase } from './backup.js';
 import { databaseFile, lockDataFolder } from './data-folder.js';
@@ -16,7 +16,7 @@ function checkBackup(file) {
     if (verdict !== 'ok') throw new Error('it is damaged');
     return database.prepare('select max(format) from formats').pluck().get();
   } catch (error) {
-    throw new PlainError(`${file} is not a usable club-kiosk backup: ${error.message}.`);
+    throw new SetupError(`${file} is not a usable club-kiosk backup: ${error.message}.`);
   } finally {
     database?.close();
   }
@@ -30,7 +30,8 @@ export async function restoreFrom(dataDir, file) {
   const incoming = `${live}.incoming`;
   try {
     await copyDatabase(file, incoming);
-    // The write-ahead log holds the newest commits, and must never meet another database.
+    // The write-ahead log moves with the old database. It holds that database's newest commits, and
+    // would corrupt the restored one.
     const replaced = ['-wal', '-shm', ''].map((end) => live + end).filter(existsSync);
     const kept =
       replaced.length > 0 &&

@@ -17,7 +17,7 @@ export function shareCommits(db) {
       });
       writes.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
-      // A lock held by another process would be waited for again by every write in turn.
+      // If another process holds the lock, retrying each write alone would only repeat the wait.
       if (writes.length === 1 || error.code === 'SQLITE_BUSY') {
         writes.forEach(({ reject }) => reject(error));
       } else {

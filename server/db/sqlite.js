@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver, sql } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
 import { backUpBeforeUpgrade } from './backup.js';
 import { createPrivateFile, databaseFile, lockDataFolder } from './data-folder.js';
 import { migrate } from './migrate.js';
@@ -26,7 +26,10 @@ class CachingDatabase extends Database {
   }
 }
 
-/** SQLite does not wait for this lock, which two servers that start on a new file both want. */
+/**
+ * Two servers that start on a new file both try to switch it to WAL mode. SQLite fails the second
+ * at once instead of waiting, so this retries.
+ */
 async function enterWalMode(database, triesLeft = 100) {
   try {
     database.pragma('journal_mode = WAL');
@@ -58,7 +61,10 @@ async function connect(file) {
   return new Kysely({ dialect });
 }
 
-/** Old pages outlive a deletion until a checkpoint. It does not wait for a backup to finish. */
+/**
+ * A deleted name stays in the write-ahead log until a checkpoint, so this forces one. It gives up
+ * at once if a backup is reading the database.
+ */
 const dropOldPages = (db) =>
   db.connection().execute(async (connection) => {
     const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
@@ -73,12 +79,12 @@ export async function openSqlite({ dataDir }, migrations) {
     await db?.destroy();
     unlock();
   };
-  // A write transaction already has the whole database to itself.
-  const takeTurn = async () => {};
+  // SQLite needs no named locks, as it runs one write transaction at a time.
+  const advisoryLock = async () => {};
   try {
     db = await connect(databaseFile(dataDir));
     await migrate(db, migrations, {
-      takeTurn,
+      advisoryLock,
       textType: sql`text`,
       backUp: (format) => backUpBeforeUpgrade(dataDir, format),
     });
@@ -86,5 +92,5 @@ export async function openSqlite({ dataDir }, migrations) {
     await close();
     throw error;
   }
-  return { db, write: shareCommits(db), takeTurn, dropErased: () => dropOldPages(db), close };
+  return { db, write: shareCommits(db), advisoryLock, dropErased: () => dropOldPages(db), close };
 }

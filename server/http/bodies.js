@@ -1,4 +1,4 @@
-import { invalidInput } from './refusal.js';
+import { invalidInput } from './http-error.js';
 
 /** Takes JSON, and an empty body under any content type, as HTTP clients label those variously. */
 export function acceptJsonBodies(app) {

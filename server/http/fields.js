@@ -5,7 +5,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { isCurrency } from '../../domain/money.js';
 import { cleanName } from '../../domain/names.js';
 import { isRegion, readPhone } from '../../domain/phone.js';
-import { invalidInput } from './refusal.js';
+import { invalidInput } from './http-error.js';
 
 // PostgreSQL cannot store NUL, and neither engine stores half a surrogate pair unchanged.
 export const isPlainText = (text) => text.isWellFormed() && !/(?!\s)\p{Cc}/u.test(text);

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/limits.js';
 import { isPlainText, plainText, wholeNumber } from './fields.js';
-import { invalidInput } from './refusal.js';
+import { invalidInput } from './http-error.js';
 
 export const pageFields = {
   limit: { ...wholeNumber(LIMITS.pageSize), default: LIMITS.pageSize.default },

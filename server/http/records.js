@@ -1,6 +1,6 @@
 // JSON Schemas for what the routes give. A column that is not listed here never leaves the server.
 import { object, orNull } from './fields.js';
-import { REFUSALS } from './refusal.js';
+import { HTTP_ERRORS } from './http-error.js';
 
 export const text = { type: 'string' };
 export const count = { type: 'integer' };
@@ -86,7 +86,7 @@ export const errorRecord = {
   $id: 'Error',
   ...object(
     {
-      error: oneOf(...Object.keys(REFUSALS)),
+      error: oneOf(...Object.keys(HTTP_ERRORS)),
       message: text,
       fields: { type: 'object', additionalProperties: text },
       member: memberRecord,
@@ -95,12 +95,14 @@ export const errorRecord = {
   ),
 };
 
-/** A route's `response` schema: its successes, its own refusals by name, and the common ones. */
-export function responses(successes, ...refusals) {
+/** A route's `response` schema: its successes, its own errors by name, and the common ones. */
+export function responses(successes, ...errorNames) {
   const failure = (description) => ({ $ref: 'Error#', description });
   const response = { ...successes, default: failure('An error that any call may give') };
-  for (const status of new Set(refusals.map((name) => REFUSALS[name][0]))) {
-    response[status] = failure(refusals.filter((name) => REFUSALS[name][0] === status).join(', '));
+  for (const status of new Set(errorNames.map((name) => HTTP_ERRORS[name][0]))) {
+    response[status] = failure(
+      errorNames.filter((name) => HTTP_ERRORS[name][0] === status).join(', '),
+    );
   }
   return response;
 }

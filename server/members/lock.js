@@ -1,10 +1,10 @@
 import { locking, statement } from '../db/statement.js';
-import { orNotFound } from '../http/refusal.js';
+import { orNotFound } from '../http/http-error.js';
 
-export const livingMember = (member) => orNotFound(member?.deletedAt === null && member);
+export const requireMember = (member) => orNotFound(member?.deletedAt === null && member);
 
-// Whatever touches a balance takes this lock before any visit, attempt or renewal row, so that no
-// two transactions wait for each other.
+// Two transactions that lock the same rows in different orders would deadlock. So each one locks
+// the member's row before any visit, attempt or renewal row.
 function lockBy(column) {
   const lock = statement((db, $) =>
     locking(db, db.selectFrom('members'))

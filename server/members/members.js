@@ -3,18 +3,18 @@ import { cleanName } from '../../domain/names.js';
 import { clubToday } from '../clubs/clubs.js';
 import { isDuplicate } from '../db/failures.js';
 import { locking } from '../db/statement.js';
-import { orNotFound, Refusal } from '../http/refusal.js';
+import { HttpError, orNotFound } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
 import { forgetMemberRenewals } from '../renewals/renewals.js';
 import { timestamp } from '../time.js';
 import { removeOpenVisit } from '../visits/visits.js';
-import { livingMember, lockMember } from './lock.js';
+import { lockMember, requireMember } from './lock.js';
 import { nameKeyOf } from './search.js';
 
 const selectMember = (db, id) =>
   db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
 
-const ofClub = (member, clubId) => livingMember(member?.clubId === clubId && member);
+const ofClub = (member, clubId) => requireMember(member?.clubId === clubId && member);
 
 export const findMember = async (db, clubId, id) => ofClub(await selectMember(db, id), clubId);
 
@@ -31,11 +31,11 @@ async function refusingTakenNumber(query) {
   try {
     return await query.execute();
   } catch (error) {
-    throw isDuplicate(error) ? new Refusal('phone_taken') : error;
+    throw isDuplicate(error) ? new HttpError('phone_taken') : error;
   }
 }
 
-/** Puts a club's additions and deletions in single file, and gives its number of members. */
+/** Locks the club's row, so that its member count is changed by one transaction at a time. */
 const lockClub = (trx, id) =>
   locking(trx, trx.selectFrom('clubs'))
     .select('memberCount')
@@ -54,7 +54,7 @@ export async function addMember(trx, clubId, { id = newId(), ...fields }) {
   const { memberCount } = await lockClub(trx, clubId);
   const known = await selectMember(trx, id);
   if (known) return ofClub(known, clubId);
-  if (memberCount >= LIMITS.membersPerClub) throw new Refusal('club_full');
+  if (memberCount >= LIMITS.membersPerClub) throw new HttpError('club_full');
 
   const now = timestamp();
   const member = withCleanNames({
@@ -76,11 +76,11 @@ export async function addMember(trx, clubId, { id = newId(), ...fields }) {
 const differs = (member, fields) => Object.keys(fields).some((key) => fields[key] !== member[key]);
 
 export async function editMember(trx, clubId, id, { expected = {}, ...changes }) {
-  const member = livingMember(await lockMember(trx, clubId, id));
+  const member = requireMember(await lockMember(trx, clubId, id));
   const edited = withCleanNames({ ...member, ...changes });
   // Before `expected`, which the first copy of a repeated save has itself made stale.
   if (!differs(member, edited)) return member;
-  if (differs(member, expected)) throw new Refusal('balance_changed', undefined, { member });
+  if (differs(member, expected)) throw new HttpError('balance_changed', undefined, { member });
 
   const { id: key, ...row } = { ...edited, updatedAt: timestamp() };
   await refusingTakenNumber(trx.updateTable('members').set(row).where('id', '=', key));

@@ -24,7 +24,8 @@ function numberMatches(eb, text, region) {
   const matches = [contains('phoneE164', typed)];
   if (part !== typed) matches.push(contains('phoneE164', part));
   else if (/^0[1-9]/.test(typed)) {
-    // So short a run would match nearly anyone without its zero, unless it starts the number.
+    // Stored numbers have no trunk zero. A few digits without it would match nearly anyone, so they
+    // are matched only at the start of the number.
     matches.push(contains('phoneE164', `+${getCountryCallingCode(region)}${typed.slice(1)}`));
   }
   const whole = readPhone(text, region);

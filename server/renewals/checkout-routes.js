@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
-import { refusalFor } from '../http/errors.js';
+import { httpErrorFor } from '../http/error-handler.js';
 import { idField, object } from '../http/fields.js';
-import { orNotFound } from '../http/refusal.js';
+import { orNotFound } from '../http/http-error.js';
 import { fillTemplate } from '../template.js';
 import { CHECKOUT_POLICY, renderCheckout } from './checkout-page.js';
 import { languageFor } from './checkout-texts.js';
@@ -49,7 +49,7 @@ export async function checkoutRoutes(app, { database, config: { payments } }) {
   }
 
   app.setErrorHandler((error, request, reply) => {
-    const { statusCode } = refusalFor(error, request);
+    const { statusCode } = httpErrorFor(error, request);
     sendPage(request, reply.code(statusCode), {
       state: statusCode === 404 ? 'unknown' : 'trouble',
     });

@@ -1,8 +1,8 @@
 import { Webhook } from 'standardwebhooks';
 import { LIMITS } from '../../domain/limits.js';
 import { idField, object, orNull, wholeNumber } from '../http/fields.js';
+import { HttpError, invalidInput } from '../http/http-error.js';
 import { noContent, responses } from '../http/records.js';
-import { invalidInput, Refusal } from '../http/refusal.js';
 import { receivePayment } from './payments.js';
 
 const eventBody = object(
@@ -26,13 +26,13 @@ const eventBody = object(
 );
 
 function verifiedEvent(webhook, { body, headers }) {
-  if (!webhook || !Buffer.isBuffer(body)) throw new Refusal('bad_signature');
+  if (!webhook || !Buffer.isBuffer(body)) throw new HttpError('bad_signature');
   try {
     return webhook.verify(body, headers) ?? {};
   } catch (error) {
     throw error instanceof SyntaxError
       ? invalidInput({ body: 'must be JSON' })
-      : new Refusal('bad_signature');
+      : new HttpError('bad_signature');
   }
 }
 

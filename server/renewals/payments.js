@@ -1,9 +1,9 @@
 import { renewedBalance } from '../../domain/membership.js';
 import { clubToday, findClub } from '../clubs/clubs.js';
-import { orNotFound, Refusal } from '../http/refusal.js';
+import { HttpError, orNotFound } from '../http/http-error.js';
 import { lockMember, saveBalance } from '../members/lock.js';
 import { timestamp } from '../time.js';
-import { admit, readArrival, welcomeFor } from '../visits/arrival.js';
+import { admit, greetingFor, readArrival } from '../visits/arrival.js';
 import { renewalStatus } from './renewals.js';
 
 const selectRenewal = (trx, id) =>
@@ -50,17 +50,17 @@ async function credit(trx, renewal, member) {
     return updateRenewal(trx, renewal, { status, paidAt });
   }
   const arrival = await readArrival(trx, club, renewed, today);
-  const welcome = await welcomeFor(trx, arrival);
-  await admit(trx, arrival, welcome, 'renewal');
-  const answer = JSON.stringify(welcome);
-  return updateRenewal(trx, renewal, { status: 'paid', paidAt, visitId: welcome.visitId, answer });
+  const greeting = await greetingFor(trx, arrival);
+  await admit(trx, arrival, greeting, 'renewal');
+  const answer = JSON.stringify(greeting);
+  return updateRenewal(trx, renewal, { status: 'paid', paidAt, visitId: greeting.visitId, answer });
 }
 
 /** Resolves to the reason why this payment must be refunded, if it must. */
 async function applyEvent(trx, { type, data: { renewalId, amountMinor, currency, paymentId } }) {
   const terms = orNotFound(await selectRenewal(trx, renewalId));
   if (amountMinor !== terms.amountMinor || currency.toUpperCase() !== terms.currency) {
-    throw new Refusal('amount_mismatch');
+    throw new HttpError('amount_mismatch');
   }
   const member = await lockMember(trx, terms.clubId, terms.memberId);
   // Read again: a copy of this event may have held the lock first.

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { needsRenewal } from '../../domain/membership.js';
 import { clubToday, findClub } from '../clubs/clubs.js';
 import { statement } from '../db/statement.js';
-import { orNotFound, Refusal } from '../http/refusal.js';
+import { HttpError, orNotFound } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
-import { livingMember, lockMember } from '../members/lock.js';
+import { lockMember, requireMember } from '../members/lock.js';
 import { MINUTE, timestamp } from '../time.js';
 import { withNames } from '../visits/arrival.js';
 
@@ -12,14 +12,17 @@ const LINK_LIFE = 15 * MINUTE;
 const REUSED_WITH = 5 * MINUTE;
 const PENDING = sql.lit('pending');
 
-/** Readers go by this, so a link ends on time whether or not the sweep has run. */
+/**
+ * A link's status as of now. The stored one can lag, as a job marks links expired only once a
+ * minute.
+ */
 export const renewalStatus = ({ status, expiresAt }) =>
   status === 'pending' && expiresAt <= timestamp() ? 'expired' : status;
 
 export async function startRenewal(trx, clubId, memberId) {
-  const member = livingMember(await lockMember(trx, clubId, memberId));
+  const member = requireMember(await lockMember(trx, clubId, memberId));
   const club = await findClub(trx, clubId);
-  if (!needsRenewal(member, clubToday(club))) throw new Refusal('not_needed');
+  if (!needsRenewal(member, clubToday(club))) throw new HttpError('not_needed');
 
   const current = await trx
     .selectFrom('renewals')
@@ -66,8 +69,8 @@ const selectProgress = statement((db, $) =>
 
 export async function renewalProgress(db, clubId, id) {
   const renewal = orNotFound((await selectProgress(db, { clubId, id }))[0]);
-  const welcome = renewal.answer && withNames(JSON.parse(renewal.answer), renewal);
-  return { id, status: renewalStatus(renewal), welcome };
+  const greeting = renewal.answer && withNames(JSON.parse(renewal.answer), renewal);
+  return { id, status: renewalStatus(renewal), welcome: greeting };
 }
 
 export const findCheckout = (db, secret) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { DAY, HOUR, MINUTE, SECOND } from '../time.js';
-import { clientOf, expectRefusal, expectStatus, newNumber, signIn } from './support/client.js';
+import { clientOf, expectError, expectStatus, newNumber, signIn } from './support/client.js';
 import { onEachEngine } from './support/engines.js';
 import { clubTest, everythingIn, holdClock, startServer } from './support/in-process.js';
 
@@ -25,7 +25,7 @@ codeTest('a code signs in once, and neither it nor a token is stored', async (wo
   const session = expectStatus(await verify(code()), 200);
   assert.deepEqual(Object.keys(session).sort(), ['club', 'operator', 'refreshToken', 'token']);
   assert.deepEqual([session.club, session.operator.phoneE164], [null, phoneE164]);
-  expectRefusal(await verify(code()), 401, 'code_incorrect');
+  expectError(await verify(code()), 401, 'code_incorrect');
 
   const stored = await everythingIn(server.db);
   for (const secret of [session.token, session.refreshToken, `"${code()}"`]) {
@@ -37,10 +37,10 @@ codeTest('the fifth wrong code locks even the right one until a new one is sent'
   const { ask, verify, code } = world;
   await ask();
   for (let miss = 1; miss < 5; miss += 1) {
-    expectRefusal(await verify(wrong(code())), 401, 'code_incorrect');
+    expectError(await verify(wrong(code())), 401, 'code_incorrect');
   }
-  expectRefusal(await verify(wrong(code())), 429, 'too_many_attempts');
-  expectRefusal(await verify(code()), 429, 'too_many_attempts');
+  expectError(await verify(wrong(code())), 429, 'too_many_attempts');
+  expectError(await verify(code()), 429, 'too_many_attempts');
   await ask();
   expectStatus(await verify(code()), 200);
 });
@@ -57,7 +57,7 @@ codeTest('a code lasts ten minutes', async ({ ask, verify, code, clock }) => {
   expectStatus(await verify(code()), 200);
   await ask();
   clock.pass(10 * MINUTE);
-  expectRefusal(await verify(code()), 401, 'code_incorrect');
+  expectError(await verify(code()), 401, 'code_incorrect');
 });
 
 codeTest('one code in 30 s and five an hour go to a number', async ({ server, ask, clock }) => {
@@ -71,14 +71,14 @@ codeTest('one code in 30 s and five an hour go to a number', async ({ server, as
     assert.equal(server.texts.length, sent);
   }
   clock.pass(30 * SECOND);
-  expectRefusal(await ask(), 429, 'rate_limited');
+  expectError(await ask(), 429, 'rate_limited');
   clock.pass(HOUR);
   expectStatus(await ask(), 204);
 });
 
 codeTest('an address gets 30 codes an hour, whatever it claims to be', async ({ ask }) => {
   for (let n = 0; n < 30; n += 1) expectStatus(await ask(newNumber(), `192.0.2.${n}`), 204);
-  expectRefusal(await ask(newNumber(), '192.0.2.99'), 429, 'rate_limited');
+  expectError(await ask(newNumber(), '192.0.2.99'), 429, 'rate_limited');
 });
 
 clubTest(
@@ -88,7 +88,7 @@ clubTest(
     const ask = (phoneE164, n) =>
       server.post('/auth/code', { phoneE164 }, { 'x-forwarded-for': `192.0.2.${n}` });
     for (let n = 2; n <= 200; n += 1) expectStatus(await ask(newNumber(), n), 204);
-    expectRefusal(await ask(newNumber(), 201), 429, 'rate_limited');
+    expectError(await ask(newNumber(), 201), 429, 'rate_limited');
     expectStatus(await ask(club.operator.phoneE164, 202), 204);
     expectStatus(await club.get('/club'), 200);
   },
@@ -101,7 +101,7 @@ clubTest('a token lasts an hour, a refresh token 180 days from its last use', as
   await refresh();
   expectStatus(await club.get('/club'), 200);
   clock.pass(1);
-  expectRefusal(await club.get('/club'), 401, 'unauthorized');
+  expectError(await club.get('/club'), 401, 'unauthorized');
 
   for (const idle of [179 * DAY, 179 * DAY]) {
     clock.pass(idle);
@@ -109,7 +109,7 @@ clubTest('a token lasts an hour, a refresh token 180 days from its last use', as
     expectStatus(await clientOf(server, token).get('/club'), 200);
   }
   clock.pass(180 * DAY);
-  expectRefusal(await refresh(), 401, 'session_expired');
+  expectError(await refresh(), 401, 'session_expired');
 });
 
 clubTest('signing out ends both tokens of that device and no other', async ({ server, club }) => {
@@ -118,8 +118,8 @@ clubTest('signing out ends both tokens of that device and no other', async ({ se
   const body = { refreshToken: club.refreshToken };
   expectStatus(await server.post('/auth/signout', body), 204);
   expectStatus(await server.post('/auth/signout', body), 204);
-  expectRefusal(await club.get('/club'), 401, 'unauthorized');
-  expectRefusal(await server.post('/auth/refresh', body), 401, 'session_expired');
+  expectError(await club.get('/club'), 401, 'unauthorized');
+  expectError(await server.post('/auth/refresh', body), 401, 'session_expired');
   expectStatus(await other.get('/club'), 200);
 });
 
@@ -129,7 +129,7 @@ clubTest('RATE_LIMIT holds for each device', { env: { RATE_LIMIT: '3' } }, async
   await club.read('/club');
   await club.read('/club');
   const refused = await club.get('/club');
-  expectRefusal(refused, 429, 'rate_limited');
+  expectError(refused, 429, 'rate_limited');
   assert.equal(refused.headers.get('retry-after'), '60');
   await other.read('/club');
   clock.pass(MINUTE);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { LIMITS } from '../../domain/limits.js';
-import { expectRefusal, signedHeaders } from './support/client.js';
+import { expectError, signedHeaders } from './support/client.js';
 import { onEachEngine } from './support/engines.js';
 import { everyRoute } from './support/every-route.js';
 import { everythingIn } from './support/in-process.js';
@@ -83,12 +83,12 @@ harmlessTest('a bad value in any field of any route is a 400 that names it', asy
 harmlessTest('a body that is not a JSON object, or is too large, is refused', async (world) => {
   const oversize = JSON.stringify({ padding: 'x'.repeat(LIMITS.bodyBytes) });
   for (const route of world.routes.filter(({ method }) => method !== 'GET')) {
-    expectRefusal(await sendBody(world.club, route, oversize), 413, 'too_large');
+    expectError(await sendBody(world.club, route, oversize), 413, 'too_large');
     for (const text of ['{', '{"a":}', ...(route.body ? ['null', '"text"', ...NEVER_VALID] : [])]) {
-      expectRefusal(await sendBody(world.club, route, text), 400, 'invalid_input');
+      expectError(await sendBody(world.club, route, text), 400, 'invalid_input');
     }
     const asForm = await sendBody(world.club, route, 'a=1', { 'content-type': 'text/plain' });
-    expectRefusal(asForm, 400, 'invalid_input');
+    expectError(asForm, 400, 'invalid_input');
   }
 });
 
@@ -103,7 +103,7 @@ harmlessTest('a bad id or query is a 400 or a 404', async ({ club, routes, renew
     for (const field of Object.keys(query)) {
       for (const bad of [...BAD, `1&${field}=2`, ...(MORE[field] ?? [])]) {
         const reply = await club.get(`${pathWith()}?${field}=${bad}`);
-        assert.deepEqual(Object.keys(expectRefusal(reply, 400, 'invalid_input').fields), [field]);
+        assert.deepEqual(Object.keys(expectError(reply, 400, 'invalid_input').fields), [field]);
       }
     }
   }

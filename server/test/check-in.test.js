@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { chores } from '../housekeeping.js';
+import { housekeepingJobs } from '../housekeeping.js';
 import { DAY } from '../time.js';
-import { expectRefusal, newNumber, sendPayment, signIn } from './support/client.js';
+import { expectError, newNumber, sendPayment, signIn } from './support/client.js';
 import { clubTest } from './support/in-process.js';
 
 /** Checks the member in at midday, club time, on each date, and gives the last answer. */
@@ -130,12 +130,12 @@ attemptTest('a repeated id gets its first answer for 30 days', async (world) => 
   assert.equal(answer.outcome, 'ok');
   assert.deepEqual(copies, [answer, answer]);
   const other = { phoneE164: (await club.addMember()).phoneE164, attemptId: first };
-  expectRefusal(await club.post('/kiosk/checkin', other), 409, 'attempt_mismatch');
+  expectError(await club.post('/kiosk/checkin', other), 409, 'attempt_mismatch');
   await club.put(`/members/${member.id}`, { phoneE164: newNumber() });
 
   const tidyAfter = async (span) => {
     await at(Date.now() + span);
-    for (const { run } of chores(server.app.database, server.config)) await run();
+    for (const { run } of housekeepingJobs(server.app.database, server.config)) await run();
   };
   await tidyAfter(30 * DAY);
   assert.deepEqual(await club.checkIn(member, first), answer);
@@ -168,7 +168,7 @@ attemptTest(
       phoneE164: member.phoneE164,
       attemptId: first,
     });
-    expectRefusal(late, 409, 'attempt_withdrawn');
+    expectError(late, 409, 'attempt_withdrawn');
     assert.deepEqual(await club.account(member), [1, 0]);
   },
 );

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { pinMatches } from '../../domain/pin.js';
-import { CLUB, expectRefusal, expectStatus, PACKAGE, signIn } from './support/client.js';
+import { CLUB, expectError, expectStatus, PACKAGE, signIn } from './support/client.js';
 import { onEachEngine } from './support/engines.js';
 import { clubTest, holdClock, startServer, WEDNESDAY } from './support/in-process.js';
 
@@ -8,8 +8,8 @@ onEachEngine('setup needs three fields, fills the rest and is safe to repeat', a
   holdClock(t);
   const server = await startServer(t, store);
   const device = await signIn(server, '+447400123456');
-  expectRefusal(await device.get('/club'), 404, 'no_club');
-  const { fields } = expectRefusal(await device.put('/club', { name: 'A' }), 400, 'invalid_input');
+  expectError(await device.get('/club'), 404, 'no_club');
+  const { fields } = expectError(await device.put('/club', { name: 'A' }), 400, 'invalid_input');
   assert.deepEqual(Object.keys(fields), ['timeZone', 'package']);
 
   const replies = await Promise.all([1, 2, 3].map(() => device.put('/club', CLUB)));
@@ -54,7 +54,7 @@ clubTest('every value out of range is named at its field', async ({ club }) => {
       currency: 'usd',
     },
   });
-  const { fields } = expectRefusal(reply, 400, 'invalid_input');
+  const { fields } = expectError(reply, 400, 'invalid_input');
   assert.equal(fields.idleTimeoutSec, 'idleTimeoutSec must be a whole number from 15 to 120.');
   assert.deepEqual(Object.keys(fields), [
     ...['name', 'timeZone', 'region', 'defaultWeeklyGoal', 'idleTimeoutSec', 'kioskPin'],

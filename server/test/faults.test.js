@@ -6,7 +6,7 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { clientOf, deviceOf, expectRefusal, expectStatus, openClub } from './support/client.js';
+import { clientOf, deviceOf, expectError, expectStatus, openClub } from './support/client.js';
 import { startCluster } from './support/cluster.js';
 import { onEachEngine, POSTGRES, SQLITE } from './support/engines.js';
 import { middayZone, raceRun } from './support/fault-runs.js';
@@ -31,7 +31,7 @@ async function surviveOutage(server, { fail, mend }) {
   const replies = [...early, ...(await Promise.all(attempts.slice(10).map(send)))];
   const refused = replies.filter(({ status }) => status !== 200);
   assert.ok(refused.length > 0);
-  for (const reply of refused) expectRefusal(reply, 503, 'unavailable');
+  for (const reply of refused) expectError(reply, 503, 'unavailable');
 
   await mend();
   for (const [n, member] of members.entries()) {
@@ -66,7 +66,7 @@ test('a PostgreSQL that crashes gives 503, and is found again', POSTGRES.options
   await surviveOutage(server, {
     fail: cluster.stop,
     async mend() {
-      expectRefusal(await health(), 503, 'unavailable');
+      expectError(await health(), 503, 'unavailable');
       await cluster.start();
       expectStatus(await health(), 200);
     },

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { expectRefusal, expectStatus } from './support/client.js';
+import { expectError, expectStatus } from './support/client.js';
 import { SQLITE } from './support/engines.js';
 import { clubTest, startServer, WEDNESDAY } from './support/in-process.js';
 import { scratchFolder } from './support/programs.js';
@@ -47,7 +47,7 @@ test('the web app is served precompressed, and only hashed files are cached', as
   }
   for (const url of ['/_expo/gone.js', '/..%2Foutside.txt', '/assets/']) {
     const reply = await server.get(url);
-    expectRefusal(reply, 404, 'not_found');
+    expectError(reply, 404, 'not_found');
     assert.equal(reply.headers.get('cache-control'), 'no-store');
   }
 });
@@ -102,8 +102,8 @@ clubTest('a fault is logged by route, with no name, number or link', async ({ se
   await sql`alter table members rename column "deletedAt" to "broken"`.execute(server.db);
   await sql`alter table members rename column "nameKey" to "Zelda"`.execute(server.db);
 
-  const { message } = expectRefusal(await club.get('/members?search=Zelda'), 500, 'internal');
-  expectRefusal(await club.post('/members', { ...member, id: undefined }), 500, 'internal');
+  const { message } = expectError(await club.get('/members?search=Zelda'), 500, 'internal');
+  expectError(await club.post('/members', { ...member, id: undefined }), 500, 'internal');
   assert.match(expectStatus(await server.get(checkoutUrl), 500), /Something went wrong/);
   assert.deepEqual(
     server.logs.map((line) => JSON.parse(line).req.route),

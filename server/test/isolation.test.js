@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { clientOf, expectRefusal, openClub, signIn } from './support/client.js';
+import { clientOf, expectError, openClub, signIn } from './support/client.js';
 import { onEachEngine } from './support/engines.js';
 import { everyRoute } from './support/every-route.js';
 import { everythingIn } from './support/in-process.js';
@@ -24,7 +24,7 @@ onEachEngine("another club's token gets nothing from any route", async (t, store
     assert.deepEqual(leaked, [], route.name);
     if (route.name.includes(':id')) {
       const unknown = await call(stranger, route, randomUUID());
-      assert.deepEqual(expectRefusal(reply, 404, 'not_found'), unknown.body, route.name);
+      assert.deepEqual(expectError(reply, 404, 'not_found'), unknown.body, route.name);
     }
   }
   assert.deepEqual(await theirRows(), before);
@@ -38,8 +38,8 @@ onEachEngine('only the sign-in, health and payment routes need no token', async 
     assert.equal(route.isPublic, /\/(auth|health|payments)/.test(route.name), route.name);
     if (route.isPublic) continue;
     for (const token of [undefined, 'made-up', club.refreshToken]) {
-      expectRefusal(await call(clientOf(server, token), route), 401, 'unauthorized');
+      expectError(await call(clientOf(server, token), route), 401, 'unauthorized');
     }
-    if (route.name !== 'PUT /club') expectRefusal(await call(newcomer, route), 404, 'no_club');
+    if (route.name !== 'PUT /club') expectError(await call(newcomer, route), 404, 'no_club');
   }
 });

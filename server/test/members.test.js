@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { LIMITS } from '../../domain/limits.js';
 import { PHONE_CASES } from '../../domain/test/phoneCases.js';
-import { expectRefusal, expectStatus, newNumber, openClub, sendPayment } from './support/client.js';
+import { expectError, expectStatus, newNumber, openClub, sendPayment } from './support/client.js';
 import { SQLITE } from './support/engines.js';
 import { clubTest, everythingIn, startServer, WEDNESDAY } from './support/in-process.js';
 
@@ -44,7 +44,7 @@ clubTest('every spelling of a number is read as on the pad', async ({ club }) =>
     const added = await club.post('/members', { firstName: 'Ana', phoneE164: typed });
     if (stored === null) {
       for (const reply of [added, await club.post('/kiosk/checkin', { phoneE164: typed })]) {
-        assert.ok(expectRefusal(reply, 400, 'invalid_input').fields.phoneE164, typed);
+        assert.ok(expectError(reply, 400, 'invalid_input').fields.phoneE164, typed);
       }
       continue;
     }
@@ -59,8 +59,8 @@ clubTest('a number that the club has is refused in any spelling', async ({ club 
   await club.addMember({ phoneE164: '+12015550123' });
   const other = await club.addMember();
   const taken = { firstName: 'Bea', phoneE164: '201.555.0123' };
-  expectRefusal(await club.post('/members', taken), 409, 'phone_taken');
-  expectRefusal(await club.put(`/members/${other.id}`, taken), 409, 'phone_taken');
+  expectError(await club.post('/members', taken), 409, 'phone_taken');
+  expectError(await club.put(`/members/${other.id}`, taken), 409, 'phone_taken');
   assert.deepEqual(await club.read(`/members/${other.id}`), other);
 });
 
@@ -125,7 +125,7 @@ clubTest('a save never undoes a check-in made meanwhile', async ({ club }) => {
   assert.equal(expectStatus(await save({ lastName: 'Marques' }), 200).visitsRemaining, 4);
 
   const stale = { visitsRemaining: 15, expected: { visitsRemaining: 5, expiresOn: '2027-03-01' } };
-  const { member: current } = expectRefusal(await save(stale), 409, 'balance_changed');
+  const { member: current } = expectError(await save(stale), 409, 'balance_changed');
   assert.deepEqual(current, await club.read(`/members/${member.id}`));
 
   const fresh = { visitsRemaining: 14, expiresOn: null, weeklyGoal: null };
@@ -165,8 +165,8 @@ clubTest('deleting removes the open visit and every trace of name and number', a
 
   expectStatus(await club.delete(`/members/${member.id}`), 204);
   expectStatus(await club.delete(`/members/${member.id}`), 204);
-  expectRefusal(await club.get(`/members/${member.id}`), 404, 'not_found');
-  expectRefusal(await club.post('/members', member), 404, 'not_found');
+  expectError(await club.get(`/members/${member.id}`), 404, 'not_found');
+  expectError(await club.post('/members', member), 404, 'not_found');
   assert.deepEqual((await club.read('/members')).members, []);
   assert.deepEqual((await club.read('/visits/open')).visits, []);
   assert.deepEqual(await club.checkIn(member, attemptId), { outcome: 'not_found' });
@@ -189,7 +189,7 @@ clubTest('a full club refuses a member until one is deleted', async ({ server, c
     .execute();
   const last = await club.addMember();
   const another = { firstName: 'Bea', phoneE164: newNumber() };
-  expectRefusal(await club.post('/members', another), 409, 'club_full');
+  expectError(await club.post('/members', another), 409, 'club_full');
   expectStatus(await club.post('/members', last), 201);
   await club.delete(`/members/${last.id}`);
   expectStatus(await club.post('/members', another), 201);

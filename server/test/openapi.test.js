@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { SETTINGS } from '../config.js';
-import { REFUSALS } from '../http/refusal.js';
+import { HTTP_ERRORS } from '../http/http-error.js';
 import { describeApi, OPENAPI_FILE } from '../tools/openapi.js';
 import { docsPage } from './support/docs.js';
 
@@ -15,6 +15,6 @@ test('the docs name every route, error and setting', () => {
     ([url, methods]) => Object.keys(methods).map((method) => `${method.toUpperCase()} ${url}`),
   );
   const missingFrom = (text, names) => names.filter((name) => !text.includes(`\`${name}\``));
-  assert.deepEqual(missingFrom(docsPage('api.md'), [...routes, ...Object.keys(REFUSALS)]), []);
+  assert.deepEqual(missingFrom(docsPage('api.md'), [...routes, ...Object.keys(HTTP_ERRORS)]), []);
   assert.deepEqual(missingFrom(docsPage('hosting.md'), Object.keys(SETTINGS)), []);
 });

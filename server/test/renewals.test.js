@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { expireOldRenewals } from '../renewals/renewals.js';
 import { MINUTE } from '../time.js';
-import { expectRefusal, expectStatus, PACKAGE, sendPayment } from './support/client.js';
+import { expectError, expectStatus, PACKAGE, sendPayment } from './support/client.js';
 import { clubTest, everythingIn } from './support/in-process.js';
 
 /** A test of a member with no visits and a pending renewal. */
@@ -52,7 +52,7 @@ renewalTest('twenty copies of a payment at once credit once and sign in', async 
       streakWeeks: 0,
     },
   });
-  expectRefusal(await club.post('/renewals', { memberId: member.id }), 409, 'not_needed');
+  expectError(await club.post('/renewals', { memberId: member.id }), 409, 'not_needed');
 });
 
 clubTest('every kind of lapsed member is admitted today and tomorrow', async (world) => {
@@ -109,7 +109,7 @@ for (const [status, end] of Object.entries(ENDINGS)) {
 renewalTest('a session keeps its terms when the package changes', async (world) => {
   const { club, member, send, pay } = world;
   await club.put('/club', { package: { ...PACKAGE, visits: 50, validityDays: 2, priceMinor: 1 } });
-  expectRefusal(await send({ amountMinor: 1 }), 409, 'amount_mismatch');
+  expectError(await send({ amountMinor: 1 }), 409, 'amount_mismatch');
   await pay({ currency: 'usd' });
   const { visitsRemaining, expiresOn } = await club.read(`/members/${member.id}`);
   assert.deepEqual([visitsRemaining, expiresOn], [9, '2027-02-05']);
@@ -158,23 +158,23 @@ renewalTest("a deleted member's payment is logged for a refund, once", async (wo
 renewalTest('a forged, stale, unknown or wrong event changes nothing', async ({ server, send }) => {
   const before = await everythingIn(server.db);
   const secret = `whsec_${Buffer.alloc(24, 1).toString('base64')}`;
-  expectRefusal(await send({ signing: { secret } }), 401, 'bad_signature');
-  expectRefusal(
+  expectError(await send({ signing: { secret } }), 401, 'bad_signature');
+  expectError(
     await send({ signing: { at: new Date(Date.now() - 6 * MINUTE) } }),
     401,
     'bad_signature',
   );
-  expectRefusal(await server.post('/payments/events', {}), 401, 'bad_signature');
-  expectRefusal(await server.post('/payments/events'), 401, 'bad_signature');
-  expectRefusal(await send({ renewalId: 'unknown' }), 404, 'not_found');
-  expectRefusal(await send({ amountMinor: 4499 }), 409, 'amount_mismatch');
-  expectRefusal(await send({ currency: 'MXN' }), 409, 'amount_mismatch');
-  expectRefusal(await send({ type: 'payment.refunded' }), 400, 'invalid_input');
+  expectError(await server.post('/payments/events', {}), 401, 'bad_signature');
+  expectError(await server.post('/payments/events'), 401, 'bad_signature');
+  expectError(await send({ renewalId: 'unknown' }), 404, 'not_found');
+  expectError(await send({ amountMinor: 4499 }), 409, 'amount_mismatch');
+  expectError(await send({ currency: 'MXN' }), 409, 'amount_mismatch');
+  expectError(await send({ type: 'payment.refunded' }), 400, 'invalid_input');
   assert.equal(await everythingIn(server.db), before);
 });
 
 renewalTest(
   'with no secret set, every event is refused',
-  async ({ send }) => expectRefusal(await send(), 401, 'bad_signature'),
+  async ({ send }) => expectError(await send(), 401, 'bad_signature'),
   { PAYMENT_WEBHOOK_SECRET: '' },
 );

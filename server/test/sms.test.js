@@ -5,7 +5,7 @@ import { text as readText } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { smsSender } from '../auth/sms.js';
 import { readConfig } from '../config.js';
-import { expectRefusal, expectStatus } from './support/client.js';
+import { expectError, expectStatus } from './support/client.js';
 import { onEachEngine } from './support/engines.js';
 import { startServer } from './support/in-process.js';
 
@@ -69,12 +69,12 @@ onEachEngine('a refusal is a 502 that leaks nothing and uses up no code', async 
 
   for (const status of [500, 401, 302, 500, 500, 500]) {
     gateway.status = status;
-    const reply = expectRefusal(await server.post('/auth/code', { phoneE164 }), 502, 'sms_failed');
+    const reply = expectError(await server.post('/auth/code', { phoneE164 }), 502, 'sms_failed');
     assert.ok(!JSON.stringify(reply).includes(lastCode()));
   }
   assert.equal(gateway.calls.length, 6);
   const verify = () => server.post('/auth/verify', { phoneE164, code: lastCode() });
-  expectRefusal(await verify(), 401, 'code_incorrect');
+  expectError(await verify(), 401, 'code_incorrect');
   assert.match(server.logs.join(''), /HTTP_401/);
   assert.doesNotMatch(server.logs.join(''), /hunter2|2015550123/);
 

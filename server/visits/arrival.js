@@ -8,7 +8,8 @@ import { newId } from '../ids.js';
 import { saveBalance } from '../members/lock.js';
 import { timestamp } from '../time.js';
 
-// As one string: a year of rows costs several times more to hand over.
+// The dates come back joined in one string, because fetching a year of rows is several times
+// slower.
 const selectDates = statement((db, $) =>
   db
     .selectFrom('visits')
@@ -56,7 +57,7 @@ export const withNames = (answer, member) =>
       };
 
 /** The `ok` answer as it will stand once `admit` has run. It writes nothing. */
-export async function welcomeFor(trx, { member, today, visitDates, goal, visitId }) {
+export async function greetingFor(trx, { member, today, visitDates, goal, visitId }) {
   const isNew = !visitId;
   const progress = weekProgress({ visitDates: [...visitDates, today], today, goal });
   const goalReached = isNew && progress.goalReached;
@@ -92,20 +93,20 @@ export const changeHolders = statement((db, $) =>
 );
 
 /** Makes a welcome true: its visit exists and is held, and the balance is the one it shows. */
-export async function admit(trx, { member, visitId }, welcome, source) {
+export async function admit(trx, { member, visitId }, greeting, source) {
   const now = timestamp();
   if (visitId) {
     await changeHolders(trx, { id: visitId, change: 1 });
   } else {
     await insertVisit(trx, {
-      id: welcome.visitId,
+      id: greeting.visitId,
       clubId: member.clubId,
       memberId: member.id,
-      localDate: welcome.localDate,
+      localDate: greeting.localDate,
       signedInAt: now,
       source,
     });
   }
-  const { visitsLeft: visitsRemaining, expiresOn } = welcome;
+  const { visitsLeft: visitsRemaining, expiresOn } = greeting;
   await saveBalance(trx, { id: member.id, visitsRemaining, expiresOn, updatedAt: now });
 }

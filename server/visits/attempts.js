@@ -1,5 +1,5 @@
 import { slotsFor, statement } from '../db/statement.js';
-import { Refusal } from '../http/refusal.js';
+import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
 import { lockMember, saveBalance } from '../members/lock.js';
 import { DAY, timestamp } from '../time.js';
@@ -18,7 +18,10 @@ const insertAttempt = statement((db, $) =>
     .returning('id'),
 );
 
-/** The primary key decides between a check-in, its copies and its withdrawal. True if first. */
+/**
+ * Inserts the attempt, and resolves to whether it is new. A check-in, its repeats and its
+ * withdrawal can race, and the primary key lets exactly one of them be first.
+ */
 async function claim(trx, attempt) {
   const inserted = await insertAttempt(trx, { createdAt: timestamp(), ...BLANK, ...attempt });
   return inserted.length > 0;
@@ -51,9 +54,10 @@ export async function rememberAttempt(trx, { clubId, id, phoneE164, member, visi
   if (await claim(trx, attempt)) return null;
 
   const first = await selectAttempt(trx, attempt);
-  if (first.withdrawnAt) throw new Refusal('attempt_withdrawn');
+  if (first.withdrawnAt) throw new HttpError('attempt_withdrawn');
   if (first.deletedAt) return { outcome: 'not_found' };
-  if (first.numberHash !== hashNumber(id, phoneE164, first)) throw new Refusal('attempt_mismatch');
+  if (first.numberHash !== hashNumber(id, phoneE164, first))
+    throw new HttpError('attempt_mismatch');
   return withNames(JSON.parse(first.answer), first);
 }
 

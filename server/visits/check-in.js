@@ -1,14 +1,14 @@
 import { checkInOutcome } from '../../domain/membership.js';
 import { clubToday } from '../clubs/clubs.js';
 import { lockMemberByPhone } from '../members/lock.js';
-import { admit, answerFor, changeHolders, readArrival, welcomeFor, withNames } from './arrival.js';
+import { admit, answerFor, changeHolders, greetingFor, readArrival, withNames } from './arrival.js';
 import { rememberAttempt } from './attempts.js';
 
 async function decide(trx, arrival) {
   const { member, today, visitId } = arrival;
   const outcome = checkInOutcome({ member, today, visitedToday: Boolean(visitId) });
   if (outcome === 'not_found') return { outcome };
-  if (outcome === 'ok') return welcomeFor(trx, arrival);
+  if (outcome === 'ok') return greetingFor(trx, arrival);
   const answer = answerFor(outcome, arrival);
   return outcome === 'needs_renewal' ? { ...answer, memberId: member.id } : answer;
 }

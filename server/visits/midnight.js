@@ -3,10 +3,12 @@ import { clubDate } from '../../domain/calendar.js';
 
 const CLUBS_PER_COMMIT = 2500;
 
-/** A literal, so that both engines use the index of open visits. */
+/** The index of open visits is partial, and the engines use it only if the status is a literal. */
 export const OPEN = sql.lit('open');
 
-/** Readers go by this, so a visit ends at midnight whether or not the sweep has run. */
+/**
+ * A visit's status as of `today`. The stored one can lag, as a job closes visits after midnight.
+ */
 export const statusOn = ({ status, localDate }, today) =>
   status === 'open' && localDate < today ? 'autoClosed' : status;
 
@@ -19,7 +21,10 @@ export const closeEarlierDays = (trx, clubIds, today) =>
     .where('clubId', 'in', clubIds)
     .execute();
 
-/** In parts, so that no statement runs long; in large ones, as clubs' visits share pages. */
+/**
+ * Closes a zone's old visits in batches of clubs, so that no transaction holds the database for
+ * long. Batches are large because each one rewrites pages that the clubs share.
+ */
 async function sweepZone(database, timeZone, today) {
   for (let after = ''; after !== undefined;) {
     after = await database.write(async (trx) => {

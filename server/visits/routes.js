@@ -7,6 +7,7 @@ import {
   storedPhone,
   uuidField,
 } from '../http/fields.js';
+import { invalidInput } from '../http/http-error.js';
 import {
   checkInAnswer,
   count,
@@ -19,7 +20,6 @@ import {
   text,
   visitRecord,
 } from '../http/records.js';
-import { invalidInput } from '../http/refusal.js';
 import { digest } from '../ids.js';
 import { withdrawAttempt } from './attempts.js';
 import { checkIn } from './check-in.js';

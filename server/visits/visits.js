@@ -2,8 +2,8 @@ import { clubDate, dayEndsAt } from '../../domain/calendar.js';
 import { initialOf, sortRoster } from '../../domain/names.js';
 import { clubToday } from '../clubs/clubs.js';
 import { locking, statement } from '../db/statement.js';
+import { orNotFound } from '../http/http-error.js';
 import { readPage } from '../http/paging.js';
-import { orNotFound } from '../http/refusal.js';
 import { OPEN, statusOn } from './midnight.js';
 
 const NEWEST_FIRST = { columns: ['localDate'], direction: 'desc' };

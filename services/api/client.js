@@ -1,21 +1,24 @@
 import { TIMING } from '../../constants/timing';
-import { reachabilityFound } from '../../redux/slices/link';
+import { reachabilityFound } from '../../redux/slices/connection';
 import { store } from '../../redux/store';
-import { shared } from '../../utils/oneAtATime';
+import { singleFlight } from '../../utils/concurrency';
 import { amendSession, currentSession } from '../session';
-import { withinBudget } from './budget';
-import { CallFailure } from './CallFailure';
-import { exchange } from './exchange';
+import { ApiError } from './ApiError';
+import { sendRequest } from './http';
+import { withTimeout } from './timeout';
 
 let successes = 0;
 
-/** Calls that meet an expired token share one refresh, which outlives any of them giving up. */
-const renewToken = shared(async () => {
+/**
+ * Gets a new access token. Calls that find the token expired at the same time share one refresh,
+ * and it goes on even if they are cancelled.
+ */
+const renewToken = singleFlight(async () => {
   const { refreshToken } = currentSession();
   try {
     const request = { method: 'POST', url: '/auth/refresh', data: { refreshToken } };
     // A 5xx here is retried by the call that needed the token.
-    const rules = { gives: 'token', anonymous: true, mayRetry: () => false };
+    const rules = { expectField: 'token', anonymous: true, mayRetry: () => false };
     const { token } = await callServer({ ...request, ...rules });
     await amendSession(refreshToken, { token });
   } catch (failure) {
@@ -24,11 +27,11 @@ const renewToken = shared(async () => {
   }
 });
 
-async function exchangeWithToken(request, clubId) {
+async function sendWithToken(request, clubId) {
   const send = () => {
     const session = currentSession();
-    if (!session.token || session.clubId !== clubId) throw new CallFailure('signedOut');
-    return exchange({
+    if (!session.token || session.clubId !== clubId) throw new ApiError('noSession');
+    return sendRequest({
       ...request,
       headers: { ...request.headers, Authorization: `Bearer ${session.token}` },
     });
@@ -44,22 +47,22 @@ async function exchangeWithToken(request, clubId) {
 }
 
 /**
- * The rules of every call: one time budget, one retry of a 5xx, and one token refresh. It is sent
- * only under the token of `clubId`, by default the club signed in when it was made. It resolves
- * to the whole response, or rejects with a CallFailure.
+ * Sends a request with the rules that every call follows: one timeout, one retry of a 5xx, and one
+ * token refresh. It is sent only with the token of `clubId`, by default the club that was signed in
+ * when the call was made. It resolves to the whole response, or rejects with an ApiError.
  */
 export async function requestFromServer({
   anonymous = false,
   clubId = currentSession().clubId,
-  budgetMs = TIMING.callBudget,
+  timeoutMs = TIMING.requestTimeout,
   mayRetry = () => true,
   signal: callerSignal,
   ...request
 }) {
   const successesBefore = successes;
   try {
-    const response = await withinBudget(budgetMs, callerSignal, (signal) => {
-      const send = () => (anonymous ? exchange : exchangeWithToken)({ ...request, signal }, clubId);
+    const response = await withTimeout(timeoutMs, callerSignal, (signal) => {
+      const send = () => (anonymous ? sendRequest : sendWithToken)({ ...request, signal }, clubId);
       return send().catch((failure) =>
         failure.kind === 'server' && mayRetry(failure) ? send() : Promise.reject(failure),
       );
@@ -68,7 +71,8 @@ export async function requestFromServer({
     store.dispatch(reachabilityFound(true));
     return response;
   } catch (failure) {
-    // If another call has got through since this one left, its failure is old news.
+    // A slow call can time out after a newer one has succeeded. That must not mark the server as
+    // offline again.
     if (failure.kind === 'unreachable' && successes === successesBefore) {
       store.dispatch(reachabilityFound(false));
     }

@@ -1,6 +1,6 @@
 import { callServer } from './client';
 
-export const getClub = () => callServer({ url: '/club', gives: 'timeZone' });
+export const getClub = () => callServer({ url: '/club', expectField: 'timeZone' });
 
 export const putClub = (data) =>
-  callServer({ method: 'PUT', url: '/club', data, gives: 'timeZone' });
+  callServer({ method: 'PUT', url: '/club', data, expectField: 'timeZone' });

@@ -2,4 +2,9 @@ import { TIMING } from '../../constants/timing';
 import { callServer } from './client';
 
 export const getHealth = () =>
-  callServer({ url: '/health', gives: 'now', anonymous: true, budgetMs: TIMING.probeBudget });
+  callServer({
+    url: '/health',
+    expectField: 'now',
+    anonymous: true,
+    timeoutMs: TIMING.probeTimeout,
+  });

@@ -5,9 +5,9 @@ export const postRenewal = (memberId, signal) =>
     method: 'POST',
     url: '/renewals',
     data: { memberId },
-    gives: 'checkoutUrl',
+    expectField: 'checkoutUrl',
     signal,
   });
 
 export const getRenewal = (id, signal) =>
-  callServer({ url: `/renewals/${id}`, gives: 'status', signal });
+  callServer({ url: `/renewals/${id}`, expectField: 'status', signal });

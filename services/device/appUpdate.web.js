@@ -1,6 +1,6 @@
 import { TIMING } from '../../constants/timing';
 import { onPageEvents } from './pageEvents';
-import { quietly } from './quietly';
+import { tryQuietly } from './tryQuietly';
 
 const CHECK_EVERY_MS = 15 * 60_000;
 
@@ -14,8 +14,8 @@ export async function watchForUpdate() {
   // Browsers offer no service workers over plain HTTP, and the development server has none.
   if (!workers || __DEV__) return;
 
-  // Nothing is on the screen to lose before the first touch. That is how a device that is never
-  // a kiosk, like the operator's phone, takes a new version: when the page is opened.
+  // A reload could lose what someone is typing, but not before their first touch. So a device that
+  // never idles as a kiosk, like the operator's phone, updates as the page is opened.
   mayReload = true;
   onPageEvents(['pointerdown', 'keydown', 'click'], () => (mayReload = false));
 
@@ -30,11 +30,11 @@ export async function watchForUpdate() {
     registration = await workers.register('/sw.js');
     await registration.update();
   }
-  setInterval(() => quietly(check), CHECK_EVERY_MS);
-  onPageEvents(['online'], () => quietly(check));
+  setInterval(() => tryQuietly(check), CHECK_EVERY_MS);
+  onPageEvents(['online'], () => tryQuietly(check));
 
-  if (!controlled) await new Promise((resolve) => setTimeout(resolve, TIMING.startUpLead));
-  await quietly(check);
+  if (!controlled) await new Promise((resolve) => setTimeout(resolve, TIMING.preloadDelay));
+  await tryQuietly(check);
   if (mayReload && registration?.installing) {
     registration.installing.addEventListener('statechange', () => mayReload && activateWaiting());
   }

@@ -8,7 +8,7 @@ const isOnGuardEntry = () => history.state?.kioskGuard === true;
  * The page stands on one extra history entry and steps forward to it after each Back. Pushing a
  * new entry instead would fail the second time: Chrome's Back skips entries made without a touch.
  */
-export function trapBack(onBack) {
+export function interceptBack(onBack) {
   if (!isOnGuardEntry()) history.pushState({ kioskGuard: true }, '');
   return onPageEvents(['popstate'], () => {
     if (isOnGuardEntry()) return;

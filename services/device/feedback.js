@@ -1,14 +1,14 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { ringChime } from './chime';
-import { quietly } from './quietly';
+import { tryQuietly } from './tryQuietly';
 
 // Many tablets have no vibration motor and a browser may refuse sound. Neither stops a check-in.
 
-export const feelKey = () => quietly(selectionAsync);
+export const keyHaptic = () => tryQuietly(selectionAsync);
 
-export const feelOutcome = (outcome) =>
-  quietly(() =>
+export const outcomeHaptic = (outcome) =>
+  tryQuietly(() =>
     notificationAsync(NotificationFeedbackType[outcome === 'success' ? 'Success' : 'Warning']),
   );
 
-export const playChime = () => quietly(ringChime);
+export const playChime = () => tryQuietly(ringChime);

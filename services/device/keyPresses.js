@@ -1,2 +1,2 @@
-/** A tablet reports keys only to the field that has the focus, which notes them itself. */
+/** Does nothing in the installed app, where only the focused field gets keys and reports them. */
 export const watchKeyPresses = () => () => {};

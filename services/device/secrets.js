@@ -10,12 +10,9 @@ export async function readSecret(name) {
 export async function writeSecret(name, value) {
   await Keychain.setGenericPassword(name, value, {
     ...entry(name),
-    // Nobody is there to unlock a kiosk or show it a finger, and its secrets stay on this tablet.
+    // A kiosk restarts unattended, so reading the secret must need no passcode or fingerprint. The
+    // secret is also left out of the device's backups.
     accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
   });
-}
-
-export async function eraseSecret(name) {
-  await Keychain.resetGenericPassword(entry(name));
 }

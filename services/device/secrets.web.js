@@ -3,4 +3,3 @@ const keyOf = (name) => `club-kiosk.secret.${name}`;
 
 export const readSecret = async (name) => localStorage.getItem(keyOf(name));
 export const writeSecret = async (name, value) => localStorage.setItem(keyOf(name), value);
-export const eraseSecret = async (name) => localStorage.removeItem(keyOf(name));

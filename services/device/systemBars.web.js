@@ -1,5 +1,5 @@
 import { onPageEvents } from './pageEvents';
-import { quietly } from './quietly';
+import { tryQuietly } from './tryQuietly';
 
 /**
  * Fills the screen until the returned function is called. A browser allows that only just after
@@ -8,13 +8,13 @@ import { quietly } from './quietly';
 export function hideSystemBars() {
   function fillScreen() {
     if (document.fullscreenElement) return;
-    quietly(() => document.documentElement.requestFullscreen({ navigationUI: 'hide' }));
+    tryQuietly(() => document.documentElement.requestFullscreen({ navigationUI: 'hide' }));
   }
 
   fillScreen();
   const stopListening = onPageEvents(['pointerup'], fillScreen);
   return () => {
     stopListening();
-    quietly(() => document.exitFullscreen());
+    tryQuietly(() => document.exitFullscreen());
   };
 }

@@ -1,18 +1,19 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { newId } from './ids';
-import { quietly } from './quietly';
+import { tryQuietly } from './tryQuietly';
 
 /** Keeps the screen lit until the returned function is called. */
 export function holdScreenAwake() {
   const tag = newId();
-  const ask = () => quietly(() => activateKeepAwakeAsync(tag));
+  const ask = () => tryQuietly(() => activateKeepAwakeAsync(tag));
   ask();
-  // Android keeps the flag on the activity, which may be a new one after the background.
+  // Android stores keep-awake on the activity, and may replace that while the app is in the
+  // background. So it is requested again on each return.
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && ask());
   return () => {
     subscription.remove();
-    quietly(() => deactivateKeepAwake(tag));
+    tryQuietly(() => deactivateKeepAwake(tag));
   };
 }
 

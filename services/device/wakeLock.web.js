@@ -6,7 +6,7 @@ import {
 } from 'expo-keep-awake';
 import { newId } from './ids';
 import { onPageEvents } from './pageEvents';
-import { quietly } from './quietly';
+import { tryQuietly } from './tryQuietly';
 
 /**
  * Keeps the screen lit until the returned function is called. A browser takes the lock away
@@ -18,7 +18,7 @@ export function holdScreenAwake() {
 
   async function ask() {
     if (request || document.hidden) return;
-    request = quietly(() => activateKeepAwakeAsync(tag));
+    request = tryQuietly(() => activateKeepAwakeAsync(tag));
     if (await request) addListener(tag, () => (request = null));
     else request = null;
   }
@@ -27,7 +27,7 @@ export function holdScreenAwake() {
   const stopListening = onPageEvents(['visibilitychange', 'pointerup'], ask);
   return () => {
     stopListening();
-    request?.then(() => quietly(() => deactivateKeepAwake(tag)));
+    request?.then(() => tryQuietly(() => deactivateKeepAwake(tag)));
   };
 }
 
@@ -36,7 +36,7 @@ export async function wakeLockProblem() {
   if (!window.isSecureContext) return 'insecure';
   if (!(await isAvailableAsync())) return 'unsupported';
   const tag = newId();
-  if (!(await quietly(() => activateKeepAwakeAsync(tag)))) return 'refused';
+  if (!(await tryQuietly(() => activateKeepAwakeAsync(tag)))) return 'refused';
   await deactivateKeepAwake(tag);
   return null;
 }

@@ -1,11 +1,11 @@
 import { TIMING } from '../../constants/timing';
-import { shared } from '../../utils/oneAtATime';
-import { withinBudget } from '../api/budget';
+import { singleFlight } from '../../utils/concurrency';
 import { getHealth } from '../api/healthCalls';
+import { withTimeout } from '../api/timeout';
 import { deleteAttempt, postVisitClose } from '../api/visitCalls';
-import { ignoreCallFailure } from '../background';
+import { ignoreApiError } from '../background';
 import { currentSession } from '../session';
-import { putInOutbox, readOutbox, strikeFromOutbox } from './outbox';
+import { addToOutbox, readOutbox, removeFromOutbox } from './outbox';
 
 const SEND = {
   withdrawal: ({ id, clubId }, signal) => deleteAttempt(id, { clubId, signal }),
@@ -17,14 +17,14 @@ async function dueEntries() {
   return entries.filter(({ kind, clubId }) => SEND[kind] && clubId === currentSession().clubId);
 }
 
-/** An entry leaves on success, or when our server says that it never can succeed. */
+/** Sends one entry. It is removed on success, or when the server says that it can never succeed. */
 async function deliver(entry, signal) {
   try {
     await SEND[entry.kind](entry, signal);
   } catch (failure) {
     if (failure.kind !== 'refused' || ![400, 404].includes(failure.status)) throw failure;
   }
-  await strikeFromOutbox(entry);
+  await removeFromOutbox(entry);
 }
 
 async function deliverInOrder() {
@@ -35,34 +35,35 @@ async function deliverInOrder() {
     try {
       await deliver(entry);
     } catch (failure) {
-      if (failure.kind === 'signedOut' || [401, 429].includes(failure.status)) throw failure;
-      ignoreCallFailure(failure);
-      // If the server is well, the trouble is this entry's alone, and the rest go past it.
+      if (failure.kind === 'noSession' || [401, 429].includes(failure.status)) throw failure;
+      ignoreApiError(failure);
+      // One failing entry must not block the rest. This throws if the whole server is down, and
+      // otherwise the loop goes on to the next entry.
       await getHealth();
     }
   }
 }
 
 /** Sends what is due, oldest first. What fails stays for the next time. Never rejects. */
-export const drainOutbox = shared(() => deliverInOrder().catch(ignoreCallFailure));
+export const drainOutbox = singleFlight(() => deliverInOrder().catch(ignoreApiError));
 
 /** Resolves once the withdrawal is on disk. If the disk fails, it is sent straight away instead. */
 export function withdraw(attempt) {
   const withdrawal = { ...attempt, kind: 'withdrawal' };
-  return putInOutbox(withdrawal).then(
+  return addToOutbox(withdrawal).then(
     () => void drainOutbox(),
-    () => void deliver(withdrawal).catch(ignoreCallFailure),
+    () => void deliver(withdrawal).catch(ignoreApiError),
   );
 }
 
 /**
- * Gives pending withdrawals a short head start on a check-in, so that a member who tries again
- * gets Welcome. They skip the queue, newest first, since that one is likely this member's.
+ * A member who tries again after a lost reply would be told "already checked in". So pending
+ * withdrawals are sent just before a check-in, newest first, as that one is likely this member's.
  */
 export const hurryWithdrawals = (outerSignal) =>
-  withinBudget(TIMING.withdrawalHeadStart, outerSignal, async (signal) => {
+  withTimeout(TIMING.withdrawalHeadStart, outerSignal, async (signal) => {
     const withdrawals = (await dueEntries()).filter(({ kind }) => kind === 'withdrawal');
     await Promise.all(
-      withdrawals.reverse().map((entry) => deliver(entry, signal).catch(ignoreCallFailure)),
+      withdrawals.reverse().map((entry) => deliver(entry, signal).catch(ignoreApiError)),
     );
-  }).catch(ignoreCallFailure);
+  }).catch(ignoreApiError);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { inTurn } from '../../utils/oneAtATime';
+import { serialQueue } from '../../utils/concurrency';
 import { readJson } from '../../utils/readJson';
 
 /**
@@ -13,7 +13,7 @@ const STORAGE_KEY = 'club-kiosk.outbox';
 const FORMAT = 1;
 const KINDS = ['attempt', 'withdrawal', 'signOut'];
 
-const diskTurn = inTurn();
+const diskQueue = serialQueue();
 
 const isEntry = (entry) =>
   KINDS.includes(entry?.kind) && typeof entry.id === 'string' && typeof entry.clubId === 'string';
@@ -25,7 +25,7 @@ async function load() {
 
 /** Resolves, once the change is on disk, to the entries as they were before it. */
 const rewrite = (change) =>
-  diskTurn(async () => {
+  diskQueue(async () => {
     const before = await load();
     await AsyncStorage.setItem(
       STORAGE_KEY,
@@ -36,19 +36,22 @@ const rewrite = (change) =>
 
 const isSame = (a) => (b) => a.id === b.id && a.kind === b.kind;
 
-export const readOutbox = () => diskTurn(load);
+export const readOutbox = () => diskQueue(load);
 
 /** Adds an entry, in place of any with its id. */
-export const putInOutbox = (entry) =>
+export const addToOutbox = (entry) =>
   rewrite((entries) => [...entries.filter(({ id }) => id !== entry.id), entry]);
 
 /** Resolves to whether the entry was still there as given. */
-export async function strikeFromOutbox(entry) {
+export async function removeFromOutbox(entry) {
   const before = await rewrite((entries) => entries.filter((other) => !isSame(entry)(other)));
   return before.some(isSame(entry));
 }
 
-/** At start-up, any attempt still noted was cut short. */
+/**
+ * Run at start-up. An attempt that is still in the outbox was never answered on screen, so it
+ * becomes a withdrawal.
+ */
 export const abandonAttempts = () =>
   rewrite((entries) =>
     entries.map((entry) => (entry.kind === 'attempt' ? { ...entry, kind: 'withdrawal' } : entry)),

@@ -1,15 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { TIMING } from '../../constants/timing';
-import { reachabilityFound, selectOnline } from '../../redux/slices/link';
+import { reachabilityFound, selectOnline } from '../../redux/slices/connection';
 import { store } from '../../redux/store';
 import { getHealth } from '../api/healthCalls';
-import { keepRepeating } from '../background';
+import { startPolling } from '../background';
 import { correctClock } from '../clock';
 import { SERVER_URL } from '../device/serverAddress';
 import { drainOutbox } from './delivery';
 
-// NetInfo only prompts our own probe. Its probe, which by default calls Google, never runs.
+// By default NetInfo checks the connection by calling Google, so its check is turned off. Its
+// events only trigger our own probe.
 NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/health`, reachabilityShouldRun: () => false });
 
 async function probe() {
@@ -24,11 +25,11 @@ async function probe() {
 
 /** Keeps asking whether our server answers, until the returned function is called. */
 export function watchReachability() {
-  const gapMs = () =>
-    selectOnline(store.getState()) ? TIMING.probeGapOnline : TIMING.probeGapOffline;
-  const { hurry, stop } = keepRepeating(probe, gapMs);
-  const stopNetInfo = NetInfo.addEventListener(hurry);
-  const appState = AppState.addEventListener('change', hurry);
+  const intervalMs = () =>
+    selectOnline(store.getState()) ? TIMING.probeIntervalOnline : TIMING.probeIntervalOffline;
+  const { runNow, stop } = startPolling(probe, intervalMs);
+  const stopNetInfo = NetInfo.addEventListener(runNow);
+  const appState = AppState.addEventListener('change', runNow);
   return () => {
     stop();
     stopNetInfo();

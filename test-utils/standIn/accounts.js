@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../domain/limits.js';
 import { regionOfPhone } from '../../domain/phone.js';
 import { hashPin } from '../../domain/pin.js';
-import { Refusal } from '../../server/http/refusal.js';
+import { HttpError } from '../../server/http/http-error.js';
 import { HOUR, timestamp } from '../../server/time.js';
 
 function newAccount(phoneE164) {
@@ -19,7 +19,7 @@ function issueToken({ tokens }, refreshToken) {
 
 export function accountOfCaller({ tokens, devices }, authorization = '') {
   const { refreshToken, expiresAt } = tokens.get(authorization.replace('Bearer ', '')) ?? {};
-  if (!devices.has(refreshToken) || expiresAt <= timestamp()) throw new Refusal('unauthorized');
+  if (!devices.has(refreshToken) || expiresAt <= timestamp()) throw new HttpError('unauthorized');
   return devices.get(refreshToken);
 }
 
@@ -35,8 +35,8 @@ export const publicRoutes = {
   'POST /auth/verify'(memory, { data: { phoneE164, code } }) {
     const sent = memory.codes.get(phoneE164) ?? { misses: 0 };
     if (sent.code !== code) sent.misses += 1;
-    if (sent.misses >= LIMITS.codeTries) throw new Refusal('too_many_attempts');
-    if (sent.code !== code) throw new Refusal('code_incorrect');
+    if (sent.misses >= LIMITS.codeTries) throw new HttpError('too_many_attempts');
+    if (sent.code !== code) throw new HttpError('code_incorrect');
     memory.codes.delete(phoneE164);
     const account = (memory.accounts[phoneE164] ??= newAccount(phoneE164));
     const refreshToken = randomUUID();
@@ -46,7 +46,7 @@ export const publicRoutes = {
   },
 
   'POST /auth/refresh'(memory, { data: { refreshToken } }) {
-    if (!memory.devices.has(refreshToken)) throw new Refusal('session_expired');
+    if (!memory.devices.has(refreshToken)) throw new HttpError('session_expired');
     return { token: issueToken(memory, refreshToken) };
   },
 

@@ -1,4 +1,4 @@
-import { orNotFound, Refusal } from '../../server/http/refusal.js';
+import { HttpError, orNotFound } from '../../server/http/http-error.js';
 import { accountOfCaller, clubRoutes, publicRoutes } from './accounts';
 import { memberRoutes } from './members';
 import { applyPayment, renewalRoutes } from './renewals';
@@ -23,7 +23,7 @@ export function newStandIn() {
   function handle(route, request) {
     if (publicRoutes[route]) return publicRoutes[route](memory, request);
     const account = accountOfCaller(memory, request.headers?.authorization);
-    if (!account.club && route !== 'PUT /club') throw new Refusal('no_club');
+    if (!account.club && route !== 'PUT /club') throw new HttpError('no_club');
     closeEarlierDays(account);
     return orNotFound(CLUB_ROUTES[route])(account, request);
   }
@@ -36,7 +36,7 @@ export function newStandIn() {
       const data = handle(route, { ...request, query, id: path.match(ID)?.[0] });
       return { status: !data ? 204 : route === 'POST /members' ? 201 : 200, data };
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof HttpError)) throw error;
       return { status: error.statusCode, data: error.body };
     }
   }

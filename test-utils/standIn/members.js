@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { foldText } from '../../domain/names.js';
-import { Refusal } from '../../server/http/refusal.js';
+import { HttpError } from '../../server/http/http-error.js';
 import { timestamp } from '../../server/time.js';
 import { byId, pageOf, remove } from './records';
 
@@ -12,7 +12,7 @@ const changes = (member, fields) => Object.entries(fields).some(([k, v]) => memb
 
 function refuseTakenNumber({ members }, { phoneE164 }, owner) {
   if (members.some((other) => other !== owner && other.phoneE164 === phoneE164)) {
-    throw new Refusal('phone_taken');
+    throw new HttpError('phone_taken');
   }
 }
 
@@ -42,7 +42,7 @@ export const memberRoutes = {
   'PUT /members/:id'(account, { id, data: { expected = {}, ...fields } }) {
     const member = byId(account.members, id);
     if (!changes(member, fields)) return member;
-    if (changes(member, expected)) throw new Refusal('balance_changed', undefined, { member });
+    if (changes(member, expected)) throw new HttpError('balance_changed', undefined, { member });
     refuseTakenNumber(account, fields, member);
     return Object.assign(member, fields, { updatedAt: timestamp() });
   },

@@ -1,6 +1,6 @@
 // What the stand-in's routes share. An `account` is one operator with all of their club's records.
 import { clubDate } from '../../domain/calendar.js';
-import { orNotFound } from '../../server/http/refusal.js';
+import { orNotFound } from '../../server/http/http-error.js';
 
 export const todayOf = ({ club }) => clubDate(Date.now(), club.timeZone);
 

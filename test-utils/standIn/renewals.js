@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { needsRenewal, renewedBalance } from '../../domain/membership.js';
-import { Refusal } from '../../server/http/refusal.js';
+import { HttpError } from '../../server/http/http-error.js';
 import { MINUTE, timestamp } from '../../server/time.js';
 import { byId, todayOf } from './records';
 import { welcome } from './visits';
@@ -22,7 +22,7 @@ export function applyPayment(account, id, type) {
 export const renewalRoutes = {
   'POST /renewals'(account, { data }) {
     const member = byId(account.members, data.memberId);
-    if (!needsRenewal(member, todayOf(account))) throw new Refusal('not_needed');
+    if (!needsRenewal(member, todayOf(account))) throw new HttpError('not_needed');
     const renewal = { id: randomUUID(), expiresAt: timestamp(15 * MINUTE) };
     account.renewals.push({ ...renewal, member, status: 'pending', welcome: null });
     const checkoutUrl = `http://kiosk.test/pay/${renewal.id}`;

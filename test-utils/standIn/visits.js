@@ -7,7 +7,7 @@ import {
   weekProgress,
 } from '../../domain/membership.js';
 import { initialOf, sortRoster } from '../../domain/names.js';
-import { Refusal } from '../../server/http/refusal.js';
+import { HttpError } from '../../server/http/http-error.js';
 import { timestamp } from '../../server/time.js';
 import { byId, remove, todayOf } from './records';
 
@@ -94,7 +94,7 @@ export const visitRoutes = {
       account.attempts.set(attemptId, { answer, member, visit: visitToday(account, member) });
     }
     const { answer } = account.attempts.get(attemptId);
-    if (!answer) throw new Refusal('attempt_withdrawn');
+    if (!answer) throw new HttpError('attempt_withdrawn');
     return answer;
   },
 

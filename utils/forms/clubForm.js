@@ -4,7 +4,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { formatPrice, minorDigits } from '../../domain/money.js';
 import { priceAsTyped, readPrice } from '../../domain/typedPrice.js';
 import { OPERATOR_LOCALE, t } from '../../locales/operator';
-import { bare, changedFields, countWithin, requiredName } from './rules';
+import { changedFields, cleanInput, countWithin, requiredName } from './rules';
 
 const EXAMPLE_PRICE_MINOR = 1999;
 
@@ -28,7 +28,7 @@ export const clubSchema = object({
   currency: string().required(t('invalid.required')),
   idleTimeoutSec: countWithin(LIMITS.idleTimeoutSec),
   kioskPin: string()
-    .transform(bare)
+    .transform(cleanInput)
     .matches(new RegExp(`^\\d{${LIMITS.pinDigits}}$`), {
       message: t('invalid.pin', { digits: LIMITS.pinDigits }),
       excludeEmptyString: true,

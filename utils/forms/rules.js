@@ -7,7 +7,7 @@ import { readPhone } from '../../domain/phone.js';
 import { t } from '../../locales/operator';
 
 /** Without the spaces, invisible marks and full-width digits that come with a paste. */
-export const bare = (text) => cleanName(text).normalize('NFKC');
+export const cleanInput = (text) => cleanName(text).normalize('NFKC');
 
 export const optionalName = () =>
   string()
@@ -25,7 +25,7 @@ export function countWithin({ min, max }, { optional } = {}) {
   const message = t('invalid.wholeNumber', { min, max });
   const rule = number()
     .transform((_, typed) => {
-      const text = bare(typed);
+      const text = cleanInput(typed);
       if (text === '') return null;
       return /^(\d+|[1-9],\d{3})$/.test(text) ? Number(text.replace(',', '')) : NaN;
     })
@@ -45,7 +45,7 @@ export function mobileNumber(region) {
 /** Year first, as any other order means different days in different countries. */
 export function readDate(text) {
   const [, year, month = '', day = ''] =
-    bare(text).match(/^(\d{4})[-–/. ](\d\d?)[-–/. ](\d\d?)$/) ?? [];
+    cleanInput(text).match(/^(\d{4})[-–/. ](\d\d?)[-–/. ](\d\d?)$/) ?? [];
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isCalendarDate(date) ? date : null;
 }
@@ -53,7 +53,7 @@ export function readDate(text) {
 export const optionalDate = () =>
   string()
     .nullable()
-    .transform((text) => (bare(text) === '' ? null : (readDate(text) ?? text)))
+    .transform((text) => (cleanInput(text) === '' ? null : (readDate(text) ?? text)))
     .test('date', t('invalid.date'), (date) => !date || isCalendarDate(date));
 
 /** The fields of `after` that differ from `before`. */

@@ -1,14 +1,14 @@
 import { object, string } from 'yup';
 import { LIMITS } from '../../domain/limits.js';
 import { t } from '../../locales/operator';
-import { bare, mobileNumber } from './rules';
+import { cleanInput, mobileNumber } from './rules';
 
 export const numberSchema = (region) => object({ phoneE164: mobileNumber(region) });
 
 const CODE = new RegExp(`(?:^|\\D)(\\d{${LIMITS.codeDigits}})(?!\\d)`);
 
 /** Finds the code in "123 456", and in the whole text message. */
-const readCode = (text) => bare(text).replace(/[ -]/g, '').match(CODE)?.[1] ?? '';
+const readCode = (text) => cleanInput(text).replace(/[ -]/g, '').match(CODE)?.[1] ?? '';
 
 export const codeSchema = object({
   code: string()

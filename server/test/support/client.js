@@ -25,7 +25,7 @@ export function expectStatus(reply, status) {
   return reply.body;
 }
 
-export function expectRefusal(reply, status, error) {
+export function expectError(reply, status, error) {
   assert.deepEqual([reply.status, reply.body?.error], [status, error]);
   return reply.body;
 }

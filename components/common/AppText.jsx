@@ -1,0 +1,71 @@
+import { Platform, Text } from 'react-native';
+import { TEXT_ROLES } from '../../constants/tokens';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+
+/** Text up to this size takes the whole of the system's text scale; larger text grows less. */
+const FULLY_SCALED_SIZE = 18;
+const SMALLEST_SIZE = 14;
+
+/** The size in points of a role's text on this screen. */
+export function textSizeOf(role, { scale, textScale }) {
+  const { size, scalesWithScreen } = TEXT_ROLES[role];
+  const base = scalesWithScreen ? Math.max(scale(size), SMALLEST_SIZE) : size;
+  const scaled = Math.min(base, FULLY_SCALED_SIZE);
+  return Math.round(Math.max(base, scaled * textScale + (base - scaled) / 2));
+}
+
+function fontOf(bold) {
+  const fontFamily = bold ? 'Inter-Bold' : 'Inter-Medium';
+  if (Platform.OS !== 'web') return { fontFamily };
+  // A tablet falls back to its own fonts for other scripts; a browser must be told which, and how bold.
+  return {
+    fontFamily: `${fontFamily}, system-ui, sans-serif`,
+    fontWeight: bold ? '700' : '500',
+    fontSynthesis: 'none',
+  };
+}
+
+/** The style of a role's text, for what cannot be an AppText, such as a text input. */
+export function textStyleOf(role, theme) {
+  const fontSize = textSizeOf(role, theme);
+  const isHeadline = TEXT_ROLES[role].size > 30;
+  return {
+    color: theme.palette.text,
+    ...fontOf(TEXT_ROLES[role].bold),
+    fontSize,
+    lineHeight: Math.round(fontSize * (isHeadline ? 1.22 : 1.35)),
+    letterSpacing: isHeadline ? -0.016 * fontSize : 0,
+  };
+}
+
+const useStyles = themedStyles((theme) => ({
+  ...Object.fromEntries(Object.keys(TEXT_ROLES).map((role) => [role, textStyleOf(role, theme)])),
+  soft: { color: theme.palette.softText },
+  tabular: { fontVariant: ['tabular-nums'] },
+  centred: { textAlign: 'center' },
+  // Without this a name in Arabic script would sit at the far side of its row.
+  start: { textAlign: 'left' },
+}));
+
+/** All text. `as` is one of TEXT_ROLES, and `heading` is its level, 1 for a screen's title. */
+export function AppText({ as = 'plain', soft, centred, tabular, color, heading, style, ...rest }) {
+  const styles = useStyles();
+  return (
+    <Text
+      allowFontScaling={false}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[
+        styles[as],
+        soft && styles.soft,
+        tabular && styles.tabular,
+        centred ? styles.centred : styles.start,
+        color && { color },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** The size of a role's text, for an icon that stands beside it. */
+export const useTextSize = (role) => textSizeOf(role, useTheme());

@@ -1,0 +1,49 @@
+import { Component } from 'react';
+import { TIMING } from '../../constants/timing';
+import { TRANSLATORS } from '../../locales/catalogue';
+import { reportCrash } from '../../services/device/crashReports';
+import { relockIfKiosk } from '../../services/kioskLock';
+import { EmptyMessage } from '../common/EmptyMessage';
+
+/**
+ * Starts its children afresh after a render error, which on a kiosk means the welcome screen.
+ * An error straight after another shows the staff message for a while, so it cannot spin.
+ */
+export class ErrorBoundary extends Component {
+  state = { crashed: false };
+  timer = null;
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+    relockIfKiosk();
+    if (this.timer === null) this.recover();
+  }
+
+  componentWillUnmount() {
+    clearTimeout(this.timer);
+  }
+
+  recover() {
+    this.timer = setTimeout(() => {
+      this.timer = null;
+      if (this.state.crashed) this.recover();
+    }, TIMING.crashRetry);
+    this.setState({ crashed: false });
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <EmptyMessage
+        icon="warning"
+        as="subheading"
+        heading={1}
+        text={TRANSLATORS.en('notice.trouble')}
+      />
+    );
+  }
+}

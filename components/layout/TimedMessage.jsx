@@ -1,0 +1,21 @@
+import { useTheme } from '../../hooks/useTheme';
+import { AppAvatar } from '../common/AppAvatar';
+import { AppText } from '../common/AppText';
+import { Headline } from './Headline';
+import { TimedScreen } from './TimedScreen';
+
+/** A TimedScreen that shows only an icon and a sentence. */
+export function TimedMessage({ icon, title, titleAs, detail, ...timed }) {
+  const { scale } = useTheme();
+  return (
+    <TimedScreen spoken={title} {...timed}>
+      <AppAvatar solid icon={icon} size={scale(150)} style={{ alignSelf: 'center' }} />
+      <Headline as={titleAs}>{title}</Headline>
+      {detail && (
+        <AppText as="subheading" soft centred>
+          {detail}
+        </AppText>
+      )}
+    </TimedScreen>
+  );
+}

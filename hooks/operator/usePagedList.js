@@ -1,0 +1,27 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { failureText } from '../../utils/operatorText';
+
+/** What a list needs to know of its query to draw the loading and failed states. */
+export const loadStateOf = ({ isPending, error, refetch }) => ({
+  loading: isPending,
+  failure: error && failureText(error),
+  retry: () => refetch(),
+});
+
+/** A list that the server gives in pages. `listed` names the field of a page that holds its rows. */
+export function usePagedList({ queryKey, listed, fetchPage }) {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+  return {
+    ...loadStateOf(query),
+    rows: query.data?.pages.flatMap((page) => page[listed]) ?? [],
+    fetching: query.isFetching,
+    outdated: query.isPlaceholderData,
+    more: query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined,
+  };
+}

@@ -1,9 +1,0 @@
-import { useSyncExternalStore } from 'react';
-
-function everySecond(onTick) {
-  const timer = setInterval(onTick, 1000);
-  return () => clearInterval(timer);
-}
-
-/** A number or boolean that depends on the time. It renders only when the value changes. */
-export const useTicking = (read) => useSyncExternalStore(everySecond, read);

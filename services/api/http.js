@@ -1,0 +1,32 @@
+import axios from 'axios';
+import { SERVER_URL } from '../device/serverAddress';
+import { ApiError } from './ApiError';
+
+const PORTAL_STATUS = 511;
+
+export const http = axios.create({ baseURL: SERVER_URL, validateStatus: null });
+
+function checkResponse(response, expectField) {
+  const { status, data } = response;
+  if (
+    status === 304 ||
+    (expectField ? status < 300 && data?.[expectField] !== undefined : status === 204)
+  ) {
+    return response;
+  }
+  const reply =
+    typeof data?.error === 'string' && typeof data.message === 'string' ? data : undefined;
+  if (status >= 500 && status !== PORTAL_STATUS) throw new ApiError('server', { status, reply });
+  if (status >= 400 && reply) throw new ApiError('refused', { status, reply });
+  throw new ApiError('unreachable');
+}
+
+/**
+ * Sends one request. A Wi-Fi login page can answer 200 in our server's place, so the reply counts
+ * only if it has the field named in `expectField`. With no such field it must be a 204.
+ */
+export const sendRequest = ({ expectField, ...request }) =>
+  http.request(request).then(
+    (response) => checkResponse(response, expectField),
+    () => Promise.reject(new ApiError(request.signal.aborted ? 'cancelled' : 'unreachable')),
+  );

@@ -1,9 +1,0 @@
-/** Runs a request that the device is free to refuse, and resolves to whether it was granted. */
-export async function quietly(request) {
-  try {
-    await request();
-    return true;
-  } catch {
-    return false;
-  }
-}
