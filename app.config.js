@@ -61,6 +61,7 @@ module.exports = {
     ['expo-localization', { supportedLocales: { ios: ['en', 'es', 'pt'] } }],
     ['expo-build-properties', { android: { usesCleartextTraffic: isPlainHttp } }],
     ['./plugins/withLockTask', { homeApp: KIOSK_HOME_APP === 'true' }],
+    './plugins/withCleanPackageJson',
   ],
   extra: { apiUrl, bugsnag: { apiKey: BUGSNAG_API_KEY } },
 };

@@ -26,8 +26,13 @@ const zones = [
   })),
   {
     target: 'server',
-    from: APP.filter((name) => name !== 'domain'),
-    message: 'The server shares only domain/ with the app.',
+    from: APP.filter((name) => !['domain', 'locales', 'constants'].includes(name)),
+    message: 'The server shares only domain/, locales/ and constants/ with the app.',
+  },
+  {
+    target: 'scripts',
+    from: ['e2e', 'bench'],
+    message: 'Browser tests and benchmarks use scripts/, so it cannot use them.',
   },
 ];
 
@@ -57,6 +62,8 @@ module.exports = defineConfig([
     ignores: ['domain/test/**'],
     rules: {
       'import/no-nodejs-modules': ['error', { allow: [] }],
+      // Texts belong in locales/.
+      'react/jsx-no-literals': 'error',
       'no-restricted-properties': [
         'error',
         ...MISSING_INTL.map((property) => ({ object: 'Intl', property, message })),

@@ -1,4 +1,4 @@
-// Takes a picture of every kiosk screen: screenshots.mjs FOLDER [WIDTHxHEIGHT] [THEME] [LANGUAGE] [TYPE_SCALE]
+// Takes a picture of every kiosk screen: npm run screenshots -- FOLDER [WIDTHxHEIGHT] [THEME] [LANGUAGE] [TYPE_SCALE]
 import path from 'node:path';
 import { launchBrowser } from '../scripts/lib/browser.mjs';
 import { seedClub } from './support/club.mjs';

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
-import { TRANSLATORS } from '../locales/catalogue';
+import { KIOSK_TEXTS } from '../locales/kiosk';
 
-/** English unless a kiosk screen says otherwise. */
+/** The language of the screens below it. It is English unless the kiosk provides another. */
 export const LanguageContext = createContext('en');
 
-/** The `t(key, values)` of the language in force. `t('locale')` is its tag for dates and prices. */
-export const useTexts = () => TRANSLATORS[use(LanguageContext)];
+/** The `t(key, values)` of an area's texts, by default the kiosk's, in the language in force. */
+export const useTexts = (texts = KIOSK_TEXTS) => texts[use(LanguageContext)];

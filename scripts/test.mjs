@@ -18,7 +18,9 @@ const SUITES = {
   lint: () => ['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.'],
   format: () => ['node_modules/prettier/bin/prettier.cjs', '--check', '.'],
   domain: () => nodeTest('domain/test'),
-  server: () => ['server/test/run.js', ...picks],
+  // Node 20 warns in every file that its mock clock is experimental.
+  server: () =>
+    nodeTest('server/test', '--test-concurrency=2', '--disable-warning=ExperimentalWarning'),
   app: () => ['node_modules/jest/bin/jest.js', ...picks],
   tooling: () => nodeTest('scripts/test'),
   e2e() {

@@ -1,17 +1,8 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
+import { v7 } from 'uuid';
 
-let lastTime = 0;
-let sequence = 0;
-
-/** A version 7 UUID. Ids made in order sort in order, so new rows share the end of an index. */
-export function newId() {
-  const time = Date.now();
-  sequence = time === lastTime ? (sequence + 1) % 0x1000 : 0;
-  lastTime = time;
-  const hex = time.toString(16).padStart(12, '0');
-  const count = sequence.toString(16).padStart(3, '0');
-  return `${hex.slice(0, 8)}-${hex.slice(8)}-7${count}${randomUUID().slice(18)}`;
-}
+/** Version 7 ids sort in the order that they were made, so new rows share the end of an index. */
+export const newId = () => v7();
 
 export const newSecret = (bytes = 32) => randomBytes(bytes).toString('base64url');
 

@@ -27,6 +27,7 @@ function notesOn(config, publicUrl) {
 }
 
 async function open(config) {
+  if (!config.databaseUrl) exitOn(sqliteProblem());
   try {
     return await buildApp(config);
   } catch (error) {

@@ -1,6 +1,13 @@
-import { en } from '../../locales/en';
-import { es } from '../../locales/es';
-import { pt } from '../../locales/pt';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+const FOLDER = path.join(__dirname, '../../locales');
+
+const TRANSLATIONS = readdirSync(FOLDER, { recursive: true })
+  .map((file) => /^(\w+)[\\/](?!en)(\w\w)\.js$/.exec(file)?.slice(1))
+  .filter(Boolean);
+
+const textsOf = (area, language) => require(path.join(FOLDER, area, language))[language];
 
 /** The catalogue with each text reduced to the values that it takes. */
 function shapeOf(texts) {
@@ -10,9 +17,6 @@ function shapeOf(texts) {
   return Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, shapeOf(text)]));
 }
 
-test.each(Object.entries({ es, pt }))(
-  '%s has every text of English, with its values',
-  (_, texts) => {
-    expect(shapeOf(texts)).toMatchObject(shapeOf(en));
-  },
-);
+test.each(TRANSLATIONS)('%s in %s has every text of English, with its values', (area, language) => {
+  expect(shapeOf(textsOf(area, language))).toMatchObject(shapeOf(textsOf(area, 'en')));
+});

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { TRANSLATORS } from '../../locales/catalogue';
+import { KIOSK_TEXTS } from '../../locales/kiosk';
 import {
   digitsOf,
   enterNumber,
@@ -174,10 +174,10 @@ test('one member’s server error does not affect the next', async () => {
 
 test('a member’s language lasts for their visit only', async () => {
   await press('Español');
-  await press(TRANSLATORS.es('welcome.signIn'));
+  await press(KIOSK_TEXTS.es('welcome.signIn'));
   await typeOnPad(digitsOf(ana));
-  await press(TRANSLATORS.es('pad.submit'));
+  await press(KIOSK_TEXTS.es('pad.submit'));
   expectText(/5 de febrero de 2027/);
-  await press(TRANSLATORS.es('greeting.finish'));
+  await press(KIOSK_TEXTS.es('greeting.finish'));
   expectWelcomeScreen();
 });

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 import { TIMING } from '../../constants/timing';
-import { TRANSLATORS } from '../../locales/catalogue';
+import { KIOSK_TEXTS } from '../../locales/kiosk';
 import { reportCrash } from '../../services/device/crashReports';
 import { relockIfKiosk } from '../../services/kioskLock';
 import { EmptyMessage } from '../common/EmptyMessage';
@@ -42,7 +42,7 @@ export class ErrorBoundary extends Component {
         icon="warning"
         as="subheading"
         heading={1}
-        text={TRANSLATORS.en('notice.trouble')}
+        text={KIOSK_TEXTS.en('notice.trouble')}
       />
     );
   }

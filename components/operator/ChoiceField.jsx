@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { matchingChoices } from '../../utils/forms/choices';
 import { Button } from '../common/Button';
 import { EmptyMessage } from '../common/EmptyMessage';
@@ -9,6 +9,7 @@ import { RowList } from './RowList';
 import { SearchField } from './SearchField';
 
 function ChoiceList({ title, chosen, listChoices, onChoose, onClose }) {
+  const t = useOperatorTexts();
   const [choices] = useState(() =>
     listChoices().sort((a, b) => (b.value === chosen) - (a.value === chosen)),
   );

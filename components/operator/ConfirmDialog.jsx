@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -43,12 +43,15 @@ export function ConfirmDialog({
   );
 }
 
-export const DiscardDialog = (answers) => (
-  <ConfirmDialog
-    title={t('unsaved.title')}
-    text={t('unsaved.text')}
-    confirm={t('unsaved.discard')}
-    cancel={t('unsaved.keep')}
-    {...answers}
-  />
-);
+export function DiscardDialog(answers) {
+  const t = useOperatorTexts();
+  return (
+    <ConfirmDialog
+      title={t('unsaved.title')}
+      text={t('unsaved.text')}
+      confirm={t('unsaved.discard')}
+      cancel={t('unsaved.keep')}
+      {...answers}
+    />
+  );
+}

@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { dateOf, noonOf } from '../../domain/calendar.js';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { useTheme } from '../../hooks/useTheme';
-import { t } from '../../locales/operator';
 import { longDate } from '../../utils/operatorText';
 import { Button } from '../common/Button';
 import { Dialog } from './Dialog';
@@ -11,6 +11,7 @@ import { Field, FieldAction } from './Field';
 
 /** Android's picker is a dialog with its own buttons. The iPad's is a view, so it is given ours. */
 function Calendar({ title, date, onPick, onClose }) {
+  const t = useOperatorTexts();
   const { dark, palette } = useTheme();
   const [day, setDay] = useState(() => (date ? noonOf(date) : new Date()));
   const picker = { testID: 'date-picker', mode: 'date', value: day };
@@ -40,6 +41,7 @@ function Calendar({ title, date, onPick, onClose }) {
 
 /** A date as YYYY-MM-DD, or empty for no expiry, from the system's calendar. */
 export function ExpiryField({ value, onChange, ...field }) {
+  const t = useOperatorTexts();
   const [isOpen, setOpen] = useState(false);
   const clear = (
     <FieldAction icon="close-circle" label={t('member.clearDate')} onPress={() => onChange('')} />
@@ -48,7 +50,7 @@ export function ExpiryField({ value, onChange, ...field }) {
     <>
       <Field
         {...field}
-        value={value ? longDate(value) : t('member.noExpiry')}
+        value={value ? longDate(t, value) : t('member.noExpiry')}
         isOpen={isOpen}
         openIcon="calendar-outline"
         onOpen={() => {

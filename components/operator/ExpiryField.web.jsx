@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { readDate } from '../../utils/forms/rules';
 import { longDate } from '../../utils/operatorText';
 import { Field, FieldAction } from './Field';
@@ -11,13 +11,14 @@ const HIDDEN = { position: 'absolute', right: 0, bottom: 0, width: 1, visibility
  * which would save as "no expiry". That input only lends its calendar.
  */
 export function ExpiryField(field) {
+  const t = useOperatorTexts();
   const calendar = useRef(null);
   const date = readDate(field.value);
   return (
     <Field
       {...field}
       placeholder={t('member.dateFormat')}
-      hint={date ? t('member.goodThrough', { date: longDate(date) }) : t('member.noExpiryHint')}
+      hint={date ? t('member.goodThrough', { date: longDate(t, date) }) : t('member.noExpiryHint')}
       action={
         'showPicker' in HTMLInputElement.prototype && (
           <>

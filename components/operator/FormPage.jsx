@@ -1,10 +1,11 @@
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { Button } from '../common/Button';
 import { DiscardDialog } from './ConfirmDialog';
 import { Page } from './Page';
 
 /** A page with Save at its head, and the question that is asked before typed text is lost. */
 export function FormPage({ form, discardDialog, children, ...page }) {
+  const t = useOperatorTexts();
   return (
     <Page
       {...page}

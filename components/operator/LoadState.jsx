@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Spinner } from '../common/Spinner';
@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
 
 /** A slow call's spinner, or a failed one's reason and Try again. Once loaded it draws nothing. */
 export function LoadState({ loading, failure, retry }) {
+  const t = useOperatorTexts();
   if (!loading && !failure) return null;
   return (
     <View style={styles.block}>
@@ -34,5 +35,7 @@ export function LoadState({ loading, failure, retry }) {
 }
 
 /** The foot of a list that has more pages. */
-export const ShowMore = ({ more, fetching }) =>
-  more ? <Button variant="bare" label={t('showMore')} busy={fetching} onPress={more} /> : null;
+export function ShowMore({ more, fetching }) {
+  const t = useOperatorTexts();
+  return more && <Button variant="bare" label={t('showMore')} busy={fetching} onPress={more} />;
+}

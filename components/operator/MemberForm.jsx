@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useMemberForm } from '../../hooks/operator/useMemberForm';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { fullName } from '../../utils/operatorText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -14,6 +14,7 @@ const styles = StyleSheet.create({ delete: { alignSelf: 'flex-start' } });
 
 /** The form of `member`, or of a new one. */
 export function MemberForm({ member, ...page }) {
+  const t = useOperatorTexts();
   const { form, clubGoal, discardDialog, askToDelete, deleteDialog } = useMemberForm(member);
   const field = (name) => ({ label: t(`member.${name}`), ...form.field(name) });
   return (
@@ -50,7 +51,7 @@ export function MemberForm({ member, ...page }) {
       )}
       {deleteDialog && (
         <ConfirmDialog
-          title={t('member.deleteTitle', { name: fullName(member) })}
+          title={t('member.deleteTitle', { name: fullName(t, member) })}
           text={t('member.deleteText')}
           confirm={t('member.confirmDelete')}
           cancel={t('cancel')}

@@ -1,7 +1,8 @@
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { Field, FieldAction } from './Field';
 
 export function SearchField({ value, onChange, ...rest }) {
+  const t = useOperatorTexts();
   const clear = (
     <FieldAction icon="close-circle" label={t('clearSearch')} onPress={() => onChange('')} />
   );

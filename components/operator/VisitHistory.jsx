@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useVisitHistory } from '../../hooks/operator/useMemberRecord';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { longDate, visitRow } from '../../utils/operatorText';
 import { AppText } from '../common/AppText';
 import { LoadState, ShowMore } from './LoadState';
@@ -8,6 +8,7 @@ import { Row } from './Row';
 import { Section } from './Section';
 
 export function VisitHistory({ memberId }) {
+  const t = useOperatorTexts();
   const { visits, timeZone } = useVisitHistory(memberId);
   const isEmpty = visits.rows.length === 0 && !visits.loading && !visits.failure;
   return (
@@ -15,7 +16,11 @@ export function VisitHistory({ memberId }) {
       <View>
         {isEmpty && <AppText soft>{t('member.noHistory')}</AppText>}
         {visits.rows.map((visit) => (
-          <Row key={visit.id} title={longDate(visit.localDate)} {...visitRow(visit, timeZone)} />
+          <Row
+            key={visit.id}
+            title={longDate(t, visit.localDate)}
+            {...visitRow(t, visit, timeZone)}
+          />
         ))}
         <LoadState {...visits} />
         <ShowMore {...visits} />

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles } from '../../hooks/useTheme';
-import { LANGUAGES, TRANSLATORS } from '../../locales/catalogue';
+import { KIOSK_TEXTS } from '../../locales/kiosk';
+import { LANGUAGES } from '../../locales/translators';
 import { Button } from '../common/Button';
 
 const useStyles = themedStyles(({ scale }) => ({
@@ -14,7 +15,7 @@ export function LanguageRow({ onChoose }) {
   return (
     <View style={useStyles().row}>
       {LANGUAGES.map((language) => {
-        const t = TRANSLATORS[language];
+        const t = KIOSK_TEXTS[language];
         return (
           <Button
             key={language}

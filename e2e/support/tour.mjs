@@ -7,7 +7,7 @@ const TEXTS = Object.fromEntries(
   await Promise.all(
     ['en', 'es', 'pt'].map(async (code) => [
       code,
-      (await import(`../../locales/${code}.js`))[code],
+      (await import(`../../locales/kiosk/${code}.js`))[code],
     ]),
   ),
 );

@@ -34,7 +34,7 @@ export function useGreeting(reply) {
     count: visitsLeft,
     unit: t('greeting.visitsLeft', { count: visitsLeft }),
     expiry: expiresOn
-      ? t('greeting.expires', { date: dateText(expiresOn, t('locale')) })
+      ? t('greeting.expires', { date: dateText(expiresOn, t.locale) })
       : t('greeting.noExpiry'),
     notice: renewalIsNear(reply, localDate) ? t('greeting.renewSoon') : null,
   };

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
 import { LIMITS } from '../../domain/limits.js';
-import { LANGUAGES } from '../../locales/catalogue';
+import { LANGUAGES } from '../../locales/translators';
 import { selectClub } from '../../redux/slices/club';
 import { selectHasSession, selectOnline } from '../../redux/slices/connection';
 import { startPolling } from '../../services/background';

@@ -12,7 +12,7 @@ const UNCACHED = { gcTime: 0, staleTime: Infinity };
 const describe = ({ name, visits, validityDays, priceMinor, currency }, t) => ({
   name,
   terms: `${t('renewal.visits', { count: visits })} · ${t('renewal.days', { count: validityDays })}`,
-  price: formatPrice(priceMinor, currency, t('locale')),
+  price: formatPrice(priceMinor, currency, t.locale),
 });
 
 /**

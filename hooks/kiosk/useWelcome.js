@@ -22,7 +22,7 @@ export function useWelcome() {
     if (resting) applyWaitingUpdate();
   }, [resting, minute]);
 
-  const write = (style) => clubTimeText(style, minute * MINUTE_MS, club.timeZone, t('locale'));
+  const write = (style) => clubTimeText(style, minute * MINUTE_MS, club.timeZone, t.locale);
   const clock = club && `${write('day')} · ${write('time')}`;
   return {
     clubName: club?.name ?? t('welcome.unnamedClub'),

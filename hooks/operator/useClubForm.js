@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { regionOfPhone } from '../../domain/phone.js';
-import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { signOutOfDevice } from '../../services/account';
 import { ignoreApiError } from '../../services/background';
@@ -17,6 +16,7 @@ import {
   clubTexts,
 } from '../../utils/forms/clubForm';
 import { changedFields } from '../../utils/forms/rules';
+import { useOperatorTexts } from './useOperatorTexts';
 import { useUnsavedGuard } from './useUnsavedGuard';
 import { useValidatedForm } from './useValidatedForm';
 
@@ -37,10 +37,11 @@ async function saveEdits(opened, { package: terms, ...edited }) {
 
 /** Club setup while there is no club, and Settings once there is. */
 export function useClubForm() {
+  const t = useOperatorTexts();
   const [opened] = useState(useSelector(selectClub));
   const [texts] = useState(() => (opened ? clubTexts(opened) : startingTexts()));
 
-  const form = useValidatedForm({ texts, schema: clubSchema, send });
+  const form = useValidatedForm({ texts, schema: clubSchema(t), send });
   const guard = useUnsavedGuard(form.dirty);
   const signingOut = useMutation({ mutationFn: signOutOfDevice, onError: ignoreApiError });
 

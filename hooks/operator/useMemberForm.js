@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { deleteMember, postMember, putMember } from '../../services/api/memberCalls';
 import { newId } from '../../services/device/ids';
@@ -9,19 +8,21 @@ import { balanceOf, memberSchema, memberTexts } from '../../utils/forms/memberFo
 import { changedFields } from '../../utils/forms/rules';
 import { failureText, longDate } from '../../utils/operatorText';
 import { KEYS } from './queryKeys';
+import { useOperatorTexts } from './useOperatorTexts';
 import { useUnsavedGuard } from './useUnsavedGuard';
 import { useValidatedForm } from './useValidatedForm';
 
-const balanceChangedText = ({ visitsRemaining, expiresOn }) =>
+const balanceChangedText = (t, { visitsRemaining, expiresOn }) =>
   t('member.balanceChanged', {
     visits: t('member.visitCount', { count: visitsRemaining }),
     expiry: expiresOn
-      ? t('member.expiring', { date: longDate(expiresOn) })
+      ? t('member.expiring', { date: longDate(t, expiresOn) })
       : t('member.notExpiring'),
   });
 
 /** Adds a member, or edits and deletes `member`. */
 export function useMemberForm(member) {
+  const t = useOperatorTexts();
   const queries = useQueryClient();
   const club = useSelector(selectClub);
   const [region] = useState(club.region);
@@ -32,7 +33,7 @@ export function useMemberForm(member) {
   const [isConfirming, setConfirming] = useState(false);
   const tries = useRef([]);
 
-  const schema = memberSchema(region, seen?.visitsRemaining);
+  const schema = memberSchema(t, region, seen?.visitsRemaining);
   const form = useValidatedForm({ texts, schema, send, explain });
   const guard = useUnsavedGuard(form.dirty);
 
@@ -71,7 +72,7 @@ export function useMemberForm(member) {
       if (!edited.includes(name)) form.change(name, text);
     }
     setSeen({ ...seen, ...balanceOf(current) });
-    return { fields: { [edited[0]]: balanceChangedText(current) } };
+    return { fields: { [edited[0]]: balanceChangedText(t, current) } };
   }
 
   function explain({ code, reply }) {
@@ -99,7 +100,7 @@ export function useMemberForm(member) {
     },
     deleteDialog: isConfirming && {
       busy: deleting.isPending,
-      failure: deleting.error && failureText(deleting.error),
+      failure: deleting.error && failureText(t, deleting.error),
       onConfirm: () => deleting.mutate(),
       onCancel: () => setConfirming(false),
     },

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
-import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { getMember, getMemberVisits } from '../../services/api/memberCalls';
 import { KEYS } from './queryKeys';
+import { useOperatorTexts } from './useOperatorTexts';
 import { loadStateOf, usePagedList } from './usePagedList';
 
 /** A member as they are now. A form never starts from the list's copy, whose balance may be old. */
 export function useMemberRecord(id) {
+  const t = useOperatorTexts();
   const query = useQuery({
     queryKey: KEYS.member(id),
     queryFn: ({ signal }) => getMember(id, signal),
@@ -15,7 +16,7 @@ export function useMemberRecord(id) {
     gcTime: 0,
   });
   return {
-    ...loadStateOf(query),
+    ...loadStateOf(t, query),
     ...(query.error?.code === 'not_found' && { failure: t('member.gone') }),
     member: query.data,
   };

@@ -21,6 +21,7 @@ async function readToday() {
 }
 
 export function useOperatorHome() {
+  const t = useOperatorTexts();
   const navigation = useNavigation();
   const isShowing = useIsFocused();
   const club = useSelector(selectClub);
@@ -48,7 +49,7 @@ export function useOperatorHome() {
     club,
     isShowing,
     today: today.data,
-    visits: { ...loadStateOf(today), rows: today.data?.visits ?? [] },
+    visits: { ...loadStateOf(t, today), rows: today.data?.visits ?? [] },
     mayDim: wakeLock.data,
     starting: starting.isPending,
     startKiosk: () => starting.mutate(),

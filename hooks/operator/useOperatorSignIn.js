@@ -2,37 +2,38 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { formatStoredPhone } from '../../domain/phone.js';
-import { t } from '../../locales/operator';
 import { selectClub } from '../../redux/slices/club';
 import { sendSecurityCode, signInWithCode } from '../../services/account';
 import { deviceRegion } from '../../services/device/deviceLocale';
 import { codeSchema, numberSchema } from '../../utils/forms/signInForm';
 import { failureText } from '../../utils/operatorText';
+import { useOperatorTexts } from './useOperatorTexts';
 import { useValidatedForm } from './useValidatedForm';
 
 const ENDS_THE_FLOW = ['too_many_attempts', 'not_this_club'];
 
-function reasonFor(failure) {
+function reasonFor(t, failure) {
   if (failure.kind === 'unreachable') return t('signIn.offline');
-  return failure.code === 'not_this_club' ? t('signIn.notThisClub') : failureText(failure);
+  return failure.code === 'not_this_club' ? t('signIn.notThisClub') : failureText(t, failure);
 }
 
 /** The two steps of signing in. `sentTo` is set during the second. */
 export function useOperatorSignIn({ inKiosk }) {
+  const t = useOperatorTexts();
   const club = useSelector(selectClub);
   const region = (inKiosk && club?.region) || deviceRegion();
   const [phoneE164, setPhoneE164] = useState(null);
   const [message, setMessage] = useState(null);
 
   function fail(failure) {
-    setMessage({ tone: 'danger', text: reasonFor(failure) });
+    setMessage({ tone: 'danger', text: reasonFor(t, failure) });
     if (ENDS_THE_FLOW.includes(failure.code)) setPhoneE164(null);
     return {};
   }
 
   const codeForm = useValidatedForm({
     texts: { code: '' },
-    schema: codeSchema,
+    schema: codeSchema(t),
     send({ code }) {
       setMessage(null);
       return signInWithCode(phoneE164, code);
@@ -45,7 +46,7 @@ export function useOperatorSignIn({ inKiosk }) {
 
   const numberForm = useValidatedForm({
     texts: { phoneE164: '' },
-    schema: numberSchema(region),
+    schema: numberSchema(t, region),
     async send(values) {
       setMessage(null);
       await sendSecurityCode(values.phoneE164);
@@ -54,7 +55,7 @@ export function useOperatorSignIn({ inKiosk }) {
     },
     explain: (failure) =>
       failure.code === 'not_this_club'
-        ? { fields: { phoneE164: reasonFor(failure) } }
+        ? { fields: { phoneE164: reasonFor(t, failure) } }
         : fail(failure),
   });
 

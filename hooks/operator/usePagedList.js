@@ -2,14 +2,15 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { failureText } from '../../utils/operatorText';
 
 /** What a list needs to know of its query to draw the loading and failed states. */
-export const loadStateOf = ({ isPending, error, refetch }) => ({
+export const loadStateOf = (t, { isPending, error, refetch }) => ({
   loading: isPending,
-  failure: error && failureText(error),
+  failure: error && failureText(t, error),
   retry: () => refetch(),
 });
 
 /** A list that the server gives in pages. `listed` names the field of a page that holds its rows. */
 export function usePagedList({ queryKey, listed, fetchPage }) {
+  const t = useOperatorTexts();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
@@ -18,7 +19,7 @@ export function usePagedList({ queryKey, listed, fetchPage }) {
     placeholderData: keepPreviousData,
   });
   return {
-    ...loadStateOf(query),
+    ...loadStateOf(t, query),
     rows: query.data?.pages.flatMap((page) => page[listed]) ?? [],
     fetching: query.isFetching,
     outdated: query.isPlaceholderData,

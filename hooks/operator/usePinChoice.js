@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { t } from '../../locales/operator';
 import { saveClub } from '../../services/clubSettings';
 import { lockKiosk } from '../../services/kioskLock';
 import { failureText } from '../../utils/operatorText';
+import { useOperatorTexts } from './useOperatorTexts';
 
 /** Takes a new PIN twice, saves it and starts the kiosk. */
 export function usePinChoice() {
+  const t = useOperatorTexts();
   const [first, setFirst] = useState(null);
   const [notice, setNotice] = useState(null);
 
@@ -18,7 +19,7 @@ export function usePinChoice() {
   const saving = useMutation({
     mutationFn: (kioskPin) => saveClub({ kioskPin }).then(lockKiosk),
     onError: (failure) =>
-      startAgain(failure.kind === 'unreachable' ? t('pin.offline') : failureText(failure)),
+      startAgain(failure.kind === 'unreachable' ? t('pin.offline') : failureText(t, failure)),
   });
 
   function takePin(pin) {

@@ -1,17 +1,20 @@
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { t } from '../../locales/operator';
 import { ignoreApiError } from '../../services/background';
 import { failureText } from '../../utils/operatorText';
+import { useOperatorTexts } from './useOperatorTexts';
 
-const notSaved = (failure) => ({ notice: t('failure.notSaved', { reason: failureText(failure) }) });
+const notSaved = (t, failure) => ({
+  notice: t('failure.notSaved', { reason: failureText(t, failure) }),
+});
 
 /**
  * Formik over a yup schema. The form holds `texts`; `send` gets them as the schema casts them. If
  * it rejects, the texts stay, and `explain(failure)` may give `{fields}` or `{notice}` to show.
  */
 export function useValidatedForm({ texts, schema, send, explain }) {
+  const t = useOperatorTexts();
   const [submitError, setSubmitError] = useState({});
   const inputs = useRef({});
   const isRunning = useRef(false);
@@ -27,7 +30,7 @@ export function useValidatedForm({ texts, schema, send, explain }) {
       await send(schema.validateSync(values));
     } catch (failure) {
       ignoreApiError(failure);
-      const shown = explain?.(failure) ?? notSaved(failure);
+      const shown = explain?.(failure) ?? notSaved(t, failure);
       setSubmitError(shown);
       focusFirstOf(shown.fields ?? {});
     }

@@ -3,8 +3,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Spinner } from '../../components/common/Spinner';
 import { PinPad } from '../../components/pad/PinPad';
 import { STATUS_PILLS_HEIGHT } from '../../constants/tokens';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { usePinChoice } from '../../hooks/operator/usePinChoice';
-import { t } from '../../locales/operator';
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
 });
 
 export function ChoosePin({ navigation }) {
+  const t = useOperatorTexts();
   const { isRepeat, notice, saving, takePin } = usePinChoice();
   return (
     <SafeAreaView style={styles.screen}>

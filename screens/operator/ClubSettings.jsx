@@ -6,7 +6,7 @@ import { FormPage } from '../../components/operator/FormPage';
 import { Section, SideBySide } from '../../components/operator/Section';
 import { LIMITS } from '../../domain/limits.js';
 import { useClubForm } from '../../hooks/operator/useClubForm';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import {
   countryChoices,
   countryName,
@@ -20,6 +20,7 @@ const styles = StyleSheet.create({ signOut: { alignSelf: 'flex-start' } });
 
 /** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */
 export function ClubSettings({ navigation }) {
+  const t = useOperatorTexts();
   const { form, isSetup, ownZones, discardDialog, signOut, signingOut } = useClubForm();
   const field = (name) => ({ label: t(`club.${name}`), ...form.field(name) });
   return (
@@ -61,7 +62,7 @@ export function ClubSettings({ navigation }) {
           </SideBySide>
         </SideBySide>
         <SideBySide>
-          <Field {...field('price')} inputMode="decimal" hint={priceHint(form.values)} />
+          <Field {...field('price')} inputMode="decimal" hint={priceHint(t, form.values)} />
           <ChoiceField {...field('currency')} listChoices={currencyChoices} />
         </SideBySide>
       </Section>

@@ -6,15 +6,16 @@ import { SearchField } from '../../components/operator/SearchField';
 import { needsRenewal } from '../../domain/membership.js';
 import { formatStoredPhone } from '../../domain/phone.js';
 import { useMemberList } from '../../hooks/operator/useMemberList';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { fullName } from '../../utils/operatorText';
 
 export function MemberList({ navigation }) {
+  const t = useOperatorTexts();
   const { members, region, today, typed, setTyped, isWholeClub, openMember } = useMemberList();
 
   const rowOf = (member) => ({
     avatar: true,
-    title: fullName(member),
+    title: fullName(t, member),
     detail: formatStoredPhone(member.phoneE164, region),
     tag: needsRenewal(member, today)
       ? { text: t('members.needsRenewal'), tone: 'caution' }

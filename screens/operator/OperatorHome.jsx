@@ -9,7 +9,7 @@ import { SideBySide } from '../../components/operator/Section';
 import { StatPanel } from '../../components/operator/StatPanel';
 import { GAP } from '../../constants/tokens';
 import { useOperatorHome } from '../../hooks/operator/useOperatorHome';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { fullName, visitRow } from '../../utils/operatorText';
 
 const styles = StyleSheet.create({
@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
 });
 
 export function OperatorHome() {
+  const t = useOperatorTexts();
   const home = useOperatorHome();
   // In a browser a covered screen stays in the page, and its names with it.
   if (!home.isShowing && Platform.OS === 'web') return null;
@@ -67,8 +68,8 @@ export function OperatorHome() {
         list={home.visits}
         rowOf={(visit) => ({
           avatar: true,
-          title: fullName(visit),
-          ...visitRow(visit, home.club.timeZone),
+          title: fullName(t, visit),
+          ...visitRow(t, visit, home.club.timeZone),
         })}
         empty={<EmptyMessage icon="time-outline" as="plain" text={t('home.noVisits')} />}
       />

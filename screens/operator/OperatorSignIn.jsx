@@ -8,7 +8,7 @@ import { Field } from '../../components/operator/Field';
 import { Page } from '../../components/operator/Page';
 import { GAP } from '../../constants/tokens';
 import { useOperatorSignIn } from '../../hooks/operator/useOperatorSignIn';
-import { t } from '../../locales/operator';
+import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 460, margin: 'auto', gap: GAP.medium },
@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
 
 /** With `onBack` it stands inside the kiosk, for a forgotten PIN or an ended session. */
 export function OperatorSignIn({ onBack }) {
+  const t = useOperatorTexts();
   const { hasRegion, sentTo, numberForm, codeForm, message, resend, resending, changeNumber } =
     useOperatorSignIn({ inKiosk: Boolean(onBack) });
   const form = sentTo ? codeForm : numberForm;

@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { exitOn, nodeProblem, sqliteProblem } from '../../server/requirements.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const WEB_DIR = path.resolve(ROOT, process.env.WEB_DIR ?? 'dist/web');
@@ -11,9 +12,12 @@ export const WEB_DIR = path.resolve(ROOT, process.env.WEB_DIR ?? 'dist/web');
 /** The file in a web build that says which sources it was made from. */
 export const STAMP = '.sources';
 
-const WEB_SOURCES = `App.js index.js app.config.js babel.config.js metro.config.js package.json
-  assets components constants domain hooks locales navigation public redux screens services utils
-  scripts/build-web.mjs scripts/lib`.split(/\s+/);
+/**
+ * What in the project's root does not go into the web app. Everything else counts as a source, so
+ * forgetting a new folder here can only cause a needless build, never a stale one.
+ */
+const NOT_WEB_SOURCE =
+  /^(\..*|__tests__|android|bench|coverage|dist|docs|e2e|ios|node_modules|server|test-utils)$|\.(log|md|tgz)$/;
 
 export const inRoot = (...parts) => path.join(ROOT, ...parts);
 
@@ -26,13 +30,6 @@ export function filesUnder(place) {
     .flatMap((name) => filesUnder(path.join(place, name)));
 }
 
-/** Runs a program in the project's folder, and ends this one too if it fails. */
-export function runOrExit(program, args, options) {
-  const { status, error } = spawnSync(program, args, { cwd: ROOT, stdio: 'inherit', ...options });
-  if (error) throw error;
-  if (status !== 0) process.exit(status ?? 1);
-}
-
 function isInstalled() {
   const lock = JSON.parse(readFileSync(inRoot('package-lock.json'), 'utf8'));
   const versionOf = (file) => existsSync(file) && JSON.parse(readFileSync(file, 'utf8')).version;
@@ -42,35 +39,40 @@ function isInstalled() {
     .every((folder) => versionOf(inRoot(folder, 'package.json')) === lock.packages[folder].version);
 }
 
-function sqliteLoads() {
-  const probe = "new (require('better-sqlite3'))(':memory:')";
-  return spawnSync(process.execPath, ['-e', probe], { cwd: ROOT }).status === 0;
-}
-
-const npm = (command) => runOrExit(`npm ${command}`, [], { shell: true });
+const npm = (command) => spawnSync(`npm ${command}`, { cwd: ROOT, stdio: 'inherit', shell: true });
 
 /** Installs the locked libraries. Only SQLite's install script is needed, so only it runs. */
 export function installIfMissing({ sqlite = true } = {}) {
+  exitOn(nodeProblem());
   if (!isInstalled()) {
     console.error('Installing the libraries…');
-    npm('ci --ignore-scripts --include=dev --no-audit --no-fund --loglevel=error');
+    const { status } = npm(
+      'ci --ignore-scripts --include=dev --no-audit --no-fund --loglevel=error',
+    );
+    exitOn(status !== 0 && 'The libraries could not be installed. npm says why above.');
   }
-  if (sqlite && !sqliteLoads()) {
+  if (sqlite && sqliteProblem()) {
     console.error('Setting up SQLite, which takes a minute or two if it has to be compiled…');
     npm('rebuild better-sqlite3');
+    exitOn(sqliteProblem());
   }
 }
 
 export function hashWebSources() {
   const hash = createHash('sha256');
-  for (const file of WEB_SOURCES.flatMap((name) => filesUnder(inRoot(name)))) {
-    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
-  }
+  const sources = readdirSync(ROOT)
+    .sort()
+    .filter((name) => !NOT_WEB_SOURCE.test(name))
+    .flatMap((name) => filesUnder(inRoot(name)))
+    .filter((file) => !file.startsWith(WEB_DIR + path.sep));
+  for (const file of sources) hash.update(path.relative(ROOT, file)).update(readFileSync(file));
   return hash.digest('hex');
 }
 
 export function buildIfStale() {
   const stamp = path.join(WEB_DIR, STAMP);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === hashWebSources()) return;
-  runOrExit(process.execPath, ['scripts/build-web.mjs', WEB_DIR]);
+  const build = ['scripts/build-web.mjs', WEB_DIR];
+  const { status } = spawnSync(process.execPath, build, { cwd: ROOT, stdio: 'inherit' });
+  exitOn(status !== 0 && 'The web app could not be built.');
 }

@@ -17,6 +17,8 @@ const CASES = [
   ['screens/kiosk/X.jsx', "import '../../server/config.js';", LAYER],
   ['services/x.js', "import '../test-utils/fakeNetInfo';", LAYER],
   ['server/x.js', "import '../services/device/ids.js';", LAYER],
+  ['scripts/x.mjs', "import '../e2e/support/club.mjs';", LAYER],
+  ['screens/X.jsx', 'export const X = () => <b>Hello</b>;', 'react/jsx-no-literals'],
   ['domain/x.js', "import 'node:crypto';", 'import/no-nodejs-modules'],
   ['domain/x.js', "new Intl.PluralRules('en');", HERMES],
   ['components/X.jsx', "Intl.supportedValuesOf('timeZone');", HERMES],

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
 import { describe, test } from 'node:test';
 import { expo } from '../lib/expo.mjs';
 import { inRoot } from '../lib/project.mjs';
@@ -90,4 +92,15 @@ test('settings make it the home app, allow a plain HTTP server and turn on Bugsn
 
 test('a server address that is not one stops the build, and names the setting', async () => {
   await assert.rejects(expo(['config'], { API_URL: 'kiosk.example.com' }), /API_URL must be/);
+});
+
+test('`expo prebuild` writes the native projects and changes no tracked file', async () => {
+  const copy = scratchFolder();
+  const git = (...args) => execFileSync('git', args, { cwd: copy, encoding: 'utf8' });
+  git('clone', '--quiet', ROOT, '.');
+  symlinkSync(inRoot('node_modules'), path.join(copy, 'node_modules'));
+  await expo(['prebuild', copy, '--no-install']);
+
+  assert.ok(existsSync(path.join(copy, 'android/app/build.gradle')));
+  assert.equal(git('status', '--porcelain', '--', ':!node_modules'), '');
 });

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
+import { SMS_TEXTS } from '../../locales/sms/index.js';
 import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
@@ -14,8 +15,7 @@ const DAILY_WITHOUT_CLUB = 200;
 
 const hashCode = (phoneE164, code) => digest(`${phoneE164} ${code}`);
 
-export const codeMessage = (code) =>
-  `${code} is your Club Kiosk security code. It lasts ${CODE_MINUTES} minutes.`;
+export const codeMessage = (code) => SMS_TEXTS.en('securityCode', { code, minutes: CODE_MINUTES });
 
 const codesOf = (trx, phoneE164) =>
   trx.selectFrom('codes').where('phoneE164', '=', phoneE164).orderBy('serial', 'desc').selectAll();

@@ -9,10 +9,26 @@ const LEAST_PER_ADDRESS = 1200;
 export const addressOf = (request) => normalizeIP(request.ip ?? '', 64);
 
 /**
- * Guards every route of `app`. A route needs a token and a club unless its `config.access` is
- * `public` or `operator` (a token only), so a new route is closed by default.
+ * What a route requires, by its `config.access`. The default is `club`, so a new route is closed
+ * until it says otherwise.
  */
+const ACCESS_LEVELS = {
+  public: { needsToken: false, needsClub: false },
+  token: { needsToken: true, needsClub: false },
+  club: { needsToken: true, needsClub: true },
+};
+
+function requirementsOf({ url, config: { access = 'club' } = {} }) {
+  if (Object.hasOwn(ACCESS_LEVELS, access)) return ACCESS_LEVELS[access];
+  const known = Object.keys(ACCESS_LEVELS).join(', ');
+  throw new Error(`${url} has the unknown access level "${access}". Use one of: ${known}.`);
+}
+
+/** Checks the token, the rate limit and the access level on every route of `app`. */
 export async function guardRoutes(app, { database, config }) {
+  // A misspelt level stops the server as it starts, instead of failing at the first call.
+  app.addHook('onRoute', requirementsOf);
+
   const perAddress = Math.max(config.rateLimit, LEAST_PER_ADDRESS);
   await app.register(rateLimit, { global: false });
   const countCall = app.createRateLimit({
@@ -25,16 +41,16 @@ export async function guardRoutes(app, { database, config }) {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { access = 'club' } = request.routeOptions.config;
+    const { needsToken, needsClub } = requirementsOf(request.routeOptions);
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
-    if (token && access !== 'public') request.caller = await findCaller(database.db, token);
+    if (token && needsToken) request.caller = await findCaller(database.db, token);
 
     const { isExceeded, ttlInSeconds } = await countCall(request);
     if (isExceeded) {
       reply.header('retry-after', ttlInSeconds);
       throw new HttpError('rate_limited');
     }
-    if (access !== 'public' && !request.caller) throw new HttpError('unauthorized');
-    if (access === 'club' && !request.caller.club) throw new HttpError('no_club');
+    if (needsToken && !request.caller) throw new HttpError('unauthorized');
+    if (needsClub && !request.caller.club) throw new HttpError('no_club');
   });
 }

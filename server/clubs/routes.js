@@ -26,7 +26,7 @@ export async function clubRoutes(app, { database }) {
   });
 
   app.put('/club', {
-    config: { access: 'operator' },
+    config: { access: 'token' },
     schema: {
       summary: 'Set up or change the club',
       description: 'The first call needs name, timeZone and package.',

@@ -1,10 +1,13 @@
-import { PostgresAdapter } from 'kysely';
+import { PostgresIntrospector } from 'kysely';
 
 class Slot {
   constructor(name) {
     this.name = name;
   }
 }
+
+/** Kysely does not name its dialect, but each dialect has an introspector class of its own. */
+const engineOf = (db) => db.introspection.constructor;
 
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
@@ -16,9 +19,9 @@ const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 export function statement(build) {
   const compiledFor = new WeakMap();
   return async (db, values) => {
-    const { adapter } = db.getExecutor();
-    if (!compiledFor.has(adapter)) compiledFor.set(adapter, build(db, slots).compile());
-    const { sql, query, queryId, parameters: template } = compiledFor.get(adapter);
+    const engine = engineOf(db);
+    if (!compiledFor.has(engine)) compiledFor.set(engine, build(db, slots).compile());
+    const { sql, query, queryId, parameters: template } = compiledFor.get(engine);
     const parameters = template.map((it) => (it instanceof Slot ? values[it.name] : it));
     return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
@@ -29,4 +32,4 @@ export const slotsFor = ($, columns) => Object.fromEntries(columns.map((name) =>
 
 /** Locks the selected rows until the commit. On SQLite a write already has the whole database. */
 export const locking = (db, select) =>
-  db.getExecutor().adapter instanceof PostgresAdapter ? select.forNoKeyUpdate() : select;
+  engineOf(db) === PostgresIntrospector ? select.forNoKeyUpdate() : select;

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { formatPrice } from '../../domain/money.js';
+import { CHECKOUT_TEXTS } from '../../locales/checkout/index.js';
 import { escapeMarkup } from '../template.js';
-import { CHECKOUT_TEXTS } from './checkout-texts.js';
+import { CHECKOUT_STYLE } from './checkout-style.js';
 
 class Markup {
   constructor(source) {
@@ -16,12 +16,10 @@ const sourceOf = (value) => (value instanceof Markup ? value.source : escapeMark
 const markup = (parts, ...values) =>
   new Markup(String.raw({ raw: parts }, ...values.map(sourceOf)));
 
-const STYLE = readFileSync(new URL('./checkout.css', import.meta.url), 'utf8');
-
 /** The page runs no script and loads nothing; its one style sheet is allowed by its hash. */
 export const CHECKOUT_POLICY = [
   "default-src 'none'",
-  `style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,
+  `style-src 'sha256-${createHash('sha256').update(CHECKOUT_STYLE).digest('base64')}'`,
   'img-src data:',
   "form-action 'self'",
   "base-uri 'none'",
@@ -42,33 +40,33 @@ const notice = (title, detail) => markup`<p class="notice"><strong>${title}</str
 const packageCard = ({ renewal, language }, t) => markup`
   <section class="card">
     <h2 dir="auto">${renewal.packageName}</h2>
-    <p class="quiet">${t.visits(renewal.visits)} · ${t.validity(renewal.validityDays)}</p>
-    <p class="total">${t.total}
+    <p class="quiet">${t('visits', { count: renewal.visits })} · ${t('validity', { count: renewal.validityDays })}</p>
+    <p class="total">${t('total')}
       <strong>${formatPrice(renewal.amountMinor, renewal.currency, `${language}-${renewal.region}`)}</strong>
     </p>
   </section>`;
 
 const testCardForm = ({ declined }, t) => markup`
-  ${notice(t.test, t.testDetail)}
+  ${notice(t('test'), t('testDetail'))}
   <form method="post">
     <div>
-      <label for="card">${t.cardNumber}</label>
+      <label for="card">${t('cardNumber')}</label>
       <input id="card" name="cardNumber" inputmode="numeric" autocomplete="off" required
         ${declined && markup`aria-invalid="true" aria-describedby="declined" autofocus`}>
-      ${declined && markup`<p id="declined" class="wrong" role="alert"><strong>${t.declined}</strong> ${t.declinedDetail}</p>`}
+      ${declined && markup`<p id="declined" class="wrong" role="alert"><strong>${t('declined')}</strong> ${t('declinedDetail')}</p>`}
     </div>
-    <button class="action">${t.pay}</button>
+    <button class="action">${t('pay')}</button>
   </form>
-  <p class="quiet note">${t.signsYouIn}</p>`;
+  <p class="quiet note">${t('signsYouIn')}</p>`;
 
 const handOver = ({ processorUrl, renewal }, t) => markup`
-  <a class="action" href="${processorUrl}">${t.continue}</a>
-  <p class="quiet note">${t.signsYouIn}</p>
-  <p class="quiet note">${t.alreadyPaid}<br><a href="/checkout/${renewal.secret}">${t.checkAgain}</a></p>`;
+  <a class="action" href="${processorUrl}">${t('continue')}</a>
+  <p class="quiet note">${t('signsYouIn')}</p>
+  <p class="quiet note">${t('alreadyPaid')}<br><a href="/checkout/${renewal.secret}">${t('checkAgain')}</a></p>`;
 
 function wayToPay(view, t) {
   if (view.processorUrl) return handOver(view, t);
-  return view.testCards ? testCardForm(view, t) : notice(t.desk, t.deskDetail);
+  return view.testCards ? testCardForm(view, t) : notice(t('desk'), t('deskDetail'));
 }
 
 const offer = (view, t) => markup`
@@ -76,14 +74,14 @@ const offer = (view, t) => markup`
     <header>
       ${icon('leaf')}
       <p class="quiet" dir="auto">${view.renewal.clubName}</p>
-      <h1>${t.title}</h1>
+      <h1>${t('title')}</h1>
     </header>
     ${packageCard(view, t)}
     ${wayToPay(view, t)}
   </main>`;
 
 function outcome(view, t) {
-  const [title, detail] = t[view.state];
+  const { title, detail } = t(view.state);
   const credited = view.state === 'paid' || view.state === 'paidLate';
   return markup`
   <main class="outcome">
@@ -100,7 +98,9 @@ function outcome(view, t) {
 export function renderCheckout(view) {
   const t = CHECKOUT_TEXTS[view.language];
   const pending = view.state === 'pending';
-  const title = [pending ? t.title : t[view.state][0], view.renewal?.clubName].filter(Boolean);
+  const title = [t(pending ? 'title' : `${view.state}.title`), view.renewal?.clubName].filter(
+    Boolean,
+  );
   return markup`<!doctype html>
 <html lang="${view.language}">
 <head>
@@ -109,7 +109,7 @@ export function renderCheckout(view) {
   <meta name="robots" content="noindex">
   <title>${title.join(' – ')}</title>
   <link rel="icon" href="data:,">
-  <style>${new Markup(STYLE)}</style>
+  <style>${new Markup(CHECKOUT_STYLE)}</style>
 </head>
 <body>${pending ? offer(view, t) : outcome(view, t)}
 </body>

@@ -1,10 +1,11 @@
 import formBody from '@fastify/formbody';
+import Negotiator from 'negotiator';
+import { LANGUAGES } from '../../locales/translators.js';
 import { httpErrorFor } from '../http/error-handler.js';
 import { idField, object } from '../http/fields.js';
 import { orNotFound } from '../http/http-error.js';
 import { fillTemplate } from '../template.js';
 import { CHECKOUT_POLICY, renderCheckout } from './checkout-page.js';
-import { languageFor } from './checkout-texts.js';
 import { receivePayment } from './payments.js';
 import { findCheckout, renewalStatus } from './renewals.js';
 
@@ -19,7 +20,7 @@ function stateOf(renewal) {
 }
 
 function sendPage(request, reply, view) {
-  const language = languageFor(request.headers['accept-language']);
+  const language = new Negotiator(request).language(LANGUAGES) ?? 'en';
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', CHECKOUT_POLICY)

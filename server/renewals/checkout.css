@@ -1,36 +1,6 @@
+/* The variables are the palettes of constants/tokens.js: see checkout-style.js. */
 :root {
   color-scheme: light dark;
-  --ground: #f3f4f6;
-  --card: #ffffff;
-  --line: #e1e3e8;
-  --field: #6b6d78;
-  --text: #111114;
-  --quiet: #474954;
-  --accent: #084048;
-  --on-accent: #ffffff;
-  --tint: #dffbf3;
-  --notice: #fff3dc;
-  --notice-line: #f3d9a4;
-  --on-notice: #633e00;
-  --wrong: #961313;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --ground: #0b0b0d;
-    --card: #1b1b1f;
-    --line: #2e2e34;
-    --field: #8d8f9a;
-    --text: #f5f5f7;
-    --quiet: #b8bac4;
-    --accent: #22e0b0;
-    --on-accent: #0b0b0d;
-    --tint: #0f2a25;
-    --notice: #33250b;
-    --notice-line: #54401a;
-    --on-notice: #ffd27f;
-    --wrong: #ffaba3;
-  }
 }
 
 * {
@@ -39,7 +9,7 @@
 }
 
 body {
-  background: var(--ground);
+  background: var(--page);
   color: var(--text);
   font:
     1.0625rem/1.45 Inter,
@@ -93,8 +63,8 @@ svg {
   height: 1.75rem;
   padding: 0.875rem;
   border-radius: 1rem;
-  background: var(--tint);
-  color: var(--accent);
+  background: var(--tones-brand-background);
+  color: var(--brand);
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
@@ -109,17 +79,17 @@ svg.warn {
   padding: 1.375rem;
   margin-bottom: 0.75rem;
   border-radius: 50%;
-  background: var(--accent);
-  color: var(--on-accent);
+  background: var(--brand);
+  color: var(--onBrand);
 }
 
 svg.warn {
-  background: var(--notice);
-  color: var(--on-notice);
+  background: var(--tones-caution-background);
+  color: var(--tones-caution-text);
 }
 
 .quiet {
-  color: var(--quiet);
+  color: var(--softText);
 }
 
 .note {
@@ -130,10 +100,10 @@ svg.warn {
 
 .card {
   padding: 1.25rem;
-  border: 1px solid var(--line);
+  border: 1px solid var(--border);
   border-radius: 1.25rem;
-  background: var(--card);
-  box-shadow: 0 2px 10px #0000000f;
+  background: var(--panel);
+  box-shadow: var(--shadow);
 }
 
 .total {
@@ -144,11 +114,11 @@ svg.warn {
   justify-content: space-between;
   margin-top: 1rem;
   padding-top: 0.75rem;
-  border-top: 1px solid var(--line);
+  border-top: 1px solid var(--border);
 }
 
 .total strong {
-  color: var(--accent);
+  color: var(--brand);
   font-size: 2rem;
   font-weight: 800;
   letter-spacing: -0.03em;
@@ -156,10 +126,10 @@ svg.warn {
 
 .notice {
   padding: 0.875rem 1rem;
-  border: 1px solid var(--notice-line);
+  border: 1px solid var(--tones-caution-border);
   border-radius: 0.875rem;
-  background: var(--notice);
-  color: var(--on-notice);
+  background: var(--tones-caution-background);
+  color: var(--tones-caution-text);
   font-size: 0.9375rem;
 }
 
@@ -172,7 +142,7 @@ label {
 
 .wrong {
   margin-top: 0.5rem;
-  color: var(--wrong);
+  color: var(--tones-danger-text);
 }
 
 input,
@@ -187,26 +157,26 @@ input,
 
 input {
   margin-top: 0.375rem;
-  border: 1px solid var(--field);
-  background: var(--card);
+  border: 1px solid var(--fieldBorder);
+  background: var(--panel);
   color: inherit;
 }
 
 input[aria-invalid] {
-  border: 2px solid var(--wrong);
+  border: 2px solid var(--tones-danger-text);
 }
 
 a {
   display: inline-block;
   padding: 0.75rem;
-  color: var(--accent);
+  color: var(--brand);
   font-weight: 700;
 }
 
 .action {
   border: 0;
-  background: var(--accent);
-  color: var(--on-accent);
+  background: var(--brand);
+  color: var(--onBrand);
   font-weight: 700;
   text-align: center;
   text-decoration: none;
@@ -218,6 +188,6 @@ a {
 }
 
 :focus-visible {
-  outline: 3px solid var(--accent);
+  outline: 3px solid var(--brand);
   outline-offset: 2px;
 }

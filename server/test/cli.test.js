@@ -34,6 +34,18 @@ test('a mistake stops the command with one line that names it', async (t) => {
   }
 });
 
+test('an old Node is told in one line which version it needs, the same one as the docs', async () => {
+  const pretend = "Object.defineProperty(process.versions, 'node', { value: '20.9.0' })";
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(pretend)}`;
+  const { status, stderr } = await runCommand(['--help'], { NODE_OPTIONS });
+  const [, needed] = /^Club Kiosk needs (Node \S+ or later), and this is 20\.9\.0.*\n$/.exec(
+    stderr,
+  );
+  assert.equal(status, 1);
+  for (const page of ['../README.md', 'hosting.md'])
+    assert.ok(docsPage(page).includes(needed), page);
+});
+
 test('the start says when tablets cannot reach the address', async (t) => {
   for (const PUBLIC_URL of ['', 'https://kiosk.example']) {
     const server = await spawnFor(t, { ...(await SQLITE.newStore()), PUBLIC_URL });
@@ -55,7 +67,7 @@ test("--demo leaves the host's data and gateway alone, and cleans up", async (t)
 });
 
 const DEMO_PROMISES = {
-  'a plain welcome': { outcome: 'ok', goalReached: false, visitsLeft: 4 },
+  'a plain greeting': { outcome: 'ok', goalReached: false, visitsLeft: 4 },
   'with a streak': { outcome: 'ok', goalReached: true, streakWeeks: 4 },
   'nearly out': { outcome: 'ok', visitsLeft: 1 },
   'renewal;': { outcome: 'needs_renewal' },

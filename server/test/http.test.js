@@ -3,7 +3,10 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
+import Fastify from 'fastify';
 import { sql } from 'kysely';
+import { guardRoutes } from '../auth/guard.js';
+import { readConfig } from '../config.js';
 import { expectError, expectStatus } from './support/client.js';
 import { SQLITE } from './support/engines.js';
 import { clubTest, startServer, WEDNESDAY } from './support/in-process.js';
@@ -112,4 +115,13 @@ clubTest('a fault is logged by route, with no name, number or link', async ({ se
   for (const secret of ['Zelda', member.phoneE164, checkoutUrl.split('/').pop()]) {
     assert.ok(!`${message}${server.logs}`.includes(secret), secret);
   }
+});
+
+test('a route with a misspelt access level stops the start', async () => {
+  const app = Fastify();
+  await guardRoutes(app, { config: readConfig({}) });
+  assert.throws(
+    () => app.get('/typo', { config: { access: 'clbu' } }, () => {}),
+    /\/typo has the unknown access level "clbu"/,
+  );
 });

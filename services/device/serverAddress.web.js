@@ -1,1 +1,2 @@
-export const SERVER_URL = window.location.origin;
+// In development the page comes from Metro and not from our server, so `npm run dev` names that.
+export const SERVER_URL = __DEV__ ? process.env.EXPO_PUBLIC_DEV_API_URL : window.location.origin;

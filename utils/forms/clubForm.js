@@ -3,12 +3,11 @@ import { isTimeZone } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { formatPrice, minorDigits } from '../../domain/money.js';
 import { priceAsTyped, readPrice } from '../../domain/typedPrice.js';
-import { OPERATOR_LOCALE, t } from '../../locales/operator';
 import { changedFields, cleanInput, countWithin, requiredName } from './rules';
 
 const EXAMPLE_PRICE_MINOR = 1999;
 
-function checkPrice(text = '', { parent: { currency }, createError }) {
+function checkPrice(t, text, { parent: { currency }, createError }) {
   const { problem } = readPrice(text, currency);
   if (!problem) return true;
   const example = priceAsTyped(EXAMPLE_PRICE_MINOR, currency);
@@ -16,24 +15,25 @@ function checkPrice(text = '', { parent: { currency }, createError }) {
   return createError({ message: t(`invalid.price.${problem}`, { currency, digits, example }) });
 }
 
-export const clubSchema = object({
-  name: requiredName(),
-  timeZone: string().test('known', t('invalid.timeZone'), isTimeZone),
-  region: string().required(t('invalid.required')),
-  defaultWeeklyGoal: countWithin(LIMITS.weeklyGoal),
-  packageName: requiredName(),
-  visits: countWithin(LIMITS.packageVisits),
-  validityDays: countWithin(LIMITS.validityDays),
-  price: string().test(checkPrice),
-  currency: string().required(t('invalid.required')),
-  idleTimeoutSec: countWithin(LIMITS.idleTimeoutSec),
-  kioskPin: string()
-    .transform(cleanInput)
-    .matches(new RegExp(`^\\d{${LIMITS.pinDigits}}$`), {
-      message: t('invalid.pin', { digits: LIMITS.pinDigits }),
-      excludeEmptyString: true,
-    }),
-});
+export const clubSchema = (t) =>
+  object({
+    name: requiredName(t),
+    timeZone: string().test('known', t('invalid.timeZone'), isTimeZone),
+    region: string().required(t('invalid.required')),
+    defaultWeeklyGoal: countWithin(t, LIMITS.weeklyGoal),
+    packageName: requiredName(t),
+    visits: countWithin(t, LIMITS.packageVisits),
+    validityDays: countWithin(t, LIMITS.validityDays),
+    price: string().test((text = '', context) => checkPrice(t, text, context)),
+    currency: string().required(t('invalid.required')),
+    idleTimeoutSec: countWithin(t, LIMITS.idleTimeoutSec),
+    kioskPin: string()
+      .transform(cleanInput)
+      .matches(new RegExp(`^\\d{${LIMITS.pinDigits}}$`), {
+        message: t('invalid.pin', { digits: LIMITS.pinDigits }),
+        excludeEmptyString: true,
+      }),
+  });
 
 export const blankClubTexts = ({ timeZone, region, currency }) => ({
   name: '',
@@ -90,8 +90,8 @@ export function changedTerms(before, after) {
 }
 
 /** The typed price as the kiosk will show it, so that a misreading is seen before it is saved. */
-export function priceHint({ price, currency }) {
+export function priceHint(t, { price, currency }) {
   const { problem, priceMinor } = readPrice(price, currency);
   if (problem) return undefined;
-  return t('club.priceHint', { price: formatPrice(priceMinor, currency, OPERATOR_LOCALE) });
+  return t('club.priceHint', { price: formatPrice(priceMinor, currency, t.locale) });
 }

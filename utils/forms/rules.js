@@ -4,12 +4,11 @@ import { isCalendarDate } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { readPhone } from '../../domain/phone.js';
-import { t } from '../../locales/operator';
 
 /** Without the spaces, invisible marks and full-width digits that come with a paste. */
 export const cleanInput = (text) => cleanName(text).normalize('NFKC');
 
-export const optionalName = () =>
+export const optionalName = (t) =>
   string()
     .transform(cleanName)
     .test(
@@ -18,10 +17,10 @@ export const optionalName = () =>
       (name = '') => [...name].length <= LIMITS.nameLength,
     );
 
-export const requiredName = () => optionalName().required(t('invalid.required'));
+export const requiredName = (t) => optionalName(t).required(t('invalid.required'));
 
 /** Empty is null, and is refused unless `optional`. */
-export function countWithin({ min, max }, { optional } = {}) {
+export function countWithin(t, { min, max }, { optional } = {}) {
   const message = t('invalid.wholeNumber', { min, max });
   const rule = number()
     .transform((_, typed) => {
@@ -35,7 +34,7 @@ export function countWithin({ min, max }, { optional } = {}) {
   return optional ? rule.nullable() : rule.required(message);
 }
 
-export function mobileNumber(region) {
+export function mobileNumber(t, region) {
   const message = region ? t('invalid.phone') : `${t('invalid.phone')}. ${t('signIn.noCountry')}`;
   return string()
     .transform((text) => readPhone(text, region) ?? '')
@@ -50,7 +49,7 @@ export function readDate(text) {
   return isCalendarDate(date) ? date : null;
 }
 
-export const optionalDate = () =>
+export const optionalDate = (t) =>
   string()
     .nullable()
     .transform((text) => (cleanInput(text) === '' ? null : (readDate(text) ?? text)))

@@ -1,7 +1,4 @@
-import { catalogue, TRANSLATORS } from './catalogue';
-
-// These texts load with the operator's side, so the kiosk starts without them.
-const operator = {
+export const en = {
   save: 'Save',
   cancel: 'Cancel',
   retry: 'Try again',
@@ -154,10 +151,3 @@ const operator = {
     deleted: 'Member deleted',
   },
 };
-
-catalogue.store({ en: { operator } });
-
-/** The operator's side is in English, whichever language a member chose. */
-export const t = (key, values) => TRANSLATORS.en(`operator.${key}`, values);
-
-export const OPERATOR_LOCALE = TRANSLATORS.en('locale');

@@ -1,6 +1,5 @@
 // Model-written, for Brazil. No text assumes the member's gender.
 export const pt = {
-  locale: 'pt-BR',
   languageName: 'Português',
   back: 'Voltar',
   offlinePill: 'Quiosque sem conexão',

@@ -1,5 +1,4 @@
 export const en = {
-  locale: 'en-US',
   languageName: 'English',
   back: 'Back',
   offlinePill: 'Kiosk is offline',

@@ -1,6 +1,5 @@
 // Model-written. No text assumes the member's gender.
 export const es = {
-  locale: 'es-MX',
   languageName: 'Español',
   back: 'Atrás',
   offlinePill: 'Kiosco sin conexión',

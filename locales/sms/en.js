@@ -1,0 +1,3 @@
+export const en = {
+  securityCode: '%{code} is your Club Kiosk security code. It lasts %{minutes} minutes.',
+};

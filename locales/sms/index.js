@@ -1,0 +1,4 @@
+import { translatorsFor } from '../translators.js';
+import { en } from './en.js';
+
+export const SMS_TEXTS = translatorsFor({ en });
