@@ -1,16 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { launchNewTablet, launchOperatorSide, press, wait } from '../test-utils/launchApp';
+import { fillIn, launchNewTablet, launchOperatorSide, press, wait } from '../test-utils/launchApp';
+import { realServerForEachTest } from '../test-utils/realServer';
 
 const OPERATOR_PHONE = '+12015550100';
 const EMPTY = 'No members yet – add your first member';
 
-async function fillIn(texts) {
-  for (const [label, text] of Object.entries(texts)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-    await wait();
-  }
-}
+const server = realServerForEachTest();
 
 async function openPicker(label) {
   fireEvent.press(screen.getByLabelText(label));
@@ -31,7 +27,7 @@ async function pickExpiry(day) {
 }
 
 test('a new operator signs in, sets the club up, and adds and deletes a member', async () => {
-  const { server } = await launchNewTablet();
+  await launchNewTablet(server);
   await fillIn({ 'Mobile number': OPERATOR_PHONE });
   await press('Send code');
   await fillIn({ 'Security code': await server.codeFor(OPERATOR_PHONE) });
@@ -63,7 +59,7 @@ test('a new operator signs in, sets the club up, and adds and deletes a member',
 });
 
 test("the system's calendar sets the expiry date, and Clear date removes it", async () => {
-  const { club } = await launchOperatorSide();
+  const { club } = await launchOperatorSide(server);
   const { id } = await club.addMember();
   const storedExpiry = async () => (await club.ask('GET', `/members/${id}`)).expiresOn;
   await press('Members');

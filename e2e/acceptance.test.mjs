@@ -2,41 +2,32 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CLUB, PIN } from './support/club.mjs';
-import {
-  button,
-  checkIn,
-  field,
-  openPinPrompt,
-  see,
-  seeWelcome,
-  signInOperator,
-  startKiosk,
-  tap,
-  text,
-  typeNumber,
-} from './support/controls.mjs';
+import { button, field, see, seeWelcome, tap, text, typeNumber } from './support/controls.mjs';
+import { fillIn } from './support/forms.mjs';
 import { eventually, withClock } from './support/gestures.mjs';
-import { openKiosk, openServer, openTablet } from './support/index.mjs';
+import { openKiosk, openServer, openTablet } from './support/open.mjs';
 import { PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
 import { accountOf, ANA, ana, BEA, bea, MONDAY, WEDNESDAY } from './support/people.mjs';
+import {
+  checkIn,
+  leaveKiosk,
+  openPinPrompt,
+  signInOperator,
+  startKiosk,
+} from './support/steps.mjs';
 
 const openWith = (t, members, options) => openKiosk(t, { now: WEDNESDAY, members, ...options });
 
-async function fillIn(page, fields) {
-  for (const [name, value] of Object.entries(fields)) await field(page, name).fill(value);
+async function submitForm(page, fields) {
+  await fillIn(page, fields);
   await tap(page, 'Save');
-}
-
-async function leaveKiosk(page) {
-  await openPinPrompt(page, CLUB.name);
-  await typeNumber(page, PIN);
 }
 
 test('1. empty setup, and on to a first visit that survives a restart', async (t) => {
   const server = await openServer(t);
   const page = await openTablet(t, server.url);
   await signInOperator(page, server);
-  await fillIn(page, {
+  await submitForm(page, {
     'Club name': CLUB.name,
     'Package name': 'Ten',
     Visits: '10',
@@ -47,7 +38,7 @@ test('1. empty setup, and on to a first visit that survives a restart', async (t
   await see(page, 'No members yet – add your first member');
 
   await tap(page, 'Add member');
-  await fillIn(page, {
+  await submitForm(page, {
     'First name': 'Ana',
     'Last name': 'Martínez',
     'Mobile number': ANA,
@@ -181,7 +172,7 @@ test('10. offline', async (t) => {
 
 test('11. leave kiosk', async (t) => {
   const { page } = await openWith(t, []);
-  await openPinPrompt(page, CLUB.name);
+  await openPinPrompt(page);
   await typeNumber(page, '4200');
   await see(page, 'Wrong PIN');
   assert.equal(await text(page, 'Members').count(), 0);

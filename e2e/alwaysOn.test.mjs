@@ -1,22 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CLUB, PIN } from './support/club.mjs';
+import { button, field, see, seeWelcome, tap, text, typeNumber } from './support/controls.mjs';
+import { centreOf, eventually, fingersOn, withClock } from './support/gestures.mjs';
+import { openKiosk, openOperator } from './support/open.mjs';
+import { ANA, ana, BEA, bea, WEDNESDAY } from './support/people.mjs';
 import {
-  button,
   checkIn,
-  field,
+  leaveKiosk,
   openPinPrompt,
-  see,
-  seeWelcome,
   signInOperator,
   startKiosk,
-  tap,
-  text,
-  typeNumber,
-} from './support/controls.mjs';
-import { centreOf, eventually, fingersOn, withClock } from './support/gestures.mjs';
-import { openKiosk, openOperator } from './support/index.mjs';
-import { ANA, ana, BEA, bea, WEDNESDAY } from './support/people.mjs';
+} from './support/steps.mjs';
 
 const openWithClock = (t, options) =>
   openKiosk(t, { now: WEDNESDAY, tablet: withClock(WEDNESDAY), ...options });
@@ -34,7 +29,7 @@ test('the idle rule counts down, yields to a touch, and holds on every screen', 
   const screens = [
     () => tap(page, 'Español'),
     () => tap(page, 'Sign Out'),
-    () => openPinPrompt(page, CLUB.name),
+    () => openPinPrompt(page),
     () => checkIn(page, ANA).then(() => see(page, '$45.00')),
   ];
   for (const open of screens) {
@@ -79,8 +74,7 @@ test('a short press on the name opens nothing, and a reload or new tab stays in 
   await page.clock.runFor(4000);
   assert.equal(await text(page, 'Enter PIN').count(), 0);
 
-  await openPinPrompt(page, CLUB.name);
-  await typeNumber(page, PIN);
+  await leaveKiosk(page);
   await see(page, 'Visits today');
   const tab = await page.context().newPage();
   for (const opened of [tab, page]) {
@@ -93,9 +87,7 @@ test('a short press on the name opens nothing, and a reload or new tab stays in 
 test('the PIN works offline, and the operator’s side goes back after five idle minutes', async (t) => {
   const { page, server } = await openWithClock(t);
   await server.stop();
-  await openPinPrompt(page, CLUB.name);
-  await typeNumber(page, PIN);
-  await button(page, 'Start kiosk').waitFor();
+  await leaveKiosk(page);
   await page.clock.fastForward(275_000);
   await see(page, /^Back to the kiosk in \d+ s/);
   await page.clock.fastForward(30_000);
@@ -107,7 +99,7 @@ test('the finger that types the PIN’s last digit presses nothing behind it', a
   const behind = await centreOf(button(page, 'Start kiosk'));
   await api.put('/club', { kioskPin: '0045' });
   await startKiosk(page);
-  await openPinPrompt(page, CLUB.name);
+  await openPinPrompt(page);
   await typeNumber(page, '004');
   await page.touchscreen.tap(behind.x, behind.y);
   await page.waitForTimeout(1500);
@@ -116,11 +108,11 @@ test('the finger that types the PIN’s last digit presses nothing behind it', a
 
 test('five wrong PINs start a wait that survives a restart and lets members in', async (t) => {
   const { page, server } = await openKiosk(t, { members: [ana()] });
-  await openPinPrompt(page, CLUB.name);
+  await openPinPrompt(page);
   await page.keyboard.type('1111'.repeat(5));
   await see(page, /^Try again in 0:\d\d$/);
   await page.reload();
-  await openPinPrompt(page, CLUB.name);
+  await openPinPrompt(page);
   await page.keyboard.type(PIN);
   await see(page, /^Try again in/);
   await tap(page, 'Back');
@@ -129,14 +121,14 @@ test('five wrong PINs start a wait that survives a restart and lets members in',
 
   await server.setClock(+server.now() + 31_000);
   await page.reload();
-  await openPinPrompt(page, CLUB.name);
+  await openPinPrompt(page);
   await page.keyboard.type(PIN);
   await see(page, 'Visits today');
 });
 
 test('a forgotten PIN takes this club’s operator’s code, and no other number', async (t) => {
   const { page, server } = await openKiosk(t);
-  await openPinPrompt(page, CLUB.name);
+  await openPinPrompt(page);
   await tap(page, 'Forgot PIN');
   await field(page, 'Mobile number').fill(BEA);
   await tap(page, 'Send code');

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, checkIn, see, seeWelcome, tap, text, typeNumber } from './support/controls.mjs';
+import { button, see, seeWelcome, tap, text, typeNumber } from './support/controls.mjs';
 import { doubleTap, eventually, withClock } from './support/gestures.mjs';
-import { openKiosk } from './support/index.mjs';
+import { openKiosk } from './support/open.mjs';
 import { accountOf, ANA, ana, BEA, bea, MONDAY, TUESDAY, WEDNESDAY } from './support/people.mjs';
+import { checkIn } from './support/steps.mjs';
 
 const FINISH = 'Tap anywhere to finish';
 

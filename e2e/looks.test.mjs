@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
-import { openKiosk } from './support/index.mjs';
+import { axeFindings } from './support/accessibility.mjs';
 import { layoutFaults } from './support/layoutFaults.mjs';
+import { openKiosk } from './support/open.mjs';
 import { tourClub, tourKiosk } from './support/tour.mjs';
 
 const SIZES = [
@@ -56,16 +56,12 @@ for (const language of ['en', 'es', 'pt']) {
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds nothing on any ${colorScheme} kiosk screen, at a contrast of 7:1`, async (t) => {
     const kiosk = await openKiosk(t, tourClub({ colorScheme, reducedMotion: 'reduce' }));
-    await kiosk.page.evaluate(axe.source);
     const findings = [];
     await tourKiosk(kiosk, 'en', async (name) => {
       await settle(kiosk.page);
-      const { violations } = await kiosk.page.evaluate(() =>
-        window.axe.run({ rules: { 'color-contrast-enhanced': { enabled: true } } }),
-      );
-      findings.push(
-        ...violations.map(({ id, nodes }) => `${name}: ${id} at ${nodes[0].html.slice(0, 200)}`),
-      );
+      const rules = { 'color-contrast-enhanced': { enabled: true } };
+      const found = await axeFindings(kiosk.page, { rules });
+      findings.push(...found.map((finding) => `${name}: ${finding}`));
     });
     assert.deepEqual(findings, []);
   });

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
+import { axeFindings } from './support/accessibility.mjs';
 import { seedClub } from './support/club.mjs';
-import { field, see, signInOperator, tap } from './support/controls.mjs';
+import { field, see, tap } from './support/controls.mjs';
 import { fillIn, memberRow } from './support/forms.mjs';
-import { openServer, openTablet } from './support/index.mjs';
+import { openServer, openTablet } from './support/open.mjs';
+import { signInOperator } from './support/steps.mjs';
 
 const members = [{ firstName: 'W'.repeat(100), phoneE164: '+12015550123', checkedIn: true }];
 
@@ -25,13 +26,10 @@ for (const [colorScheme, size] of [
     const server = await openServer(t);
     await seedClub(server, { members });
     const page = await openTablet(t, server.url, { colorScheme, size, reducedMotion: 'reduce' });
-    await page.evaluate(axe.source);
     const findings = [];
     async function check(words) {
       await see(page, words);
-      const { violations } = await page.evaluate(() => window.axe.run());
-      const faults = violations.map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
-      faults.push(...(await page.evaluate(awkwardControls)));
+      const faults = [...(await axeFindings(page)), ...(await page.evaluate(awkwardControls))];
       findings.push(...faults.map((fault) => `${words}: ${fault}`));
     }
 

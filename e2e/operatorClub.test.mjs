@@ -1,20 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CLUB, operatorApi, seedClub } from './support/club.mjs';
-import {
-  button,
-  field,
-  openPinPrompt,
-  see,
-  seeWelcome,
-  signInOperator,
-  startKiosk,
-  tap,
-  text,
-  typeNumber,
-} from './support/controls.mjs';
+import { button, field, see, seeWelcome, tap, text, typeNumber } from './support/controls.mjs';
 import { choose, fillIn, seeAtField } from './support/forms.mjs';
-import { openOperator, openServer, openTablet, PLAIN_HTTP_HOST } from './support/index.mjs';
+import { openOperator, openServer, openTablet, PLAIN_HTTP_HOST } from './support/open.mjs';
+import { leaveKiosk, openPinPrompt, signInOperator, startKiosk } from './support/steps.mjs';
 
 const SETUP = {
   'Club name': ' Sol  Nutrición ',
@@ -146,8 +136,7 @@ test('a PIN is chosen twice, and with one the kiosk starts offline', async (t) =
   await seeWelcome(page);
 
   await server.stop();
-  await openPinPrompt(page, CLUB.name);
-  await typeNumber(page, '0042');
+  await leaveKiosk(page);
   await see(page, /^The server did not answer/);
   await tap(page, 'Start kiosk');
   await seeWelcome(page);

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { PHONE_CASES } from '../domain/test/phoneCases.js';
 import { button, field, see, tap, text } from './support/controls.mjs';
 import { fillIn, memberRow, seeAtField } from './support/forms.mjs';
-import { openOperator } from './support/index.mjs';
+import { openOperator } from './support/open.mjs';
 
 const ANA = { firstName: 'Ana', lastName: 'Martins', phoneE164: '+12015550123' };
 const JOSE = { firstName: 'José', lastName: 'Núñez', phoneE164: '+12125550188' };

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { OPERATOR_PHONE } from './support/club.mjs';
-import { button, field, see, signInOperator, tap } from './support/controls.mjs';
+import { button, field, see, tap } from './support/controls.mjs';
 import { fillIn, seeAtField } from './support/forms.mjs';
-import { openOperator, openServer, openTablet } from './support/index.mjs';
+import { openOperator, openServer, openTablet } from './support/open.mjs';
+import { signInOperator } from './support/steps.mjs';
 
 async function openSignIn(t, tablet) {
   const server = await openServer(t);

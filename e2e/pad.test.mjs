@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PHONE_CASES } from '../domain/test/phoneCases.js';
-import { button, checkIn, see, tap, typeNumber } from './support/controls.mjs';
+import { button, see, tap, typeNumber } from './support/controls.mjs';
 import { centreOf, doubleTap, fingersOn } from './support/gestures.mjs';
-import { openKiosk } from './support/index.mjs';
+import { openKiosk } from './support/open.mjs';
 import { ANA, ana } from './support/people.mjs';
+import { checkIn } from './support/steps.mjs';
 
 for (const [size, least] of [
   [[1180, 820], 126],

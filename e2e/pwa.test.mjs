@@ -5,30 +5,16 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { WEB_DIR } from '../scripts/lib/project.mjs';
 import { finishWebBuild } from '../scripts/lib/webBuild.mjs';
-import { CLUB, PIN } from './support/club.mjs';
-import {
-  button,
-  checkIn,
-  field,
-  openPinPrompt,
-  see,
-  seeWelcome,
-  tap,
-  typeNumber,
-} from './support/controls.mjs';
+import { CLUB } from './support/club.mjs';
+import { button, field, see, seeWelcome, tap, typeNumber } from './support/controls.mjs';
 import { eventually } from './support/gestures.mjs';
-import { openKiosk, openOperator, openServer, openTablet } from './support/index.mjs';
+import { openKiosk, openOperator, openServer, openTablet } from './support/open.mjs';
+import { checkIn, leaveKiosk } from './support/steps.mjs';
 
 const ANA = { firstName: 'Ana', lastName: 'Mora', phoneE164: '+12015550123' };
 
 const whenStoredForOffline = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
-
-async function leaveKiosk(page) {
-  await openPinPrompt(page, CLUB.name);
-  await typeNumber(page, PIN);
-  await button(page, 'Start kiosk').waitFor();
-}
 
 test('the browser offers to install it, as a full-screen app', async (t) => {
   const page = await openTablet(t, (await openServer(t)).url);

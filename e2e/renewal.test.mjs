@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CLUB } from './support/club.mjs';
-import { checkIn, see, seeWelcome, tap } from './support/controls.mjs';
-import { openKiosk } from './support/index.mjs';
+import { see, seeWelcome, tap } from './support/controls.mjs';
+import { openKiosk } from './support/open.mjs';
 import { PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
 import { accountOf, ANA, ana, WEDNESDAY } from './support/people.mjs';
+import { checkIn } from './support/steps.mjs';
 
 async function openRenewal(t) {
   const kiosk = await openKiosk(t, {

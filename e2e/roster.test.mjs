@@ -1,18 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  button,
-  checkIn,
-  see,
-  seeWelcome,
-  signInOperator,
-  startKiosk,
-  tap,
-  text,
-} from './support/controls.mjs';
+import { button, see, seeWelcome, tap, text } from './support/controls.mjs';
 import { centreOf, doubleTap, eventually, fingersOn, withClock } from './support/gestures.mjs';
-import { openKiosk, openTablet } from './support/index.mjs';
+import { openKiosk, openTablet } from './support/open.mjs';
 import { accountOf, ANA, ana, BEA, bea, person, WEDNESDAY } from './support/people.mjs';
+import { checkIn, signInOperator, startKiosk } from './support/steps.mjs';
 
 const IN = { checkedIn: true };
 const present = (names) => names.map((name, at) => person(10 + at, ...name.split(' '), IN));

@@ -2,8 +2,8 @@
 import path from 'node:path';
 import { launchBrowser } from '../scripts/lib/browser.mjs';
 import { seedClub } from './support/club.mjs';
-import { signInOperator, startKiosk } from './support/controls.mjs';
 import { startServer } from './support/server.mjs';
+import { signInOperator, startKiosk } from './support/steps.mjs';
 import { newTablet } from './support/tablet.mjs';
 import { tourClub, tourKiosk } from './support/tour.mjs';
 

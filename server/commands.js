@@ -2,6 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { setFlagsFromString } from 'node:v8';
 import { readConfig, SETTINGS } from './config.js';
+import { exitOn, sqliteProblem } from './requirements.js';
 import { SetupError } from './setup-error.js';
 
 // Where memory is plentiful, V8 would let the heap grow to four times what is in use.

@@ -3,6 +3,7 @@ import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { buildApp, listeningUrl } from './app.js';
 import { startHousekeeping } from './housekeeping.js';
+import { exitOn, sqliteProblem } from './requirements.js';
 import { SetupError } from './setup-error.js';
 import { SECOND } from './time.js';
 

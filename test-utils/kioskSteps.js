@@ -1,16 +1,7 @@
-// What people do at the kiosk, and what they see.
+// What people do at the kiosk.
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, typeOnPad, wait } from './launchApp';
 import { SECOND } from './virtualTime';
-
-export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-
-export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull();
-
-export function expectWelcomeScreen() {
-  expectText('Sunrise Nutrition');
-  expectText('Sign In');
-}
 
 /** The ten digits that a member of the sample club types. */
 export const digitsOf = ({ phoneE164 }) => phoneE164.slice('+1'.length);

@@ -1,7 +1,6 @@
-// The whole app on a tablet, over the stand-in, on virtual time.
+// The whole app on a tablet, over the real server or the stand-in, on virtual time.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openSampleClub } from './sampleClub';
-import { newStandIn } from './standIn';
 import { kioskTablet, newTablet, operatorTablet } from './tablet';
 import { settle, startClock } from './virtualTime';
 
@@ -31,21 +30,20 @@ export async function launchApp(tablet) {
   await wait();
 }
 
-/** Starts the clock, and launches a fresh install, or the given `{ storage, keychain }`. */
-export async function launchNewTablet(stored) {
+/** Starts the clock, and launches a fresh install. */
+export async function launchNewTablet(server) {
   startClock();
-  const server = newStandIn();
-  const tablet = newTablet(server, stored);
+  const tablet = newTablet(server);
   await launchApp(tablet);
-  return { server, tablet };
+  return { tablet };
 }
 
-const launcherOf = (prepareTablet) => async (clubFields) => {
+const launcherOf = (prepareTablet) => async (server) => {
   startClock();
-  const club = await openSampleClub(newStandIn(), clubFields);
+  const club = await openSampleClub(server);
   const { tablet } = await prepareTablet(club);
   await launchApp(tablet);
-  return { server: club.server, club, tablet };
+  return { club, tablet };
 };
 
 /** Starts the clock, and launches on the sample club's Operator home. */
@@ -59,6 +57,14 @@ export const button = (name) => screen.getByRole('button', { name });
 export async function press(name) {
   fireEvent.press(button(name));
   await wait();
+}
+
+/** Types into the fields with these labels. */
+export async function fillIn(texts) {
+  for (const [label, text] of Object.entries(texts)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await wait();
+  }
 }
 
 /** Touches the keys of a number or PIN pad. */

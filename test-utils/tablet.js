@@ -1,7 +1,8 @@
 import MockAdapter from 'axios-mock-adapter';
 import * as fakeKeychain from './fakeKeychain';
 import { networkTo } from './network';
-import { finish, never } from './virtualTime';
+import { openSampleClub } from './sampleClub';
+import { finish, never, startClock } from './virtualTime';
 
 function requestOf({ method, url, params = {}, headers, data, signal }) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
@@ -116,4 +117,11 @@ export async function kioskTablet(club) {
   const device = await operatorTablet(club);
   await device.client.lockKiosk();
   return device;
+}
+
+/** Starts the clock, and gives the sample `club` with its kiosk's `tablet` and `client`. */
+export async function sampleKiosk(server) {
+  startClock();
+  const club = await openSampleClub(server);
+  return { club, ...(await kioskTablet(club)) };
 }

@@ -2,9 +2,8 @@
 import { submit } from '../../test-utils/memberAtPad';
 import { FATE } from '../../test-utils/network';
 import { realServerForEachTest } from '../../test-utils/realServer';
-import { openSampleClub } from '../../test-utils/sampleClub';
-import { kioskTablet } from '../../test-utils/tablet';
-import { DAY, finish, HOUR, jumpTo, pass, SECOND, startClock } from '../../test-utils/virtualTime';
+import { kioskTablet, sampleKiosk } from '../../test-utils/tablet';
+import { DAY, finish, HOUR, jumpTo, pass, SECOND } from '../../test-utils/virtualTime';
 
 const CHECK_IN = 'POST /kiosk/checkin';
 const WITHDRAWAL = 'DELETE /kiosk/checkin';
@@ -15,10 +14,8 @@ const server = realServerForEachTest();
 let club, ana, tablet, client;
 
 beforeEach(async () => {
-  startClock();
-  club = await openSampleClub(server);
+  ({ club, tablet, client } = await sampleKiosk(server));
   ana = await club.addMember();
-  ({ tablet, client } = await kioskTablet(club));
 });
 
 const tryPad = (member = ana) => finish(submit(client, member));

@@ -5,24 +5,14 @@ import { FATE } from '../../test-utils/network';
 import { anyDelay, anyFate, fateOf } from '../../test-utils/randomFaults';
 import { realServerForEachTest } from '../../test-utils/realServer';
 import { openSampleClub, PIN } from '../../test-utils/sampleClub';
-import { kioskTablet, signInAs } from '../../test-utils/tablet';
-import {
-  finish,
-  jumpTo,
-  MINUTE,
-  never,
-  pass,
-  SECOND,
-  startClock,
-} from '../../test-utils/virtualTime';
+import { sampleKiosk, signInAs } from '../../test-utils/tablet';
+import { finish, jumpTo, MINUTE, never, pass, SECOND } from '../../test-utils/virtualTime';
 
 const server = realServerForEachTest();
 let club, tablet, client;
 
 beforeEach(async () => {
-  startClock();
-  club = await openSampleClub(server);
-  ({ tablet, client } = await kioskTablet(club));
+  ({ club, tablet, client } = await sampleKiosk(server));
 });
 
 async function arrive(...firstNames) {

@@ -2,17 +2,14 @@ import { configure, setConnected } from '../../test-utils/fakeNetInfo';
 import { submit } from '../../test-utils/memberAtPad';
 import { FATE } from '../../test-utils/network';
 import { realServerForEachTest } from '../../test-utils/realServer';
-import { openSampleClub } from '../../test-utils/sampleClub';
-import { kioskTablet } from '../../test-utils/tablet';
-import { DAY, finish, pass, SECOND, startClock, WEDNESDAY } from '../../test-utils/virtualTime';
+import { sampleKiosk } from '../../test-utils/tablet';
+import { DAY, finish, pass, SECOND, WEDNESDAY } from '../../test-utils/virtualTime';
 
 const server = realServerForEachTest();
 let club, tablet, client;
 
 beforeEach(async () => {
-  startClock();
-  club = await openSampleClub(server);
-  ({ tablet, client } = await kioskTablet(club));
+  ({ club, tablet, client } = await sampleKiosk(server));
   client.watchReachability();
   await pass(SECOND);
 });

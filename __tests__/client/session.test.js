@@ -2,17 +2,8 @@ import { submit } from '../../test-utils/memberAtPad';
 import { FATE } from '../../test-utils/network';
 import { realServerForEachTest } from '../../test-utils/realServer';
 import { openSampleClub, PIN } from '../../test-utils/sampleClub';
-import { kioskTablet, signInAs } from '../../test-utils/tablet';
-import {
-  DAY,
-  finish,
-  HOUR,
-  jumpTo,
-  pass,
-  SECOND,
-  sleep,
-  startClock,
-} from '../../test-utils/virtualTime';
+import { sampleKiosk, signInAs } from '../../test-utils/tablet';
+import { DAY, finish, HOUR, jumpTo, pass, SECOND, sleep } from '../../test-utils/virtualTime';
 
 const REFRESH = 'POST /auth/refresh';
 
@@ -20,10 +11,8 @@ const server = realServerForEachTest();
 let club, ana, tablet, client;
 
 beforeEach(async () => {
-  startClock();
-  club = await openSampleClub(server);
+  ({ club, tablet, client } = await sampleKiosk(server));
   ana = await club.addMember({ visitsRemaining: 100 });
-  ({ tablet, client } = await kioskTablet(club));
 });
 
 const isSignedIn = () => client.state().connection.hasSession;

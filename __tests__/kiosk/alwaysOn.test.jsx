@@ -2,26 +2,22 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import fc from 'fast-check';
 import { AppState, BackHandler } from 'react-native';
-import {
-  enterNumber,
-  expectNoText,
-  expectText,
-  expectWelcomeScreen,
-  holdClubName,
-} from '../../test-utils/kioskSteps';
+import { enterNumber, holdClubName } from '../../test-utils/kioskSteps';
 import { launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
+import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
 import { PIN } from '../../test-utils/sampleClub';
+import { newStandIn } from '../../test-utils/standIn';
 import { anyDamage, damaged } from '../../test-utils/storeDamage';
 import { listenersOf } from '../../test-utils/systemEvents';
 import { newTablet } from '../../test-utils/tablet';
 import { SECOND } from '../../test-utils/virtualTime';
 import FORMAT_1 from '../fixtures/tablet-format-1.json';
 
-let server, club, tablet, appState, backButton;
+let club, tablet, appState, backButton;
 beforeEach(async () => {
   appState = listenersOf(AppState);
   backButton = listenersOf(BackHandler);
-  ({ server, club, tablet } = await launchKiosk());
+  ({ club, tablet } = await launchKiosk(newStandIn()));
 });
 
 const becomes = (state) => act(async () => [...appState].forEach((listener) => listener(state)));
@@ -121,7 +117,7 @@ test('a render error returns to welcome, and the next member is greeted', async 
 
 test('damaged stored data leaves a kiosk screen, never a blank or the operator’s side', async () => {
   async function check(damage) {
-    const harmed = newTablet(server, damaged(FORMAT_1, damage));
+    const harmed = newTablet(club.server, damaged(FORMAT_1, damage));
     harmed.network.fail();
     await launchApp(harmed);
     if (screen.queryByText('Kiosk signed out – staff needed')) return;

@@ -3,15 +3,11 @@ import { createAudioPlayer } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { KIOSK_TEXTS } from '../../locales/kiosk';
-import {
-  digitsOf,
-  enterNumber,
-  expectNoText,
-  expectText,
-  expectWelcomeScreen,
-} from '../../test-utils/kioskSteps';
+import { digitsOf, enterNumber } from '../../test-utils/kioskSteps';
 import { button, launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
 import { FATE } from '../../test-utils/network';
+import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
+import { realServerForEachTest } from '../../test-utils/realServer';
 import { DAY, jumpTo, SECOND } from '../../test-utils/virtualTime';
 
 const CHECK_IN = 'POST /kiosk/checkin';
@@ -19,9 +15,10 @@ const NOT_FOUND = 'Number not found – please ask staff';
 const OFFLINE = 'Offline – please ask staff';
 const STRANGER = { phoneE164: '+12015550199' };
 
+const server = realServerForEachTest();
 let club, tablet, ana;
 beforeEach(async () => {
-  ({ club, tablet } = await launchKiosk());
+  ({ club, tablet } = await launchKiosk(server));
   ana = await club.addMember({ expiresOn: '2027-02-05' });
 });
 

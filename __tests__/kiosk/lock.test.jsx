@@ -1,38 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  enterNumber,
-  expectNoText,
-  expectText,
-  expectWelcomeScreen,
-  holdClubName,
-} from '../../test-utils/kioskSteps';
-import { launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
+import { enterNumber, holdClubName } from '../../test-utils/kioskSteps';
+import { fillIn, launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
+import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
+import { realServerForEachTest } from '../../test-utils/realServer';
 import { PIN } from '../../test-utils/sampleClub';
 import { MINUTE, SECOND } from '../../test-utils/virtualTime';
 
 const OPERATOR_HOME = 'Start kiosk';
 
-let server, club, tablet;
-beforeEach(async () => ({ server, club, tablet } = await launchKiosk()));
+const server = realServerForEachTest();
+let club, tablet;
+beforeEach(async () => ({ club, tablet } = await launchKiosk(server)));
 
 async function tryPin(pin) {
   await holdClubName();
   await typeOnPad(pin);
 }
 
-async function fillIn(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await wait();
-}
-
 async function expectOnlyItsOperatorGetsIn() {
-  await fillIn('Mobile number', '+12015550199');
+  await fillIn({ 'Mobile number': '+12015550199' });
   await press('Send code');
   expect(screen.queryByLabelText('Security code')).toBeNull();
 
-  await fillIn('Mobile number', club.operatorPhone);
+  await fillIn({ 'Mobile number': club.operatorPhone });
   await press('Send code');
-  await fillIn('Security code', await server.codeFor(club.operatorPhone));
+  await fillIn({ 'Security code': await server.codeFor(club.operatorPhone) });
   if (screen.queryByText('Verify')) await press('Verify');
   expectText(OPERATOR_HOME);
 }

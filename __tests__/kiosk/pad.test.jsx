@@ -1,14 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
-import { expectText } from '../../test-utils/kioskSteps';
 import { launchKiosk, press, wait } from '../../test-utils/launchApp';
+import { expectText } from '../../test-utils/onScreen';
+import { newStandIn } from '../../test-utils/standIn';
 
 const NUMBER = '2015550123';
 const KEY = { width: 150, height: 130 };
 
 let club;
 beforeEach(async () => {
-  ({ club } = await launchKiosk());
+  ({ club } = await launchKiosk(newStandIn()));
   await press('Sign In');
 });
 

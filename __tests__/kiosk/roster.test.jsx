@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import {
-  enterNumber,
-  expectNoText,
-  expectText,
-  expectWelcomeScreen,
-} from '../../test-utils/kioskSteps';
+import { enterNumber } from '../../test-utils/kioskSteps';
 import { launchApp, launchKiosk, press, wait } from '../../test-utils/launchApp';
+import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
+import { realServerForEachTest } from '../../test-utils/realServer';
 import { jumpTo, SECOND } from '../../test-utils/virtualTime';
 
+const server = realServerForEachTest();
 let club, tablet, ana;
 beforeEach(async () => {
-  ({ club, tablet } = await launchKiosk());
+  ({ club, tablet } = await launchKiosk(server));
   await club.checkIn(await club.addMember({ firstName: 'Zoe', lastName: 'Ng' }));
   ana = await club.addMember();
   await enterNumber(ana);

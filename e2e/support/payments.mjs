@@ -1,12 +1,9 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { randomUUID } from 'node:crypto';
-import { Webhook } from 'standardwebhooks';
+import { signedHeaders, WEBHOOK_SECRET } from '../../server/test/support/client.js';
 import { CLUB } from './club.mjs';
 
-const SECRET = `whsec_${Buffer.from('a secret for tests and nothing else').toString('base64')}`;
-
-export const PAYMENT_ENV = { TEST_CARDS: 'true', PAYMENT_WEBHOOK_SECRET: SECRET };
+export const PAYMENT_ENV = { TEST_CARDS: 'true', PAYMENT_WEBHOOK_SECRET: WEBHOOK_SECRET };
 
 /** Reads the link from a picture of the whole screen, as a phone's camera would. */
 export async function scanQrCode(page) {
@@ -19,12 +16,9 @@ export async function scanQrCode(page) {
 export function paymentEvent(server, type, renewalId) {
   const { priceMinor: amountMinor, currency } = CLUB.package;
   const body = JSON.stringify({ type, data: { renewalId, amountMinor, currency } });
-  const [id, at] = [randomUUID(), server.now()];
   const headers = {
     'content-type': 'application/json',
-    'webhook-id': id,
-    'webhook-timestamp': String(Math.floor(at / 1000)),
-    'webhook-signature': new Webhook(SECRET).sign(id, at, body),
+    ...signedHeaders(body, { at: server.now() }),
   };
   return async () =>
     (await fetch(`${server.url}/payments/events`, { method: 'POST', headers, body })).status;

@@ -1,7 +1,8 @@
 // A walk through every kiosk screen, for the layout tests and the pictures in the docs.
 import { CLUB } from './club.mjs';
-import { button, openPinPrompt, see, tap } from './controls.mjs';
+import { button, see, tap } from './controls.mjs';
 import { digitsOf, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
+import { openPinPrompt } from './steps.mjs';
 
 const TEXTS = Object.fromEntries(
   await Promise.all(

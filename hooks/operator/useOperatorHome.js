@@ -11,6 +11,7 @@ import { wakeLockProblem } from '../../services/device/wakeLock';
 import { hasPin, lockKiosk } from '../../services/kioskLock';
 import { drainOutbox } from '../../services/offline/delivery';
 import { KEYS } from './queryKeys';
+import { useOperatorTexts } from './useOperatorTexts';
 import { loadStateOf } from './usePagedList';
 
 /** Sign-outs that wait on this tablet go first, so the counts agree with the kiosk's list. */

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { failureText } from '../../utils/operatorText';
+import { useOperatorTexts } from './useOperatorTexts';
 
 /** What a list needs to know of its query to draw the loading and failed states. */
 export const loadStateOf = (t, { isPending, error, refetch }) => ({

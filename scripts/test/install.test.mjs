@@ -7,7 +7,11 @@ import path from 'node:path';
 import { before, describe, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
+import { clientOf, expectStatus, openClub } from '../../server/test/support/client.js';
 import { docsPage } from '../../server/test/support/docs.js';
+import { SQLITE } from '../../server/test/support/engines.js';
+import { spawnServer } from '../../server/test/support/processes.js';
+import { scratchFolder } from '../../server/test/support/programs.js';
 import { inRoot, ROOT } from '../lib/project.mjs';
 
 const { CI, INSTALL_NODE_DIR } = process.env;

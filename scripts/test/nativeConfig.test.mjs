@@ -3,8 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { scratchFolder } from '../../server/test/support/programs.js';
 import { expo } from '../lib/expo.mjs';
-import { inRoot } from '../lib/project.mjs';
+import { inRoot, ROOT } from '../lib/project.mjs';
 
 const UNSET = { API_URL: undefined, BUGSNAG_API_KEY: undefined, KIOSK_HOME_APP: undefined };
 const nameOf = ({ $ }) => $['android:name'].split('.').pop();

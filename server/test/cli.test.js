@@ -3,6 +3,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { seedDemo } from '../demo.js';
 import { signIn } from './support/client.js';
+import { docsPage } from './support/docs.js';
 import { SQLITE } from './support/engines.js';
 import { holdClock, startServer } from './support/in-process.js';
 import { CLI, runCommand, spawnFor } from './support/processes.js';

@@ -1,13 +1,10 @@
-// What a browser test imports. Whatever is opened with a test's `t` is closed when it ends.
+// Opens servers and tablets. Whatever is opened with a test's `t` is closed when it ends.
 import { after } from 'node:test';
 import { launchBrowser } from '../../scripts/lib/browser.mjs';
 import { seedClub } from './club.mjs';
-import { signInOperator, startKiosk } from './controls.mjs';
 import { startServer } from './server.mjs';
+import { signInOperator, startKiosk } from './steps.mjs';
 import { newTablet } from './tablet.mjs';
-
-export * from './club.mjs';
-export * from './controls.mjs';
 
 /** Loopback under a name that the browser does not trust, as a server on the club's Wi-Fi is. */
 export const PLAIN_HTTP_HOST = 'kiosk.test';
