@@ -26,10 +26,9 @@ describe.each([
     expect(pinMatches(PIN, club.settings.kioskPinHash)).toBe(true);
 
     const guess = { phoneE164: club.operatorPhone, code: '000000' };
-    expect(errorOf(await club.call('POST', '/auth/verify', guess))).toEqual([
-      401,
-      'code_incorrect',
-    ]);
+    expect(
+      errorOf(await server.answer({ method: 'POST', url: '/auth/verify', data: guess })),
+    ).toEqual([401, 'code_incorrect']);
   });
 
   test('adds, lists, edits and deletes members', async () => {

@@ -4,17 +4,17 @@ import { formatStoredPhone } from '../../domain/phone.js';
 import { countWithin, mobileNumber, optionalDate, optionalName, requiredName } from './rules';
 
 /** Renewals can lift a balance above the most that may be typed, which must not block a save. */
-export const memberSchema = (region, balance = 0) =>
+export const memberSchema = (t, region, balance = 0) =>
   object({
-    firstName: requiredName(),
-    lastName: optionalName(),
-    phoneE164: mobileNumber(region),
-    visitsRemaining: countWithin({
+    firstName: requiredName(t),
+    lastName: optionalName(t),
+    phoneE164: mobileNumber(t, region),
+    visitsRemaining: countWithin(t, {
       ...LIMITS.visitsRemaining,
       max: Math.max(LIMITS.visitsRemaining.max, balance),
     }),
-    expiresOn: optionalDate(),
-    weeklyGoal: countWithin(LIMITS.weeklyGoal, { optional: true }),
+    expiresOn: optionalDate(t),
+    weeklyGoal: countWithin(t, LIMITS.weeklyGoal, { optional: true }),
   });
 
 export const memberTexts = (member, region) => ({
