@@ -14,6 +14,7 @@ export const LIMITS = {
   priceMinor: { min: 0, max: 2_000_000_000 },
   pageSize: { min: 1, max: 200, default: 50 },
   streakWeeks: 52,
+  backdatedDays: 30,
   membersPerClub: 50_000,
   bodyBytes: 64 * 1024,
 };

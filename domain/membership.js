@@ -4,9 +4,14 @@ import { LIMITS } from './limits.js';
 const NOTICE_AT_VISITS = 2;
 const NOTICE_AT_DAYS = 3;
 
+/** The two fields of a member that visits and sales change. */
+export const balanceOf = ({ visitsRemaining, expiresOn }) => ({ visitsRemaining, expiresOn });
+
 /** A membership is good through the whole of its last day, and for ever without one. */
+export const hasExpired = (expiresOn, today) => expiresOn !== null && expiresOn < today;
+
 export const needsRenewal = ({ visitsRemaining, expiresOn }, today) =>
-  visitsRemaining === 0 || (expiresOn !== null && expiresOn < today);
+  visitsRemaining <= 0 || hasExpired(expiresOn, today);
 
 export const renewalIsNear = ({ visitsLeft, expiresOn }, today) =>
   visitsLeft <= NOTICE_AT_VISITS ||
@@ -43,8 +48,15 @@ export function streakWeeks({ visitDates, today, goal }) {
   return weeks;
 }
 
-/** The balance once a package is paid for, before any visit is spent from it. */
-export const renewedBalance = (member, { visits, validityDays }, today) => ({
-  visitsRemaining: member.visitsRemaining + visits,
-  expiresOn: shiftDate(today, validityDays),
-});
+/**
+ * The balance once a package is sold, before any visit is spent from it. The expiry becomes the
+ * package's, except that a member whose visits are still usable keeps a later date.
+ */
+export function renewedBalance(member, { visits, validityDays }, today) {
+  const packageEnd = shiftDate(today, validityDays);
+  const keepsDate = !needsRenewal(member, today) && (member.expiresOn ?? '') > packageEnd;
+  return {
+    visitsRemaining: member.visitsRemaining + visits,
+    expiresOn: keepsDate ? member.expiresOn : packageEnd,
+  };
+}

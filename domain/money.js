@@ -5,6 +5,9 @@ export const CURRENCIES = iso4217
   .filter(({ countries }) => !countries.some((country) => /^zz/i.test(country)))
   .map(({ code, currency: name, digits }) => ({ code, name, digits }));
 
+/** The ways to pay at the desk. A paid checkout link's is `online`. */
+export const DESK_METHODS = ['cash', 'card', 'transfer', 'other'];
+
 const byCode = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
 
 export const isCurrency = (code) => byCode.has(code);

@@ -18,7 +18,9 @@ import { memberRoutes } from './members/routes.js';
 import { checkoutRoutes } from './renewals/checkout-routes.js';
 import { paymentEventRoute } from './renewals/event-route.js';
 import { renewalRoutes } from './renewals/routes.js';
+import { saleRoutes } from './sales/routes.js';
 import { SECOND } from './time.js';
+import { checkInRoutes } from './visits/check-in-routes.js';
 import { visitRoutes } from './visits/routes.js';
 
 const ROUTES = [
@@ -27,6 +29,8 @@ const ROUTES = [
   clubRoutes,
   memberRoutes,
   visitRoutes,
+  checkInRoutes,
+  saleRoutes,
   renewalRoutes,
   paymentEventRoute,
   checkoutRoutes,

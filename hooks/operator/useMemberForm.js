@@ -1,10 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { balanceOf } from '../../domain/membership.js';
 import { selectClub } from '../../redux/slices/club';
 import { deleteMember, postMember, putMember } from '../../services/api/memberCalls';
 import { newId } from '../../services/device/ids';
-import { balanceOf, memberSchema, memberTexts } from '../../utils/forms/memberForm';
+import { memberSchema, memberTexts } from '../../utils/forms/memberForm';
 import { changedFields } from '../../utils/forms/rules';
 import { failureText, longDate } from '../../utils/operatorText';
 import { KEYS } from './queryKeys';

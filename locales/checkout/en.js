@@ -24,6 +24,14 @@ export const en = {
     title: 'Payment received',
     detail: 'Your visits are added. Sign in at the kiosk when you arrive.',
   },
+  paidEarlier: {
+    title: 'Payment received',
+    detail: 'Paid on %{when}. For your next visit, sign in at the kiosk.',
+  },
+  credited: {
+    title: 'This link has expired',
+    detail: 'Your visits were added another way, so there is nothing to pay here.',
+  },
   paidNoMember: {
     title: 'Please ask staff',
     detail: 'Your payment arrived, but this membership is no longer on file.',

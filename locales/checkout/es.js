@@ -25,6 +25,14 @@ export const es = {
     title: 'Pago recibido',
     detail: 'Ya tienes tus visitas. Registra tu entrada en el quiosco al llegar.',
   },
+  paidEarlier: {
+    title: 'Pago recibido',
+    detail: 'Pagado el %{when}. En tu próxima visita, registra tu entrada en el quiosco.',
+  },
+  credited: {
+    title: 'Este enlace ha caducado',
+    detail: 'Tus visitas se añadieron de otra forma, así que aquí no hay nada que pagar.',
+  },
   paidNoMember: {
     title: 'Consulta al personal',
     detail: 'Tu pago llegó, pero esta membresía ya no está registrada.',

@@ -25,6 +25,14 @@ export const pt = {
     title: 'Pagamento recebido',
     detail: 'Suas visitas foram adicionadas. Registre sua entrada no quiosque ao chegar.',
   },
+  paidEarlier: {
+    title: 'Pagamento recebido',
+    detail: 'Pago em %{when}. Na próxima visita, registre sua entrada no quiosque.',
+  },
+  credited: {
+    title: 'Este link expirou',
+    detail: 'Suas visitas foram adicionadas de outra forma, então não há nada a pagar aqui.',
+  },
   paidNoMember: {
     title: 'Fale com a equipe',
     detail: 'Seu pagamento chegou, mas este cadastro não existe mais.',

@@ -51,8 +51,11 @@ function newProject() {
 }
 
 async function expectGreeting(t, env, command) {
-  const server = await spawnServer({ ...env, ...(await SQLITE.newStore()) }, command);
-  t.after(() => server.stop());
+  const server = await spawnServer({ ...env, ...(await SQLITE.newStore()) }, command, {
+    detached: true,
+  });
+  // npm's shell does not pass a signal on, so it goes to the whole process group.
+  t.after(() => process.kill(-server.pid));
   const page = expectStatus(await clientOf(server).get('/'), 200);
   const [, script] = /<script src="([^"]+)"/.exec(page);
   assert.equal((await clientOf(server).get(script)).status, 200);

@@ -1,4 +1,3 @@
-import { clubDate } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { regionOfPhone } from '../../domain/phone.js';
@@ -7,9 +6,7 @@ import { locking } from '../db/statement.js';
 import { invalidInput } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
 import { timestamp } from '../time.js';
-import { closeEarlierDays } from '../visits/midnight.js';
-
-export const clubToday = (club) => clubDate(Date.now(), club.timeZone);
+import { redateForZone } from './zone-change.js';
 
 export async function findClub(db, id) {
   const row = await db
@@ -66,13 +63,11 @@ async function createClub(trx, operator, fields) {
 }
 
 async function updateClub(trx, id, fields) {
-  if (fields.timeZone) {
-    // A move west can turn the date back, which must not reopen what midnight has closed.
-    await closeEarlierDays(trx, [id], clubToday(await findClub(trx, id)));
-  }
-  if (Object.keys(fields).length > 0) {
-    await trx.updateTable('clubs').set(columnsFrom(fields)).where('id', '=', id).execute();
-  }
+  if (Object.keys(fields).length === 0) return id;
+  const before = await findClub(trx, id);
+  await trx.updateTable('clubs').set(columnsFrom(fields)).where('id', '=', id).execute();
+  const { timeZone = before.timeZone } = fields;
+  if (timeZone !== before.timeZone) await redateForZone(trx, before, timeZone);
   return id;
 }
 

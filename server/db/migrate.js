@@ -1,8 +1,9 @@
 import { SetupError } from '../setup-error.js';
 import { createFirstTables } from './migrations/001-first-tables.js';
+import { addHistoryTables } from './migrations/002-history.js';
 
 /** Format n is the database after the first n of these. Add to the end; never change one. */
-export const MIGRATIONS = [createFirstTables];
+export const MIGRATIONS = [createFirstTables, addHistoryTables];
 
 export function refuseNewerFormat(format, known) {
   if (format <= known) return;

@@ -70,6 +70,8 @@ export const dateField = formatted('date', 'a real date, as YYYY-MM-DD');
 export const idField = { ...plainText(200), minLength: 1, description: 'an id' };
 export const byId = object({ id: idField }, ['id']);
 
+export const flagField = { type: 'string', enum: ['true', 'false'], description: 'true or false' };
+
 export const uuidField = {
   type: 'string',
   pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$',

@@ -15,19 +15,26 @@ export async function readPageQuery({ query }) {
   }
 }
 
-function readCursor(cursor, length) {
+function readCursor(cursor, { columns, keyPattern = /^/ }) {
   const key = Buffer.from(cursor, 'base64url').toString().split('\0');
-  const isOurs = key.length === length + 1 && key.pop() === 'end' && key.every(isPlainText);
+  const isOurs =
+    key.length === columns.length + 1 &&
+    key.pop() === 'end' &&
+    key.every((part) => isPlainText(part) && keyPattern.test(part));
   if (!isOurs) throw invalidInput({ cursor: `must be ${pageFields.cursor.description}` });
   return key;
 }
 
-/** One page of `query` in the order of `columns`, starting after the row that `cursor` names. */
-export async function readPage(query, { columns, direction }, { limit, cursor }) {
+/**
+ * One page of `query`, starting after the row that `cursor` names. `order` is `{columns, direction}`,
+ * with a `keyPattern` that a cursor's values must match if the columns are not text.
+ */
+export async function readPage(query, order, { limit, cursor }) {
+  const { columns, direction } = order;
   let page = query.limit(limit + 1);
   for (const column of columns) page = page.orderBy(column, direction);
   if (cursor) {
-    const key = readCursor(cursor, columns.length);
+    const key = readCursor(cursor, order);
     page = page.where((eb) =>
       eb(eb.refTuple(...columns), direction === 'asc' ? '>' : '<', eb.tuple(...key)),
     );

@@ -1,4 +1,5 @@
 // JSON Schemas for what the routes give. A column that is not listed here never leaves the server.
+import { DESK_METHODS } from '../../domain/money.js';
 import { object, orNull } from './fields.js';
 import { HTTP_ERRORS } from './http-error.js';
 
@@ -59,9 +60,47 @@ export const visitRecord = record({
   localDate: date,
   signedInAt: instant,
   signedOutAt: orNull(instant),
-  source: oneOf('kiosk', 'renewal'),
+  source: oneOf('kiosk', 'renewal', 'staff'),
   status: oneOf('open', 'closed', 'autoClosed'),
 });
+
+export const saleRecord = record({
+  id: text,
+  memberId: text,
+  at: instant,
+  localDate: date,
+  method: oneOf(...DESK_METHODS, 'online'),
+  visits: count,
+  validityDays: count,
+  amountMinor: count,
+  currency: text,
+  visitId: orNull(text),
+});
+
+/** Some of a record's fields, by name. */
+export const fieldsOf = ({ properties }, ...names) =>
+  Object.fromEntries(names.map((name) => [name, properties[name]]));
+
+export const entryRecord = object(
+  {
+    id: text,
+    at: instant,
+    kind: oneOf('opening', 'visit', 'sale', 'edit', 'undo'),
+    change: count,
+    visitsLeft: count,
+    expiresOn: orNull(date),
+    by: oneOf('kiosk', 'staff', 'payment', 'import'),
+    visitId: text,
+    visitDate: date,
+    visit: orNull(record(fieldsOf(visitRecord, 'signedInAt', 'signedOutAt', 'source', 'status'))),
+    saleId: text,
+    sale: record({
+      ...fieldsOf(saleRecord, 'method', 'amountMinor', 'currency', 'visitId'),
+      undoneAt: orNull(instant),
+    }),
+  },
+  ['id', 'at', 'kind', 'change', 'visitsLeft', 'expiresOn', 'by'],
+);
 
 export const checkInAnswer = object(
   {

@@ -9,21 +9,37 @@ function lockBy(column) {
   const lock = statement((db, $) =>
     locking(db, db.selectFrom('members'))
       .selectAll()
+      // The zone is read here, as it may have changed since the request's token was checked.
+      .select((eb) =>
+        eb
+          .selectFrom('clubs')
+          .select('timeZone')
+          .whereRef('clubs.id', '=', 'members.clubId')
+          .as('timeZone'),
+      )
       .where('clubId', '=', $.clubId)
       .where(column, '=', $.value),
   );
   return async (trx, clubId, value) => (await lock(trx, { clubId, value }))[0];
 }
 
-/** Also finds what is left of a deleted member, which has `deletedAt`. */
+/** Gives the member with their club's `timeZone`. It also finds a deleted one, with `deletedAt`. */
 export const lockMember = lockBy('id');
 
 export const lockMemberByPhone = lockBy('phoneE164');
 
-/** Writes the balance of a member whose row this transaction has locked. */
-export const saveBalance = statement((db, $) =>
-  db
-    .updateTable('members')
-    .set({ visitsRemaining: $.visitsRemaining, expiresOn: $.expiresOn, updatedAt: $.updatedAt })
-    .where('id', '=', $.id),
-);
+/**
+ * Locks the member that a row of `table` belongs to, and gives `{ member, row }`, or null if the club
+ * has no such row. The row is read again under the lock, so it is current, or undefined if it is gone.
+ */
+export async function lockWithMember(trx, table, clubId, id) {
+  const query = trx
+    .selectFrom(table)
+    .selectAll()
+    .where('clubId', '=', clubId)
+    .where('id', '=', id.toLowerCase());
+  const found = await query.executeTakeFirst();
+  if (!found) return null;
+  const member = await lockMember(trx, clubId, found.memberId);
+  return { member, row: await query.executeTakeFirst() };
+}

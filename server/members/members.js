@@ -1,29 +1,27 @@
 import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
-import { clubToday } from '../clubs/clubs.js';
+import { BEFORE_OPENING, changeBalance } from '../balances/balance.js';
+import { writeOnce } from '../balances/receipts.js';
 import { isDuplicate } from '../db/failures.js';
 import { locking } from '../db/statement.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
 import { forgetMemberRenewals } from '../renewals/renewals.js';
-import { timestamp } from '../time.js';
+import { clubToday, timestamp } from '../time.js';
 import { removeOpenVisit } from '../visits/visits.js';
 import { lockMember, requireMember } from './lock.js';
 import { nameKeyOf } from './search.js';
 
-const selectMember = (db, id) =>
-  db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
+const selectMember = (db, ...ids) =>
+  db.selectFrom('members').selectAll().where('id', 'in', ids).executeTakeFirst();
 
 const ofClub = (member, clubId) => requireMember(member?.clubId === clubId && member);
 
 export const findMember = async (db, clubId, id) => ofClub(await selectMember(db, id), clubId);
 
-function withCleanNames(member) {
-  const names = {
-    firstName: cleanName(member.firstName),
-    lastName: cleanName(member.lastName ?? ''),
-  };
-  return { ...member, ...names, nameKey: nameKeyOf(names) };
+function nameColumns({ firstName, lastName }) {
+  const names = { firstName: cleanName(firstName), lastName: cleanName(lastName ?? '') };
+  return { ...names, nameKey: nameKeyOf(names) };
 }
 
 /** The database's own constraint decides, so two saves at once cannot both take a number. */
@@ -49,42 +47,69 @@ const countMembers = (trx, clubId, change) =>
     .where('id', '=', clubId)
     .execute();
 
-/** An id that the club already has gives that member back, unchanged. */
-export async function addMember(trx, clubId, { id = newId(), ...fields }) {
-  const { memberCount } = await lockClub(trx, clubId);
-  const known = await selectMember(trx, id);
+/** An id that the club already has, in either letter case, gives that member back unchanged. */
+export async function addMember(
+  trx,
+  clubId,
+  { id = newId(), visitsRemaining = 0, expiresOn = null, ...fields },
+) {
+  const { memberCount, timeZone } = await lockClub(trx, clubId);
+  const known = await selectMember(trx, id, id.toLowerCase(), id.toUpperCase());
   if (known) return ofClub(known, clubId);
   if (memberCount >= LIMITS.membersPerClub) throw new HttpError('club_full');
 
   const now = timestamp();
-  const member = withCleanNames({
+  const row = {
     id,
     clubId,
-    visitsRemaining: 0,
-    expiresOn: null,
     weeklyGoal: null,
     ...fields,
+    ...nameColumns(fields),
+    ...BEFORE_OPENING,
     salt: newSecret(12),
     createdAt: now,
     updatedAt: now,
-  });
-  await refusingTakenNumber(trx.insertInto('members').values(member));
+  };
+  await refusingTakenNumber(trx.insertInto('members').values(row));
   await countMembers(trx, clubId, 1);
-  return member;
+  const opening = { kind: 'opening', by: 'staff', change: visitsRemaining, expiresOn };
+  return changeBalance(trx, { ...row, timeZone }, opening);
 }
 
 const differs = (member, fields) => Object.keys(fields).some((key) => fields[key] !== member[key]);
 
-export async function editMember(trx, clubId, id, { expected = {}, ...changes }) {
-  const member = requireMember(await lockMember(trx, clubId, id));
-  const edited = withCleanNames({ ...member, ...changes });
-  // Before `expected`, which the first copy of a repeated save has itself made stale.
-  if (!differs(member, edited)) return member;
+async function applyEdit(trx, member, { expected = {}, ...changes }) {
   if (differs(member, expected)) throw new HttpError('balance_changed', undefined, { member });
+  const {
+    visitsRemaining = member.visitsRemaining,
+    expiresOn = member.expiresOn,
+    ...others
+  } = changes;
+  const details = { ...others, ...nameColumns({ ...member, ...others }) };
 
-  const { id: key, ...row } = { ...edited, updatedAt: timestamp() };
-  await refusingTakenNumber(trx.updateTable('members').set(row).where('id', '=', key));
-  return { id, ...row };
+  let edited = member;
+  if (differs(member, details)) {
+    const row = { ...details, updatedAt: timestamp() };
+    await refusingTakenNumber(trx.updateTable('members').set(row).where('id', '=', member.id));
+    edited = { ...member, ...row };
+  }
+  if (!differs(member, { visitsRemaining, expiresOn })) return edited;
+  const change = visitsRemaining - member.visitsRemaining;
+  return changeBalance(trx, edited, { kind: 'edit', by: 'staff', change, expiresOn });
+}
+
+export async function editMember(trx, clubId, memberId, { changeId, expected, ...changes }) {
+  const edit = (member) => applyEdit(trx, member, { expected, ...changes });
+  if (changeId) {
+    const receipt = { clubId, memberId, action: 'edit', id: changeId };
+    return (await writeOnce(trx, receipt, async (member) => ({ member: await edit(member) })))
+      .member;
+  }
+  // With no id, a save that would change nothing is taken for a repeat, whose first copy has made
+  // `expected` stale.
+  const member = requireMember(await lockMember(trx, clubId, memberId));
+  const wanted = { ...member, ...changes };
+  return differs(member, { ...wanted, ...nameColumns(wanted) }) ? edit(member) : member;
 }
 
 export async function deleteMember(trx, club, id) {

@@ -1,7 +1,9 @@
 import { LIMITS } from '../../domain/limits.js';
+import { memberHistory } from '../balances/history.js';
 import {
   byId,
   dateField,
+  flagField,
   formatted,
   nameField,
   object,
@@ -14,6 +16,7 @@ import {
 } from '../http/fields.js';
 import { pageFields, readPageQuery } from '../http/paging.js';
 import {
+  entryRecord,
   listOf,
   memberRecord,
   noContent,
@@ -22,7 +25,7 @@ import {
   text,
   visitRecord,
 } from '../http/records.js';
-import { visitHistory } from '../visits/visits.js';
+import { memberVisits } from '../visits/visits.js';
 import { addMember, deleteMember, editMember, findMember } from './members.js';
 import { searchMembers } from './search.js';
 
@@ -79,29 +82,57 @@ export async function memberRoutes(app, { database }) {
     handler: ({ caller, params }) => findMember(database.db, caller.club.id, params.id),
   });
 
-  app.get('/members/:id/visits', {
+  /** A route that gives a page of one member's `name`, read by `readPageOf`. */
+  const memberPages = ({ summary, name, row, filters, readPageOf }) => ({
     preValidation: readPageQuery,
     schema: {
-      summary: "List a member's visits, newest first",
+      summary,
       params: byId,
-      querystring: object(pageFields),
+      querystring: object({ ...filters, ...pageFields }),
       response: responses(
-        { 200: record({ visits: listOf(visitRecord), nextCursor: orNull(text) }) },
+        { 200: record({ [name]: listOf(row), nextCursor: orNull(text) }) },
         'not_found',
       ),
     },
     async handler({ caller: { club }, params, query }) {
       const member = await findMember(database.db, club.id, params.id);
-      return visitHistory(database.db, club, member.id, query);
+      return readPageOf(database.db, club, member.id, query);
     },
   });
+
+  app.get(
+    '/members/:id/visits',
+    memberPages({
+      summary: "List a member's visits, newest first",
+      name: 'visits',
+      row: visitRecord,
+      filters: { beforeHistory: flagField },
+      readPageOf: memberVisits,
+    }),
+  );
+
+  app.get(
+    '/members/:id/history',
+    memberPages({
+      summary: "List the changes to a member's balance, newest first",
+      name: 'entries',
+      row: entryRecord,
+      readPageOf: memberHistory,
+    }),
+  );
 
   app.put('/members/:id', {
     schema: {
       summary: 'Change some fields of a member',
       params: byId,
-      body: object({ ...memberFields, expected }),
-      response: responses({ 200: memberRecord }, 'not_found', 'phone_taken', 'balance_changed'),
+      body: object({ ...memberFields, expected, changeId: uuidField }),
+      response: responses(
+        { 200: memberRecord },
+        'not_found',
+        'phone_taken',
+        'balance_changed',
+        'id_reused',
+      ),
     },
     async handler({ caller: { club }, params, body }) {
       const changes = withStoredPhone(body, club);

@@ -37,12 +37,14 @@ const icon = (name) =>
 
 const notice = (title, detail) => markup`<p class="notice"><strong>${title}</strong> ${detail}</p>`;
 
+const localeOf = ({ renewal, language }) => `${language}-${renewal.region}`;
+
 const packageCard = ({ renewal, language }, t) => markup`
   <section class="card">
     <h2 dir="auto">${renewal.packageName}</h2>
     <p class="quiet">${t('visits', { count: renewal.visits })} · ${t('validity', { count: renewal.validityDays })}</p>
     <p class="total">${t('total')}
-      <strong>${formatPrice(renewal.amountMinor, renewal.currency, `${language}-${renewal.region}`)}</strong>
+      <strong>${formatPrice(renewal.amountMinor, renewal.currency, localeOf({ renewal, language }))}</strong>
     </p>
   </section>`;
 
@@ -59,13 +61,13 @@ const testCardForm = ({ declined }, t) => markup`
   </form>
   <p class="quiet note">${t('signsYouIn')}</p>`;
 
-const handOver = ({ processorUrl, renewal }, t) => markup`
-  <a class="action" href="${processorUrl}">${t('continue')}</a>
+const handOver = ({ renewal }, t) => markup`
+  <a class="action" href="/checkout/${renewal.secret}/pay">${t('continue')}</a>
   <p class="quiet note">${t('signsYouIn')}</p>
   <p class="quiet note">${t('alreadyPaid')}<br><a href="/checkout/${renewal.secret}">${t('checkAgain')}</a></p>`;
 
 function wayToPay(view, t) {
-  if (view.processorUrl) return handOver(view, t);
+  if (view.hasProcessor) return handOver(view, t);
   return view.testCards ? testCardForm(view, t) : notice(t('desk'), t('deskDetail'));
 }
 
@@ -80,9 +82,17 @@ const offer = (view, t) => markup`
     ${wayToPay(view, t)}
   </main>`;
 
+const timeOfPayment = (view) =>
+  new Date(view.renewal.paidAt).toLocaleString(localeOf(view), {
+    dateStyle: 'long',
+    timeStyle: 'short',
+    timeZone: view.renewal.timeZone,
+  });
+
 function outcome(view, t) {
-  const { title, detail } = t(view.state);
-  const credited = view.state === 'paid' || view.state === 'paidLate';
+  const credited = ['paid', 'paidLate', 'paidEarlier'].includes(view.state);
+  const title = t(`${view.state}.title`);
+  const detail = t(`${view.state}.detail`, { when: credited && timeOfPayment(view) });
   return markup`
   <main class="outcome">
     <header>

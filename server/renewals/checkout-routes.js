@@ -5,17 +5,22 @@ import { httpErrorFor } from '../http/error-handler.js';
 import { idField, object } from '../http/fields.js';
 import { orNotFound } from '../http/http-error.js';
 import { fillTemplate } from '../template.js';
+import { MINUTE, timestamp } from '../time.js';
 import { CHECKOUT_POLICY, renderCheckout } from './checkout-page.js';
-import { receivePayment } from './payments.js';
+import { payByTestCard } from './payments.js';
 import { findCheckout, renewalStatus } from './renewals.js';
 
 const TEST_CARD = '4242424242424242';
 
+/** After this the page stops saying "you are signed in", so it cannot be shown as a pass later. */
+const JUST_PAID_FOR = 15 * MINUTE;
+
 export const checkoutUrl = (app, { secret }) => `${app.publicUrl()}/checkout/${secret}`;
 
 function stateOf(renewal) {
-  if (!renewal.paidAt) return renewalStatus(renewal);
+  if (!renewal.paidAt) return renewal.credited ? 'credited' : renewalStatus(renewal);
   if (renewal.memberDeletedAt) return 'paidNoMember';
+  if (renewal.paidAt <= timestamp(-JUST_PAID_FOR)) return 'paidEarlier';
   return renewal.status === 'paid' ? 'paid' : 'paidLate';
 }
 
@@ -36,7 +41,14 @@ export async function checkoutRoutes(app, { database, config: { payments } }) {
   };
   const find = async ({ params }) => orNotFound(await findCheckout(database.db, params.secret));
 
-  function viewOf(renewal) {
+  const viewOf = (renewal) => ({
+    renewal,
+    state: stateOf(renewal),
+    hasProcessor: Boolean(payments.url),
+    testCards: payments.testCards,
+  });
+
+  function processorUrl(renewal) {
     const { id: renewalId, clubId, amountMinor, currency } = renewal;
     const slots = {
       renewalId,
@@ -45,8 +57,7 @@ export async function checkoutRoutes(app, { database, config: { payments } }) {
       currency,
       returnUrl: checkoutUrl(app, renewal),
     };
-    const processorUrl = payments.url && fillTemplate(payments.url, slots, encodeURIComponent);
-    return { renewal, state: stateOf(renewal), processorUrl, testCards: payments.testCards };
+    return fillTemplate(payments.url, slots, encodeURIComponent);
   }
 
   app.setErrorHandler((error, request, reply) => {
@@ -60,6 +71,13 @@ export async function checkoutRoutes(app, { database, config: { payments } }) {
     sendPage(request, reply, viewOf(await find(request))),
   );
 
+  // The page may have been open for a long time, so the link is checked again at the tap.
+  app.get('/checkout/:secret/pay', route, async (request, reply) => {
+    const renewal = await find(request);
+    const isPayable = payments.url && stateOf(renewal) === 'pending';
+    return reply.redirect(isPayable ? processorUrl(renewal) : `/checkout/${renewal.secret}`, 303);
+  });
+
   if (!payments.testCards) return;
   await app.register(formBody);
   app.post('/checkout/:secret', route, async (request, reply) => {
@@ -69,9 +87,7 @@ export async function checkoutRoutes(app, { database, config: { payments } }) {
       if (typeof card !== 'string' || card.replace(/[\s-]/g, '') !== TEST_CARD) {
         return sendPage(request, reply, { ...viewOf(renewal), declined: true });
       }
-      const { id: renewalId, amountMinor, currency } = renewal;
-      const event = { type: 'payment.succeeded', data: { renewalId, amountMinor, currency } };
-      await receivePayment(database, event, request.log);
+      await database.write((trx) => payByTestCard(trx, renewal));
     }
     return reply.redirect(`/checkout/${renewal.secret}`, 303);
   });

@@ -1,16 +1,13 @@
-import { renewedBalance } from '../../domain/membership.js';
-import { clubToday, findClub } from '../clubs/clubs.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
-import { lockMember, saveBalance } from '../members/lock.js';
+import { newId } from '../ids.js';
+import { lockWithMember } from '../members/lock.js';
+import { recordSale } from '../sales/sales.js';
 import { timestamp } from '../time.js';
-import { admit, greetingFor, readArrival } from '../visits/arrival.js';
+import { updateRenewal } from './pending-link.js';
 import { renewalStatus } from './renewals.js';
 
 const selectRenewal = (trx, id) =>
   trx.selectFrom('renewals').selectAll().where('id', '=', id).executeTakeFirst();
-
-const updateRenewal = (trx, { id }, changes) =>
-  trx.updateTable('renewals').set(changes).where('id', '=', id).execute();
 
 const recordPayment = (trx, renewal, paymentId, outcome) =>
   trx
@@ -18,14 +15,17 @@ const recordPayment = (trx, renewal, paymentId, outcome) =>
     .values({ renewalId: renewal.id, paymentId, outcome, receivedAt: timestamp() })
     .execute();
 
-/** Only two different payment ids prove that there were two payments. */
-async function isRepeat(trx, renewal, paymentId) {
+async function paymentIdsOf(trx, renewal) {
   const payments = await trx
     .selectFrom('payments')
     .select('paymentId')
     .where('renewalId', '=', renewal.id)
     .execute();
-  const known = payments.map((payment) => payment.paymentId);
+  return payments.map((payment) => payment.paymentId);
+}
+
+/** Only two different payment ids prove that there were two payments. */
+async function isRepeat(trx, renewal, known, paymentId) {
   if (known.length === 0) return false;
   if (paymentId === '' || known.includes(paymentId)) return true;
   if (!known.includes('')) return false;
@@ -38,46 +38,41 @@ async function isRepeat(trx, renewal, paymentId) {
   return true;
 }
 
-async function credit(trx, renewal, member) {
-  const club = await findClub(trx, renewal.clubId);
-  const today = clubToday(club);
-  const paidAt = timestamp();
-  const renewed = { ...member, ...renewedBalance(member, renewal, today), updatedAt: paidAt };
-  const status = renewalStatus(renewal);
-  if (status !== 'pending') {
-    // The money is theirs all the same, but nothing says that they are still at the club.
-    await saveBalance(trx, renewed);
-    return updateRenewal(trx, renewal, { status, paidAt });
-  }
-  const arrival = await readArrival(trx, club, renewed, today);
-  const greeting = await greetingFor(trx, arrival);
-  await admit(trx, arrival, greeting, 'renewal');
-  const answer = JSON.stringify(greeting);
-  return updateRenewal(trx, renewal, { status: 'paid', paidAt, visitId: greeting.visitId, answer });
+async function credit(trx, renewal, member, paymentId) {
+  await recordPayment(trx, renewal, paymentId, 'credited');
+  // Money for an ended link is the member's all the same, but they may have left the club by now.
+  const checkIn = renewalStatus(renewal) === 'pending';
+  await recordSale(trx, member, { ...renewal, id: newId(), method: 'online', checkIn });
 }
 
 /** Resolves to the reason why this payment must be refunded, if it must. */
-async function applyEvent(trx, { type, data: { renewalId, amountMinor, currency, paymentId } }) {
-  const terms = orNotFound(await selectRenewal(trx, renewalId));
-  if (amountMinor !== terms.amountMinor || currency.toUpperCase() !== terms.currency) {
+async function applyEvent(trx, { type, data }) {
+  const terms = orNotFound(await selectRenewal(trx, data.renewalId));
+  if (data.amountMinor !== terms.amountMinor || data.currency.toUpperCase() !== terms.currency) {
     throw new HttpError('amount_mismatch');
   }
-  const member = await lockMember(trx, terms.clubId, terms.memberId);
-  // Read again: a copy of this event may have held the lock first.
-  const renewal = await selectRenewal(trx, renewalId);
+  const { member, row: renewal } = await lockWithMember(trx, 'renewals', terms.clubId, terms.id);
 
   if (type === 'payment.failed') {
     if (renewalStatus(renewal) === 'pending')
-      await updateRenewal(trx, renewal, { status: 'failed' });
+      await updateRenewal(trx, renewal.id, { status: 'failed' });
     return null;
   }
-  if (await isRepeat(trx, renewal, paymentId ?? '')) return null;
+  const paymentId = data.paymentId ?? '';
+  const known = await paymentIdsOf(trx, renewal);
+  if (await isRepeat(trx, renewal, known, paymentId)) return null;
 
-  const refund = renewal.paidAt ? 'second payment' : member.deletedAt && 'member deleted';
-  await recordPayment(trx, renewal, paymentId ?? '', refund ? 'refund_due' : 'credited');
-  if (!refund) await credit(trx, renewal, member);
-  else if (!renewal.paidAt) await updateRenewal(trx, renewal, { paidAt: timestamp() });
+  const refund = known.length > 0 ? 'second payment' : member.deletedAt && 'member deleted';
+  if (refund) await recordPayment(trx, renewal, paymentId, 'refund_due');
+  else await credit(trx, renewal, member, paymentId);
+  if (!renewal.paidAt) await updateRenewal(trx, renewal.id, { paidAt: timestamp() });
   return refund;
+}
+
+/** No money has moved before a test card is taken, so it is taken only while the link is pending. */
+export async function payByTestCard(trx, { clubId, id }) {
+  const { member, row: renewal } = await lockWithMember(trx, 'renewals', clubId, id);
+  if (renewalStatus(renewal) === 'pending') await credit(trx, renewal, member, '');
 }
 
 /** Applies a verified payment event exactly once, however often and wherever it arrives. */

@@ -39,11 +39,15 @@ export async function renewalRoutes(app, { database }) {
       params: byId,
       response: responses(
         {
-          200: record({
-            id: text,
-            status: oneOf('pending', 'paid', 'failed', 'expired'),
-            welcome: orNull(checkInAnswer),
-          }),
+          200: object(
+            {
+              id: text,
+              status: oneOf('pending', 'paid', 'failed', 'expired'),
+              welcome: orNull(checkInAnswer),
+              credited: { type: 'boolean' },
+            },
+            ['id', 'status', 'welcome'],
+          ),
         },
         'not_found',
       ),

@@ -10,7 +10,7 @@ const SEED = 20270106;
 
 const spoiled = (flaw) => fc.tuple(fc.string(), fc.string()).map((ends) => ends.join(flaw));
 
-// JSON source that no field accepts, and each kind of it at least once.
+// JSON source that no field accepts, `true` for a flag aside, and each kind of it at least once.
 const NEVER_VALID = [
   ...['true', '[]', '[1]', '-1', '1.5', '1e999', '9007199254740993', '2147483648'],
   ...['a\0b', '\ud800', 'x\udfff', 'x'.repeat(5000)].map((text) => JSON.stringify(text)),
@@ -34,6 +34,8 @@ const IMPOSSIBLE = {
   ],
   at: ['2027-02-30T10:00:00Z', '2027-01-06T25:00:00Z', '2026-12-31T23:59:60Z', '2027-01-06', ''],
   visitsRemaining: ['5', null, ''],
+  checkIn: ['true', 1, null],
+  method: ['online', 'Cash'],
 };
 
 function fieldsOf(body, prefix = '') {
@@ -73,7 +75,10 @@ harmlessTest('a bad value in any field of any route is a 400 that names it', asy
         assert.deepEqual([reply.status, Object.keys(reply.body.fields ?? {})], [400, [field]]);
       };
       const impossible = (IMPOSSIBLE[field.split('.').pop()] ?? []).map((it) => JSON.stringify(it));
-      const examples = [...NEVER_VALID, ...impossible].map((source) => [source]);
+      const isItsOwnValue = (source) => source === JSON.stringify(route.body[field]);
+      const examples = [...NEVER_VALID, ...impossible]
+        .filter((source) => !isItsOwnValue(source))
+        .map((source) => [source]);
       const runs = { seed: SEED, examples, numRuns: examples.length + 8 };
       await fc.assert(fc.asyncProperty(neverValid, isRefused), runs);
     }
@@ -102,7 +107,7 @@ harmlessTest('a bad id or query is a 400 or a 404', async ({ club, routes, renew
     const MORE = { limit: ['0', '201', '1.5', '1e2', '9'.repeat(400)], cursor: ['junk', 'AAAA'] };
     for (const field of Object.keys(query)) {
       for (const bad of [...BAD, `1&${field}=2`, ...(MORE[field] ?? [])]) {
-        const reply = await club.get(`${pathWith()}?${field}=${bad}`);
+        const reply = await club.send(method, `${pathWith()}?${field}=${bad}`);
         assert.deepEqual(Object.keys(expectError(reply, 400, 'invalid_input').fields), [field]);
       }
     }

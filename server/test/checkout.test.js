@@ -51,6 +51,26 @@ pageTest('an expired link takes no card, but shows a late payment', TEST_CARDS, 
   assert.match(await page(), /Payment received[^]*Sign in at the kiosk/);
 });
 
+pageTest('of two links on open pages, only the newer takes a card', TEST_CARDS, async (world) => {
+  const { server, club, clock, member, payWith } = world;
+  clock.pass(10.5 * MINUTE);
+  const second = await club.startRenewal(member);
+  await Promise.all([
+    payWith('4242424242424242'),
+    server.post(second.checkoutUrl, 'cardNumber=4242424242424242', FORM),
+  ]);
+  assert.deepEqual(await club.account(member), [9, 1]);
+  assert.equal((await club.read('/visits/today')).sales[0].amountMinor, 4500);
+});
+
+pageTest('a paid page stops saying that the member is signed in', TEST_CARDS, async (world) => {
+  await world.payWith('4242424242424242');
+  world.clock.pass(15 * MINUTE);
+  const html = await world.page();
+  assert.match(html, /Payment received[^]*Paid on January 6, 2027 at 9:00.AM/);
+  assert.doesNotMatch(html, /you are signed in/);
+});
+
 const PROCESSOR = {
   PUBLIC_URL: 'https://kiosk.example',
   PAYMENT_URL:
@@ -61,7 +81,8 @@ pageTest("the hand-over fills in the processor's address", { env: PROCESSOR }, a
   const { server, club, renewal, page } = world;
   assert.match(renewal.checkoutUrl, /^https:\/\/kiosk\.example\/checkout\/[\w-]{24}$/);
   const [, href] = /href="([^"]+)">Continue to payment/.exec(await page());
-  const url = new URL(href.replaceAll('&#38;', '&'));
+  const tap = async () => (await server.get(href)).headers.get('location');
+  const url = new URL(await tap());
   assert.equal(url.pathname, `/${club.club.id}`);
   assert.deepEqual(Object.fromEntries(url.searchParams), {
     id: renewal.id,
@@ -69,6 +90,10 @@ pageTest("the hand-over fills in the processor's address", { env: PROCESSOR }, a
     back: renewal.checkoutUrl,
   });
   assert.match(expectStatus(await server.get(`/checkout/${renewal.id}`), 404), /not valid/);
+
+  await club.sell(world.member);
+  assert.equal(await tap(), world.link);
+  assert.match(await page(), /This link has expired[^]*nothing to pay/);
 });
 
 const HOSTILE = '</title><script>alert("x")</script>$&';

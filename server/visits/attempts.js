@@ -1,9 +1,10 @@
 import { slotsFor, statement } from '../db/statement.js';
 import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
-import { lockMember, saveBalance } from '../members/lock.js';
+import { lockMember } from '../members/lock.js';
 import { DAY, timestamp } from '../time.js';
-import { changeHolders, withNames } from './arrival.js';
+import { withNames } from './arrival.js';
+import { releaseVisit } from './spending.js';
 
 const REMEMBERED_FOR = 31 * DAY;
 const FORGOTTEN_PER_COMMIT = 1000;
@@ -76,17 +77,7 @@ export async function withdrawAttempt(trx, clubId, id) {
     .where('withdrawnAt', 'is', null)
     .returning('visitId')
     .executeTakeFirst();
-  if (!attempt?.visitId || member.deletedAt) return;
-
-  const [visit] = await changeHolders(trx, { id: attempt.visitId, change: -1 });
-  // Signing out proves that the member was there.
-  if (visit.holders > 0 || visit.status === 'closed') return;
-  await trx.deleteFrom('visits').where('id', '=', attempt.visitId).execute();
-  await saveBalance(trx, {
-    ...member,
-    visitsRemaining: member.visitsRemaining + 1,
-    updatedAt: now,
-  });
+  if (attempt?.visitId && !member.deletedAt) await releaseVisit(trx, member, attempt.visitId);
 }
 
 export async function forgetOldAttempts(database, signal) {

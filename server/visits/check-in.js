@@ -1,8 +1,8 @@
 import { checkInOutcome } from '../../domain/membership.js';
-import { clubToday } from '../clubs/clubs.js';
 import { lockMemberByPhone } from '../members/lock.js';
-import { admit, answerFor, changeHolders, greetingFor, readArrival, withNames } from './arrival.js';
+import { answerFor, greetingFor, readArrival, withNames } from './arrival.js';
 import { rememberAttempt } from './attempts.js';
+import { holdVisit, recordVisit } from './spending.js';
 
 async function decide(trx, arrival) {
   const { member, today, visitId } = arrival;
@@ -16,7 +16,7 @@ async function decide(trx, arrival) {
 /** Decides under the member's lock, claims the attempt's id, and only then changes anything. */
 export async function checkIn(trx, club, { phoneE164, attemptId }) {
   const member = await lockMemberByPhone(trx, club.id, phoneE164);
-  const arrival = member ? await readArrival(trx, club, member, clubToday(club)) : {};
+  const arrival = member ? await readArrival(trx, club, member) : {};
   const answer = await decide(trx, arrival);
 
   if (attemptId) {
@@ -31,7 +31,14 @@ export async function checkIn(trx, club, { phoneE164, attemptId }) {
     if (firstAnswer) return firstAnswer;
   }
 
-  if (answer.outcome === 'ok') await admit(trx, arrival, answer, 'kiosk');
-  else if (arrival.visitId) await changeHolders(trx, { id: arrival.visitId, change: 1 });
+  if (answer.outcome === 'ok') {
+    await recordVisit(trx, member, {
+      id: answer.visitId,
+      localDate: arrival.today,
+      source: 'kiosk',
+    });
+  } else if (arrival.visitId) {
+    await holdVisit(trx, arrival.visitId);
+  }
   return withNames(answer, member);
 }

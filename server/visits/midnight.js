@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { clubDate } from '../../domain/calendar.js';
+import { clubDate, shiftDate } from '../../domain/calendar.js';
 
 const CLUBS_PER_COMMIT = 2500;
 
@@ -11,6 +11,18 @@ export const OPEN = sql.lit('open');
  */
 export const statusOn = ({ status, localDate }, today) =>
   status === 'open' && localDate < today ? 'autoClosed' : status;
+
+export const withStatusOn = (visit, today) => ({ ...visit, status: statusOn(visit, today) });
+
+/**
+ * The dates that today's visits can have. The club's date goes back when the server's clock steps
+ * back across midnight, or the club moves to a zone further west. A visit made just before that is
+ * dated tomorrow, and it must still count, or its member would leave the list and be charged again.
+ */
+export const datesOfToday = (today) => [today, shiftDate(today, 1)];
+
+/** The first and last date of the visits that belong to `date`. */
+export const datesOfDay = (date, today) => (date === today ? datesOfToday(today) : [date, date]);
 
 export const closeEarlierDays = (trx, clubIds, today) =>
   trx
@@ -35,13 +47,16 @@ async function sweepZone(database, timeZone, today) {
         .where('id', '>', after)
         .orderBy('id')
         .limit(CLUBS_PER_COMMIT);
-      await closeEarlierDays(trx, clubs, today);
+      await closeEarlierDays(trx, clubs, shiftDate(today, -1));
       return (await clubs.execute()).at(-1)?.id;
     });
   }
 }
 
-/** Gives a function that stores `autoClosed` in each zone whose date has changed since it last ran. */
+/**
+ * Gives a function that stores `autoClosed` in each zone whose date has changed since it last ran.
+ * It leaves yesterday's visits for a day, so that a clock that steps back finds them still open.
+ */
 export function midnightSweeper(database) {
   const sweptOn = new Map();
   return async function sweepMidnight() {

@@ -1,29 +1,22 @@
-import {
-  byId,
-  formatted,
-  object,
-  orNull,
-  phoneField,
-  storedPhone,
-  uuidField,
-} from '../http/fields.js';
+import { byId, dateField, formatted, object, orNull, uuidField } from '../http/fields.js';
 import { invalidInput } from '../http/http-error.js';
 import {
-  checkInAnswer,
   count,
   date,
+  fieldsOf,
   instant,
   listOf,
+  memberRecord,
   noContent,
   record,
   responses,
+  saleRecord,
   text,
   visitRecord,
 } from '../http/records.js';
 import { digest } from '../ids.js';
-import { withdrawAttempt } from './attempts.js';
-import { checkIn } from './check-in.js';
-import { closeVisit, roster, todaysVisits } from './visits.js';
+import { addStaffVisit, undoVisit } from './staff-visits.js';
+import { closeVisit, clubDay, roster } from './visits.js';
 
 const atField = formatted('date-time', 'an ISO 8601 time, such as 2027-01-06T15:04:05Z');
 
@@ -34,30 +27,6 @@ function readTime(at) {
 }
 
 export async function visitRoutes(app, { database }) {
-  app.post('/kiosk/checkin', {
-    schema: {
-      summary: 'Check a member in',
-      body: object({ phoneE164: phoneField, attemptId: uuidField }, ['phoneE164']),
-      response: responses({ 200: checkInAnswer }, 'attempt_mismatch', 'attempt_withdrawn'),
-    },
-    async handler({ caller: { club }, body }) {
-      const phoneE164 = storedPhone(body.phoneE164, club.region);
-      return database.write((trx) => checkIn(trx, club, { phoneE164, attemptId: body.attemptId }));
-    },
-  });
-
-  app.delete('/kiosk/checkin/:attemptId', {
-    schema: {
-      summary: 'Withdraw a check-in whose answer the member never saw',
-      params: object({ attemptId: uuidField }, ['attemptId']),
-      response: responses({ 204: noContent }),
-    },
-    async handler({ caller, params }, reply) {
-      await database.write((trx) => withdrawAttempt(trx, caller.club.id, params.attemptId));
-      reply.code(204);
-    },
-  });
-
   app.get('/visits/open', {
     schema: {
       summary: 'List who is checked in',
@@ -82,7 +51,8 @@ export async function visitRoutes(app, { database }) {
 
   app.get('/visits/today', {
     schema: {
-      summary: "List today's visits, newest first",
+      summary: "List a day's visits, newest first, and its takings",
+      querystring: object({ date: dateField }),
       description: 'The names are null for a member who has since been deleted.',
       response: responses({
         200: record({
@@ -92,10 +62,43 @@ export async function visitRoutes(app, { database }) {
           visits: listOf(
             record({ ...visitRecord.properties, firstName: orNull(text), lastName: orNull(text) }),
           ),
+          sales: listOf(
+            record({ ...fieldsOf(saleRecord, 'method', 'currency'), count, amountMinor: count }),
+          ),
         }),
       }),
     },
-    handler: ({ caller }) => todaysVisits(database.db, caller.club),
+    handler: ({ caller, query }) => clubDay(database.db, caller.club, query.date),
+  });
+
+  app.post('/members/:id/visits', {
+    schema: {
+      summary: 'Record a visit for a member, today or on an earlier day',
+      params: byId,
+      body: object({ id: uuidField, date: dateField }, ['id']),
+      response: responses(
+        { 201: record({ visit: visitRecord, member: memberRecord }) },
+        'not_found',
+        'needs_renewal',
+        'id_reused',
+      ),
+    },
+    async handler({ caller, params, body }, reply) {
+      reply.code(201);
+      return database.write((trx) => addStaffVisit(trx, caller.club.id, params.id, body));
+    },
+  });
+
+  app.delete('/visits/:id', {
+    schema: {
+      summary: 'Undo a visit, and give it back',
+      params: byId,
+      response: responses({ 204: noContent }, 'not_found'),
+    },
+    async handler({ caller, params }, reply) {
+      await database.write((trx) => undoVisit(trx, caller.club.id, params.id));
+      reply.code(204);
+    },
   });
 
   app.post('/visits/:id/close', {

@@ -1,10 +1,11 @@
 import { clubDate, dayEndsAt } from '../../domain/calendar.js';
 import { initialOf, sortRoster } from '../../domain/names.js';
-import { clubToday } from '../clubs/clubs.js';
 import { locking, statement } from '../db/statement.js';
 import { orNotFound } from '../http/http-error.js';
 import { readPage } from '../http/paging.js';
-import { OPEN, statusOn } from './midnight.js';
+import { takingsOn } from '../sales/sales.js';
+import { clubToday } from '../time.js';
+import { datesOfDay, datesOfToday, OPEN, statusOn, withStatusOn } from './midnight.js';
 
 const NEWEST_FIRST = { columns: ['localDate'], direction: 'desc' };
 
@@ -14,7 +15,8 @@ const visitsOfDay = (db, $) =>
     .innerJoin('members', 'members.id', 'visits.memberId')
     .select(['members.firstName', 'members.lastName'])
     .where('visits.clubId', '=', $.clubId)
-    .where('visits.localDate', '=', $.date);
+    .where('visits.localDate', '>=', $.first)
+    .where('visits.localDate', '<=', $.last);
 
 const selectOpen = statement((db, $) =>
   visitsOfDay(db, $)
@@ -34,7 +36,8 @@ const selectDay = statement((db, $) =>
 export async function roster(db, club) {
   const now = Date.now();
   const date = clubDate(now, club.timeZone);
-  const rows = await selectOpen(db, { clubId: club.id, date });
+  const [first, last] = datesOfToday(date);
+  const rows = await selectOpen(db, { clubId: club.id, first, last });
   const visits = rows.map(({ id, firstName, lastName }) => ({
     id,
     firstName,
@@ -48,21 +51,36 @@ export async function roster(db, club) {
 }
 
 /** Both counts come from the one list, so they cannot disagree with it. */
-export async function todaysVisits(db, club) {
-  const date = clubToday(club);
-  const visits = await selectDay(db, { clubId: club.id, date });
+export async function clubDay(db, club, date = clubToday(club)) {
+  const today = clubToday(club);
+  const [first, last] = datesOfDay(date, today);
+  const rows = await selectDay(db, { clubId: club.id, first, last });
+  const visits = rows.map((visit) => withStatusOn(visit, today));
   const openCount = visits.filter(({ status }) => status === 'open').length;
-  return { date, count: visits.length, openCount, visits };
+  return {
+    date,
+    count: visits.length,
+    openCount,
+    visits,
+    sales: await takingsOn(db, club.id, date),
+  };
 }
 
-export async function visitHistory(db, club, memberId, page) {
+/** A page of a member's visits. With `beforeHistory`, only those from before histories were kept. */
+export async function memberVisits(db, club, memberId, { beforeHistory, ...page }) {
   const today = clubToday(club);
-  const query = db.selectFrom('visits').selectAll().where('memberId', '=', memberId);
+  const recorded = db
+    .selectFrom('entries')
+    .select('visitId')
+    .where('memberId', '=', memberId)
+    .where('kind', '=', 'visit');
+  const query = db
+    .selectFrom('visits')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .$if(beforeHistory === 'true', (visits) => visits.where('id', 'not in', recorded));
   const { rows, nextCursor } = await readPage(query, NEWEST_FIRST, page);
-  return {
-    visits: rows.map((visit) => ({ ...visit, status: statusOn(visit, today) })),
-    nextCursor,
-  };
+  return { visits: rows.map((visit) => withStatusOn(visit, today)), nextCursor };
 }
 
 const lockVisit = statement((db, $) =>

@@ -25,6 +25,3 @@ export const memberTexts = (member, region) => ({
   expiresOn: member?.expiresOn ?? '',
   weeklyGoal: String(member?.weeklyGoal ?? ''),
 });
-
-/** What a check-in or a renewal can change while a member's form is open. */
-export const balanceOf = ({ visitsRemaining, expiresOn }) => ({ visitsRemaining, expiresOn });

@@ -103,10 +103,27 @@ export function deviceOf(server, session) {
       expectStatus(await api.delete(`/kiosk/checkin/${attemptId}`), 204),
     startRenewal: async ({ id }) =>
       expectStatus(await api.post('/renewals', { memberId: id }), 200),
-    history: async ({ id }) => (await read(`/members/${id}/visits?limit=200`)).visits,
+    addVisit: async (member, fields) =>
+      expectStatus(
+        await api.post(`/members/${member.id}/visits`, { id: randomUUID(), ...fields }),
+        201,
+      ),
+    sell: async (member, fields) =>
+      expectStatus(
+        await api.post(`/members/${member.id}/sales`, {
+          id: randomUUID(),
+          method: 'cash',
+          ...fields,
+        }),
+        201,
+      ),
+    remove: async (path) => expectStatus(await api.delete(path), 204),
+    edit: async ({ id }, fields) => expectStatus(await api.put(`/members/${id}`, fields), 200),
+    visitsOf: async ({ id }) => (await read(`/members/${id}/visits?limit=200`)).visits,
+    history: async ({ id }) => (await read(`/members/${id}/history?limit=200`)).entries,
     /** `[balance, number of visits]` */
     async account({ id }) {
-      return [(await read(`/members/${id}`)).visitsRemaining, (await this.history({ id })).length];
+      return [(await read(`/members/${id}`)).visitsRemaining, (await this.visitsOf({ id })).length];
     },
   };
 }

@@ -22,6 +22,8 @@ export async function everyRoute(t, store) {
   const { visitId } = await club.checkIn(member, attemptId);
   const renewal = await club.startRenewal(member);
 
+  const { sale } = await club.sell(await club.addMember({ firstName: 'Private' }));
+
   const { id, phoneE164 } = member;
   const { refreshToken } = club;
   const person = { firstName: 'Bea', lastName: 'Torres', phoneE164: newNumber(), weeklyGoal: 2 };
@@ -44,16 +46,36 @@ export async function everyRoute(t, store) {
     'GET /members': { query: { search: 'Private', limit: 5, cursor: '' } },
     'POST /members': { body: { id, ...person, ...balance } },
     'GET /members/:id': { id },
-    'GET /members/:id/visits': { id, query: { limit: 5, cursor: '' } },
+    'GET /members/:id/visits': { id, query: { limit: 5, cursor: '', beforeHistory: true } },
+    'GET /members/:id/history': { id, query: { limit: 5, cursor: '' } },
+    'POST /members/:id/visits': { id, body: { id: randomUUID(), date: '2027-01-05' } },
+    'POST /members/:id/sales': {
+      id,
+      body: {
+        id: randomUUID(),
+        method: 'cash',
+        visits: 1,
+        validityDays: 1,
+        amountMinor: 1,
+        checkIn: true,
+      },
+    },
+    'DELETE /sales/:id': { id: sale.id, query: { withVisit: true } },
+    'DELETE /visits/:id': { id: visitId },
     'PUT /members/:id': {
       id,
-      body: { ...person, ...balance, expected: { ...balance, expiresOn: null } },
+      body: {
+        ...person,
+        ...balance,
+        expected: { ...balance, expiresOn: null },
+        changeId: randomUUID(),
+      },
     },
     'DELETE /members/:id': { id },
     'POST /kiosk/checkin': { body: { phoneE164, attemptId } },
     'DELETE /kiosk/checkin/:attemptId': { id: attemptId },
     'GET /visits/open': {},
-    'GET /visits/today': {},
+    'GET /visits/today': { query: { date: '2027-01-06' } },
     'POST /visits/:id/close': { id: visitId, body: { at: new Date().toISOString() } },
     'POST /renewals': { body: { memberId: id } },
     'GET /renewals/:id': { id: renewal.id },

@@ -40,6 +40,8 @@ async function auditStory(club, told) {
   const paid = told.renewalId && (await club.read(`/renewals/${told.renewalId}`)).status === 'paid';
   const given = told.kind === 'payment' ? (paid ? PACKAGE.visits : 0) : START_BALANCE;
   assert.equal(balance, given - visits, `balance against history: ${JSON.stringify(told)}`);
+  const changes = (await club.history(told)).reduce((sum, { change }) => sum + change, 0);
+  assert.equal(changes, balance, `entries against balance: ${JSON.stringify(told)}`);
   if (told.visits !== undefined) assert.equal(visits, told.visits, JSON.stringify(told));
 }
 

@@ -19,9 +19,12 @@ export function runCommand(args, env) {
 }
 
 /** Starts `club-kiosk` as a host would, and resolves when it has printed its address. */
-export async function spawnServer(env, [program, ...args] = [process.execPath, CLI]) {
+export async function spawnServer(env, [program, ...args] = [process.execPath, CLI], options) {
   const defaults = { PORT: '0', RATE_LIMIT: '100000000', PAYMENT_WEBHOOK_SECRET: WEBHOOK_SECRET };
-  const child = spawn(program, args, { env: { PATH: process.env.PATH, ...defaults, ...env } });
+  const child = spawn(program, args, {
+    env: { PATH: process.env.PATH, ...defaults, ...env },
+    ...options,
+  });
   running.add(child);
   let output = '';
   const ended = once(child, 'close').finally(() => running.delete(child));

@@ -1,0 +1,73 @@
+// The only code that writes a member's visits and expiry, and the only code that writes history.
+import { needsRenewal } from '../../domain/membership.js';
+import { slotsFor, statement } from '../db/statement.js';
+import { endPendingLink } from '../renewals/pending-link.js';
+import { clubToday, timestamp } from '../time.js';
+
+/** The columns that a new member's row is inserted with. Their `opening` entry then fills them. */
+export const BEFORE_OPENING = { visitsRemaining: 0, expiresOn: null, entryCount: 0 };
+
+const NO_DETAILS = { visitId: null, visitDate: null, saleId: null };
+const ENTRY_COLUMNS = [
+  'memberId',
+  'serial',
+  'clubId',
+  'at',
+  'kind',
+  'by',
+  'change',
+  'visitsLeft',
+  'expiresOn',
+  ...Object.keys(NO_DETAILS),
+];
+
+const insertEntry = statement((db, $) =>
+  db.insertInto('entries').values(slotsFor($, ENTRY_COLUMNS)),
+);
+
+const updateMember = statement((db, $) =>
+  db
+    .updateTable('members')
+    .set({
+      visitsRemaining: $.visitsLeft,
+      expiresOn: $.expiresOn,
+      entryCount: $.serial,
+      updatedAt: $.at,
+    })
+    .where('id', '=', $.memberId),
+);
+
+/**
+ * Adds `change` to the visits of a member whose row this transaction has locked, sets `expiresOn`
+ * if it is given, and writes the entry. The other fields say why: `kind`, `by`, and `visitId` with
+ * `visitDate`, or `saleId`. It resolves to the member as they are afterwards.
+ */
+export async function changeBalance(trx, member, { change, expiresOn = member.expiresOn, ...why }) {
+  const after = {
+    ...member,
+    visitsRemaining: member.visitsRemaining + change,
+    expiresOn,
+    entryCount: member.entryCount + 1,
+    updatedAt: timestamp(),
+  };
+  const entry = {
+    ...NO_DETAILS,
+    ...why,
+    memberId: member.id,
+    serial: after.entryCount,
+    clubId: member.clubId,
+    at: after.updatedAt,
+    change,
+    visitsLeft: after.visitsRemaining,
+    expiresOn,
+  };
+  await updateMember(trx, entry);
+  await insertEntry(trx, entry);
+
+  // However the need for renewal ended, the member's link must not take their money any more.
+  const today = clubToday(member);
+  if (needsRenewal(member, today) && !needsRenewal(after, today)) {
+    await endPendingLink(trx, member.id, { status: 'expired', credited: 1 });
+  }
+  return after;
+}

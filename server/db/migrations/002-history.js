@@ -1,0 +1,108 @@
+import { sql } from 'kysely';
+import { clubDate } from '../../../domain/calendar.js';
+import { newId } from '../../ids.js';
+import { timestamp } from '../../time.js';
+
+/** SQLite cannot change a check, so the table is made anew to allow the source `staff`. */
+const rebuildVisits = (text) => [
+  sql`create table visits_2 (
+    "id" ${text} not null primary key,
+    "clubId" ${text} not null,
+    "memberId" ${text} not null references members ("id"),
+    "localDate" ${text} not null,
+    "signedInAt" ${text} not null,
+    "signedOutAt" ${text},
+    "source" ${text} not null check ("source" in ('kiosk', 'renewal', 'staff')),
+    "status" ${text} not null check ("status" in ('open', 'closed', 'autoClosed')),
+    "holders" integer not null check ("holders" >= 0)
+  )`,
+  sql`insert into visits_2 select * from visits`,
+  sql`drop table visits`,
+  sql`alter table visits_2 rename to visits`,
+  sql`create unique index visits_one_a_day on visits ("memberId", "localDate")`,
+  sql`create index visits_by_day on visits ("clubId", "localDate")`,
+  sql`create index visits_still_open on visits ("clubId", "localDate") where "status" = 'open'`,
+];
+
+const addHistory = (text) => [
+  // "serial" numbers a member's entries from 1, so their order does not depend on the clock.
+  // "visitDate" outlives the visit, whose row is deleted when it is undone.
+  sql`create table entries (
+    "memberId" ${text} not null references members ("id"),
+    "serial" integer not null,
+    "clubId" ${text} not null,
+    "at" ${text} not null,
+    "kind" ${text} not null check ("kind" in ('opening', 'visit', 'sale', 'edit', 'undo')),
+    "by" ${text} not null check ("by" in ('kiosk', 'staff', 'payment', 'import')),
+    "change" integer not null,
+    "visitsLeft" integer not null,
+    "expiresOn" ${text},
+    "visitId" ${text},
+    "visitDate" ${text},
+    "saleId" ${text},
+    primary key ("memberId", "serial")
+  )`,
+  sql`create index undos_by_visit on entries ("visitId") where "kind" = 'undo'`,
+  sql`alter table members add column "entryCount" integer not null default 0`,
+  sql`update members set "entryCount" = 1`,
+  sql`insert into entries
+      ("memberId", "serial", "clubId", "at", "kind", "by", "change", "visitsLeft", "expiresOn")
+    select "id", 1, "clubId", ${timestamp()}, 'opening', 'staff', "visitsRemaining",
+      "visitsRemaining", "expiresOn" from members`,
+
+  // "visitId" is the visit that the sale made, if it made one.
+  sql`create table sales (
+    "id" ${text} not null primary key,
+    "clubId" ${text} not null,
+    "memberId" ${text} not null references members ("id"),
+    "at" ${text} not null,
+    "localDate" ${text} not null,
+    "method" ${text} not null check ("method" in ('cash', 'card', 'transfer', 'other', 'online')),
+    "visits" integer not null check ("visits" > 0),
+    "validityDays" integer not null check ("validityDays" > 0),
+    "amountMinor" integer not null check ("amountMinor" >= 0),
+    "currency" ${text} not null,
+    "visitId" ${text},
+    "undoneAt" ${text}
+  )`,
+  sql`create index sales_by_day on sales ("clubId", "localDate")`,
+
+  sql`create table receipts (
+    "id" ${text} not null primary key,
+    "clubId" ${text} not null,
+    "memberId" ${text} not null,
+    "action" ${text} not null,
+    "result" ${text}
+  )`,
+];
+
+const allowOnePendingLink = () => [
+  sql`alter table renewals add column "credited" integer not null default 0`,
+  sql`update renewals set "status" = 'expired' where "status" = 'pending' and exists (
+    select 1 from renewals as newer where newer."memberId" = renewals."memberId"
+      and newer."status" = 'pending' and newer."id" > renewals."id"
+  )`,
+  sql`create unique index renewals_one_pending on renewals ("memberId") where "status" = 'pending'`,
+];
+
+/** Links that were paid under format 1 become sales, so that their days show their takings. */
+async function addPaidLinks(trx) {
+  const { rows } = await sql`select r."clubId", r."memberId", r."paidAt" as "at", r."visits",
+      r."validityDays", r."amountMinor", r."currency", clubs."timeZone"
+    from renewals as r
+    join payments on payments."renewalId" = r."id" and payments."outcome" = 'credited'
+    join clubs on clubs."id" = r."clubId"`.execute(trx);
+  for (const { timeZone, ...paid } of rows) {
+    const localDate = clubDate(Date.parse(paid.at), timeZone);
+    await trx
+      .insertInto('sales')
+      .values({ ...paid, id: newId(), localDate, method: 'online' })
+      .execute();
+  }
+}
+
+export async function addHistoryTables(trx, text) {
+  const steps = [rebuildVisits, addHistory, allowOnePendingLink].flatMap((part) => part(text));
+  for (const step of steps) await step.execute(trx);
+  await addPaidLinks(trx);
+}

@@ -1,0 +1,50 @@
+import { LIMITS } from '../../domain/limits.js';
+import { DESK_METHODS } from '../../domain/money.js';
+import { byId, flagField, object, uuidField, wholeNumber } from '../http/fields.js';
+import { memberRecord, noContent, oneOf, record, responses, saleRecord } from '../http/records.js';
+import { sellAtDesk, undoSale } from './sales.js';
+
+const saleFields = object(
+  {
+    id: uuidField,
+    method: { ...oneOf(...DESK_METHODS), description: `one of ${DESK_METHODS.join(', ')}` },
+    visits: wholeNumber(LIMITS.packageVisits),
+    validityDays: wholeNumber(LIMITS.validityDays),
+    amountMinor: wholeNumber(LIMITS.priceMinor),
+    checkIn: { type: 'boolean', description: 'true or false' },
+  },
+  ['id', 'method'],
+);
+
+export async function saleRoutes(app, { database }) {
+  app.post('/members/:id/sales', {
+    schema: {
+      summary: 'Sell a package at the desk',
+      params: byId,
+      body: saleFields,
+      response: responses(
+        { 201: record({ sale: saleRecord, member: memberRecord }) },
+        'not_found',
+        'id_reused',
+      ),
+    },
+    async handler({ caller, params, body }, reply) {
+      reply.code(201);
+      return database.write((trx) => sellAtDesk(trx, caller.club.id, params.id, body));
+    },
+  });
+
+  app.delete('/sales/:id', {
+    schema: {
+      summary: 'Undo a sale',
+      params: byId,
+      querystring: object({ withVisit: flagField }),
+      response: responses({ 204: noContent }, 'not_found', 'visits_spent'),
+    },
+    async handler({ caller, params, query }, reply) {
+      const withVisit = query.withVisit === 'true';
+      await database.write((trx) => undoSale(trx, caller.club.id, params.id, { withVisit }));
+      reply.code(204);
+    },
+  });
+}
