@@ -51,7 +51,15 @@ export function newStandIn() {
       goal: weeklyGoalOf(member, club),
     };
     const { weekCount, ...progress } = weekProgress(week);
-    const answer = { outcome, firstName, visitsLeft, expiresOn, weekCount, weeklyGoal: week.goal };
+    const answer = {
+      outcome,
+      firstName,
+      visitsLeft,
+      expiresOn,
+      weekCount,
+      weeklyGoal: week.goal,
+      language: null,
+    };
     if (outcome === 'already_today') return answer;
     if (outcome === 'needs_renewal') return { ...answer, memberId: member.id };
     const visit = { visitId, localDate, lastInitial: initialOf(member.lastName) };

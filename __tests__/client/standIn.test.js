@@ -48,7 +48,13 @@ describe.each([
     jumpTo(Date.now() + DAY);
     const { visitId: id, ...greeting } = await club.checkIn(ana);
     const week = { weekCount: 2, weeklyGoal: 2 };
-    const standing = { firstName: 'Ana', visitsLeft: 3, expiresOn: '2027-02-05', ...week };
+    const standing = {
+      firstName: 'Ana',
+      visitsLeft: 3,
+      expiresOn: '2027-02-05',
+      language: null,
+      ...week,
+    };
     expect(greeting).toEqual({
       outcome: 'ok',
       ...standing,

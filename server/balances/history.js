@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { renewedBalance } from '../../domain/membership.js';
+import { statement } from '../db/statement.js';
 import { readPage } from '../http/paging.js';
 import { clubToday } from '../time.js';
 import { statusOn } from '../visits/midnight.js';
@@ -84,3 +85,13 @@ export async function standingExpiry(trx, memberId) {
 /** A club's undo entries. Their indexes are partial, and are used only if the kind is a literal. */
 export const undoEntries = (db, clubId) =>
   db.selectFrom('entries').where('entries.clubId', '=', clubId).where('kind', '=', sql.lit('undo'));
+
+/** The visits of `date` that a kiosk withdrew, newest first. */
+export const takenBackOn = statement((db, $) =>
+  undoEntries(db, $.clubId)
+    .innerJoin('members', 'members.id', 'entries.memberId')
+    .select(['visitId as id', 'at', 'memberId', 'firstName', 'lastName'])
+    .where('visitDate', '=', $.date)
+    .where('by', '=', 'kiosk')
+    .orderBy('at', 'desc'),
+);

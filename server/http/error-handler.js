@@ -4,7 +4,14 @@ import { HttpError, invalidInput } from './http-error.js';
 function fromValidation({ validation, validationContext }) {
   const problems = {};
   for (const { instancePath, params, parentSchema } of validation) {
-    const field = [...instancePath.split('/').slice(1), params.missingProperty].filter(Boolean);
+    // A bad item of a list is reported as the list.
+    const field = [
+      ...instancePath
+        .replace(/\/\d+$/, '')
+        .split('/')
+        .slice(1),
+      params.missingProperty,
+    ].filter(Boolean);
     problems[field.join('.') || validationContext] ??= params.missingProperty
       ? 'is required'
       : `must be ${parentSchema.description ?? 'a JSON object'}`;

@@ -70,7 +70,23 @@ export const dateField = formatted('date', 'a real date, as YYYY-MM-DD');
 export const idField = { ...plainText(200), minLength: 1, description: 'an id' };
 export const byId = object({ id: idField }, ['id']);
 
-export const flagField = { type: 'string', enum: ['true', 'false'], description: 'true or false' };
+export const choiceField = (values) => ({
+  type: 'string',
+  enum: values,
+  description: `one of ${values.join(', ')}`,
+});
+
+/** A yes or no in a query string, where every value is text. */
+export const flagField = choiceField(['true', 'false']);
+
+export const atField = formatted('date-time', 'an ISO 8601 time, such as 2027-01-06T15:04:05Z');
+
+/** A request's `at` in milliseconds, or undefined if it has none. A leap second is refused. */
+export function timeFrom({ at }) {
+  const time = at && Date.parse(at);
+  if (Number.isNaN(time)) throw invalidInput({ at: `must be ${atField.description}` });
+  return time;
+}
 
 export const uuidField = {
   type: 'string',

@@ -110,6 +110,7 @@ export const checkInAnswer = object(
     expiresOn: orNull(date),
     weekCount: count,
     weeklyGoal: count,
+    language: orNull(text),
     memberId: text,
     visitId: text,
     lastInitial: text,

@@ -1,13 +1,13 @@
 import { LIMITS } from '../../domain/limits.js';
 import { DESK_METHODS } from '../../domain/money.js';
-import { byId, flagField, object, uuidField, wholeNumber } from '../http/fields.js';
-import { memberRecord, noContent, oneOf, record, responses, saleRecord } from '../http/records.js';
+import { byId, choiceField, flagField, object, uuidField, wholeNumber } from '../http/fields.js';
+import { memberRecord, noContent, record, responses, saleRecord } from '../http/records.js';
 import { sellAtDesk, undoSale } from './sales.js';
 
 const saleFields = object(
   {
     id: uuidField,
-    method: { ...oneOf(...DESK_METHODS), description: `one of ${DESK_METHODS.join(', ')}` },
+    method: choiceField(DESK_METHODS),
     visits: wholeNumber(LIMITS.packageVisits),
     validityDays: wholeNumber(LIMITS.validityDays),
     amountMinor: wholeNumber(LIMITS.priceMinor),

@@ -10,7 +10,7 @@ const SEED = 20270106;
 
 const spoiled = (flaw) => fc.tuple(fc.string(), fc.string()).map((ends) => ends.join(flaw));
 
-// JSON source that no field accepts, `true` for a flag aside, and each kind of it at least once.
+// JSON source that no field accepts, `true` for a flag and `[]` for a list aside, and each kind of it at least once.
 const NEVER_VALID = [
   ...['true', '[]', '[1]', '-1', '1.5', '1e999', '9007199254740993', '2147483648'],
   ...['a\0b', '\ud800', 'x\udfff', 'x'.repeat(5000)].map((text) => JSON.stringify(text)),
@@ -18,7 +18,7 @@ const NEVER_VALID = [
 ];
 const neverValid = fc.oneof(
   fc
-    .oneof(spoiled('\0'), spoiled('\ud83d'), fc.array(fc.jsonValue()))
+    .oneof(spoiled('\0'), spoiled('\ud83d'), fc.array(fc.jsonValue(), { minLength: 1 }))
     .map((it) => JSON.stringify(it)),
   fc.bigInt({ min: 2n ** 31n, max: 10n ** 40n }).map(String),
 );

@@ -45,6 +45,7 @@ renewalTest('twenty copies of a payment at once credit once and sign in', async 
       expiresOn: '2027-02-05',
       weekCount: 1,
       weeklyGoal: 3,
+      language: null,
       visitId: visit.id,
       localDate: '2027-01-06',
       weekDates: ['2027-01-06'],

@@ -117,15 +117,18 @@ clubTest(
 );
 
 clubTest(
-  "a tap from 23:58 that arrives at 08:05 leaves today's visit open",
+  "a tap from 23:58 that arrives at 08:05 closes that visit, and leaves today's open",
   async ({ club, at }) => {
     const member = await arrive(club);
     await at('2027-01-07T08:00-06:00');
     const today = await club.checkIn(member);
     await at('2027-01-07T08:05-06:00');
-    assert.equal(await close(club, member, { at: '2027-01-06T23:58:00-06:00' }), 'autoClosed');
+    for (const body of [undefined, { at: '2027-01-07T00:01:00-06:00' }]) {
+      assert.equal(await close(club, member, body), 'autoClosed');
+    }
+    assert.equal(await close(club, member, { at: '2027-01-06T23:58:00-06:00' }), 'closed');
     assert.deepEqual(await openIds(club), [today.visitId]);
-    assert.equal((await club.visitsOf(member))[1].signedOutAt, null);
+    assert.equal((await club.visitsOf(member))[1].signedOutAt, '2027-01-07T05:58:00.000Z');
   },
 );
 
@@ -152,3 +155,28 @@ clubTest(
     }
   },
 );
+
+const reopen = async (club, { visitId }, body) =>
+  expectStatus(await club.post(`/visits/${visitId}/reopen`, body), 200).status;
+
+clubTest("only today's closed visit opens again", async ({ club, at }) => {
+  const member = await arrive(club);
+  await close(club, member);
+  assert.deepEqual([await reopen(club, member), await reopen(club, member)], ['open', 'open']);
+  assert.deepEqual(
+    [await openIds(club), (await club.visitsOf(member))[0].signedOutAt],
+    [[member.visitId], null],
+  );
+  await close(club, member);
+  await at('2027-01-07T15:00Z');
+  assert.equal(await reopen(club, member), 'closed');
+});
+
+clubTest('late copies of a sign-out and of its undo change nothing', async ({ club }) => {
+  const member = await arrive(club);
+  const wrongTap = { at: WEDNESDAY };
+  await reopen(club, member, wrongTap);
+  assert.equal(await close(club, member, wrongTap), 'open');
+  assert.equal(await close(club, member, { at: '2027-01-06T15:00:05Z' }), 'closed');
+  assert.equal(await reopen(club, member, wrongTap), 'closed');
+});

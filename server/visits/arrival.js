@@ -45,6 +45,7 @@ export const answerFor = (outcome, { member, ...week }) => ({
   expiresOn: member.expiresOn,
   weekCount: weekProgress(week).weekCount,
   weeklyGoal: week.goal,
+  language: member.language,
 });
 
 export const withNames = (answer, member) =>
@@ -67,6 +68,7 @@ export async function greetingFor(trx, { member, today, visitDates, goal, visitI
     visitsLeft: member.visitsRemaining - (isNew ? 1 : 0),
     expiresOn: member.expiresOn,
     weeklyGoal: goal,
+    language: member.language,
     visitId: visitId ?? newId(),
     localDate: today,
     ...progress,

@@ -1,18 +1,44 @@
-import { object, phoneField, storedPhone, uuidField } from '../http/fields.js';
-import { checkInAnswer, noContent, responses } from '../http/records.js';
+import { LIMITS } from '../../domain/limits.js';
+import { LANGUAGES } from '../../locales/translators.js';
+import { choiceField, object, phoneField, storedPhone, uuidField } from '../http/fields.js';
+import { checkInAnswer, listOf, noContent, responses } from '../http/records.js';
 import { withdrawAttempt } from './attempts.js';
 import { checkIn } from './check-in.js';
 
+const checkInFields = object(
+  {
+    phoneE164: phoneField,
+    attemptId: uuidField,
+    withdraws: {
+      ...listOf(uuidField),
+      maxItems: LIMITS.withdrawalsPerCheckIn,
+      description: `a list of up to ${LIMITS.withdrawalsPerCheckIn} attempt ids`,
+    },
+    language: choiceField(LANGUAGES),
+  },
+  ['phoneE164'],
+);
+
 export async function checkInRoutes(app, { database }) {
+  const withdraw = (club, id) =>
+    database.write((trx) => withdrawAttempt(trx, club.id, id.toLowerCase()));
+
   app.post('/kiosk/checkin', {
     schema: {
       summary: 'Check a member in',
-      body: object({ phoneE164: phoneField, attemptId: uuidField }, ['phoneE164']),
+      body: checkInFields,
       response: responses({ 200: checkInAnswer }, 'attempt_mismatch', 'attempt_withdrawn'),
     },
     async handler({ caller: { club }, body }) {
       const phoneE164 = storedPhone(body.phoneE164, club.region);
-      return database.write((trx) => checkIn(trx, club, { phoneE164, attemptId: body.attemptId }));
+      // Each is a write of its own, because transactions that lock several members can deadlock.
+      await Promise.all((body.withdraws ?? []).map((id) => withdraw(club, id)));
+      const attempt = {
+        phoneE164,
+        attemptId: body.attemptId?.toLowerCase(),
+        language: body.language,
+      };
+      return database.write((trx) => checkIn(trx, club, attempt));
     },
   });
 
@@ -23,7 +49,7 @@ export async function checkInRoutes(app, { database }) {
       response: responses({ 204: noContent }),
     },
     async handler({ caller, params }, reply) {
-      await database.write((trx) => withdrawAttempt(trx, caller.club.id, params.attemptId));
+      await withdraw(caller.club, params.attemptId);
       reply.code(204);
     },
   });

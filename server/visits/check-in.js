@@ -14,10 +14,11 @@ async function decide(trx, arrival) {
 }
 
 /** Decides under the member's lock, claims the attempt's id, and only then changes anything. */
-export async function checkIn(trx, club, { phoneE164, attemptId }) {
+export async function checkIn(trx, club, { phoneE164, attemptId, language }) {
   const member = await lockMemberByPhone(trx, club.id, phoneE164);
   const arrival = member ? await readArrival(trx, club, member) : {};
   const answer = await decide(trx, arrival);
+  if (member && language) answer.language = language;
 
   if (attemptId) {
     const firstAnswer = await rememberAttempt(trx, {
@@ -31,6 +32,9 @@ export async function checkIn(trx, club, { phoneE164, attemptId }) {
     if (firstAnswer) return firstAnswer;
   }
 
+  if (member && answer.language !== member.language) {
+    await trx.updateTable('members').set({ language }).where('id', '=', member.id).execute();
+  }
   if (answer.outcome === 'ok') {
     await recordVisit(trx, member, {
       id: answer.visitId,

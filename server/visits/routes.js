@@ -1,5 +1,4 @@
-import { byId, dateField, formatted, object, orNull, uuidField } from '../http/fields.js';
-import { invalidInput } from '../http/http-error.js';
+import { atField, byId, dateField, object, orNull, timeFrom, uuidField } from '../http/fields.js';
 import {
   count,
   date,
@@ -15,16 +14,11 @@ import {
   visitRecord,
 } from '../http/records.js';
 import { digest } from '../ids.js';
+import { closeVisit, reopenVisit } from './sign-out.js';
 import { addStaffVisit, undoVisit } from './staff-visits.js';
-import { closeVisit, clubDay, roster } from './visits.js';
+import { clubDay, roster } from './visits.js';
 
-const atField = formatted('date-time', 'an ISO 8601 time, such as 2027-01-06T15:04:05Z');
-
-function readTime(at) {
-  const time = Date.parse(at);
-  if (Number.isNaN(time)) throw invalidInput({ at: `must be ${atField.description}` });
-  return time;
-}
+const names = { firstName: orNull(text), lastName: orNull(text) };
 
 export async function visitRoutes(app, { database }) {
   app.get('/visits/open', {
@@ -59,9 +53,8 @@ export async function visitRoutes(app, { database }) {
           date,
           count,
           openCount: count,
-          visits: listOf(
-            record({ ...visitRecord.properties, firstName: orNull(text), lastName: orNull(text) }),
-          ),
+          visits: listOf(record({ ...visitRecord.properties, ...names })),
+          takenBack: listOf(record({ id: text, at: instant, memberId: text, ...names })),
           sales: listOf(
             record({ ...fieldsOf(saleRecord, 'method', 'currency'), count, amountMinor: count }),
           ),
@@ -101,19 +94,21 @@ export async function visitRoutes(app, { database }) {
     },
   });
 
-  app.post('/visits/:id/close', {
-    schema: {
-      summary: 'Sign a member out',
-      params: byId,
-      body: object({ at: atField }),
-      response: responses(
-        { 200: record({ id: text, status: visitRecord.properties.status }) },
-        'not_found',
-      ),
-    },
-    async handler({ caller, params, body }) {
-      const tappedAt = body.at && readTime(body.at);
-      return database.write((trx) => closeVisit(trx, caller.club, params.id, tappedAt));
-    },
-  });
+  for (const [action, summary, change] of [
+    ['close', 'Sign a member out', closeVisit],
+    ['reopen', 'Undo a sign-out', reopenVisit],
+  ]) {
+    app.post(`/visits/:id/${action}`, {
+      schema: {
+        summary,
+        params: byId,
+        body: object({ at: atField }),
+        response: responses({ 200: record(fieldsOf(visitRecord, 'id', 'status')) }, 'not_found'),
+      },
+      async handler({ caller, params, body }) {
+        const tappedAt = timeFrom(body);
+        return database.write((trx) => change(trx, caller.club, params.id, tappedAt));
+      },
+    });
+  }
 }

@@ -1,11 +1,11 @@
 import { clubDate, dayEndsAt } from '../../domain/calendar.js';
 import { initialOf, sortRoster } from '../../domain/names.js';
-import { locking, statement } from '../db/statement.js';
-import { orNotFound } from '../http/http-error.js';
+import { takenBackOn } from '../balances/history.js';
+import { statement } from '../db/statement.js';
 import { readPage } from '../http/paging.js';
 import { takingsOn } from '../sales/sales.js';
 import { clubToday } from '../time.js';
-import { datesOfDay, datesOfToday, OPEN, statusOn, withStatusOn } from './midnight.js';
+import { datesOfDay, datesOfToday, OPEN, withStatusOn } from './midnight.js';
 
 const NEWEST_FIRST = { columns: ['localDate'], direction: 'desc' };
 
@@ -57,13 +57,9 @@ export async function clubDay(db, club, date = clubToday(club)) {
   const rows = await selectDay(db, { clubId: club.id, first, last });
   const visits = rows.map((visit) => withStatusOn(visit, today));
   const openCount = visits.filter(({ status }) => status === 'open').length;
-  return {
-    date,
-    count: visits.length,
-    openCount,
-    visits,
-    sales: await takingsOn(db, club.id, date),
-  };
+  const sales = await takingsOn(db, club.id, date);
+  const takenBack = await takenBackOn(db, { clubId: club.id, date });
+  return { date, count: visits.length, openCount, visits, sales, takenBack };
 }
 
 /** A page of a member's visits. With `beforeHistory`, only those from before histories were kept. */
@@ -81,30 +77,6 @@ export async function memberVisits(db, club, memberId, { beforeHistory, ...page 
     .$if(beforeHistory === 'true', (visits) => visits.where('id', 'not in', recorded));
   const { rows, nextCursor } = await readPage(query, NEWEST_FIRST, page);
   return { visits: rows.map((visit) => withStatusOn(visit, today)), nextCursor };
-}
-
-const lockVisit = statement((db, $) =>
-  locking(db, db.selectFrom('visits'))
-    .selectAll()
-    .where('id', '=', $.id)
-    .where('clubId', '=', $.clubId),
-);
-
-const markClosed = statement((db, $) =>
-  db
-    .updateTable('visits')
-    .set({ status: 'closed', signedOutAt: $.signedOutAt })
-    .where('id', '=', $.id),
-);
-
-/** `tappedAt`, in ms, comes from the tablet's clock, so it is kept between the start and now. */
-export async function closeVisit(trx, club, id, tappedAt = Infinity) {
-  const visit = orNotFound((await lockVisit(trx, { id, clubId: club.id }))[0]);
-  const status = statusOn(visit, clubToday(club));
-  if (status !== 'open') return { id, status };
-  const at = Math.max(Date.parse(visit.signedInAt), Math.min(tappedAt, Date.now()));
-  await markClosed(trx, { id, signedOutAt: new Date(at).toISOString() });
-  return { id, status: 'closed' };
 }
 
 export const removeOpenVisit = (trx, memberId, today) =>

@@ -85,6 +85,18 @@ const allowOnePendingLink = () => [
   sql`create unique index renewals_one_pending on renewals ("memberId") where "status" = 'pending'`,
 ];
 
+const addDoorColumns = (text) => [
+  sql`alter table members add column "language" ${text}`,
+  // The time of the last sign-out that was undone, so that a late copy of it closes nothing.
+  sql`alter table visits add column "undoneTapAt" ${text}`,
+  sql`create index undos_by_day on entries ("clubId", "visitDate") where "kind" = 'undo'`,
+  // Attempt ids are now kept in small letters.
+  sql`update attempts set "id" = lower("id") where "id" <> lower("id") and "id" = (
+    select max(twin."id") from attempts as twin
+    where twin."clubId" = attempts."clubId" and twin."id" in (lower(attempts."id"), upper(attempts."id"))
+  )`,
+];
+
 /** Links that were paid under format 1 become sales, so that their days show their takings. */
 async function addPaidLinks(trx) {
   const { rows } = await sql`select r."clubId", r."memberId", r."paidAt" as "at", r."visits",
@@ -102,7 +114,9 @@ async function addPaidLinks(trx) {
 }
 
 export async function addHistoryTables(trx, text) {
-  const steps = [rebuildVisits, addHistory, allowOnePendingLink].flatMap((part) => part(text));
+  const steps = [rebuildVisits, addHistory, allowOnePendingLink, addDoorColumns].flatMap((part) =>
+    part(text),
+  );
   for (const step of steps) await step.execute(trx);
   await addPaidLinks(trx);
 }
