@@ -15,6 +15,7 @@ export const LIMITS = {
   pageSize: { min: 1, max: 200, default: 50 },
   streakWeeks: 52,
   backdatedDays: 30,
+  leftNumbersPerClub: 200,
   withdrawalsPerCheckIn: 20,
   membersPerClub: 50_000,
   bodyBytes: 64 * 1024,

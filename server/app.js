@@ -18,6 +18,7 @@ import { memberRoutes } from './members/routes.js';
 import { checkoutRoutes } from './renewals/checkout-routes.js';
 import { paymentEventRoute } from './renewals/event-route.js';
 import { renewalRoutes } from './renewals/routes.js';
+import { requestRoutes } from './requests/routes.js';
 import { saleRoutes } from './sales/routes.js';
 import { SECOND } from './time.js';
 import { checkInRoutes } from './visits/check-in-routes.js';
@@ -31,6 +32,7 @@ const ROUTES = [
   visitRoutes,
   checkInRoutes,
   saleRoutes,
+  requestRoutes,
   renewalRoutes,
   paymentEventRoute,
   checkoutRoutes,

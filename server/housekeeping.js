@@ -3,6 +3,7 @@ import { forgetOldCodes } from './auth/codes.js';
 import { forgetExpiredTokens } from './auth/devices.js';
 import { keepDailyCopies } from './db/backup.js';
 import { expireOldRenewals } from './renewals/renewals.js';
+import { forgetOldRequests } from './requests/requests.js';
 import { HOUR, MINUTE } from './time.js';
 import { forgetOldAttempts } from './visits/attempts.js';
 import { midnightSweeper } from './visits/midnight.js';
@@ -14,6 +15,7 @@ export function housekeepingJobs(database, { databaseUrl, dataDir }) {
     ['Closing visits at midnight', MINUTE, midnightSweeper(database)],
     ['Expiring checkout links', MINUTE, inTransaction(expireOldRenewals)],
     ['Forgetting old attempts', HOUR, (signal) => forgetOldAttempts(database, signal)],
+    ['Forgetting old requests', HOUR, inTransaction(forgetOldRequests)],
     ['Forgetting old codes', HOUR, inTransaction(forgetOldCodes)],
     ['Forgetting expired tokens', HOUR, inTransaction(forgetExpiredTokens)],
     !databaseUrl && ['The daily backup', HOUR, (signal) => keepDailyCopies(dataDir, signal)],

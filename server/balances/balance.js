@@ -2,6 +2,7 @@
 import { needsRenewal } from '../../domain/membership.js';
 import { slotsFor, statement } from '../db/statement.js';
 import { endPendingLink } from '../renewals/pending-link.js';
+import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
 
 /** The columns that a new member's row is inserted with. Their `opening` entry then fills them. */
@@ -68,6 +69,7 @@ export async function changeBalance(trx, member, { change, expiresOn = member.ex
   const today = clubToday(member);
   if (needsRenewal(member, today) && !needsRenewal(after, today)) {
     await endPendingLink(trx, member.id, { status: 'expired', credited: 1 });
+    await endRequests(trx, member.clubId, { memberId: member.id, kind: 'renewal' });
   }
   return after;
 }

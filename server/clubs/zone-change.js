@@ -1,5 +1,6 @@
 import { clubDate, shiftDate } from '../../domain/calendar.js';
 import { lockMember } from '../members/lock.js';
+import { openWith, updateRequest } from '../requests/requests.js';
 import { clubToday, DAY, HOUR, timestamp } from '../time.js';
 import { closeEarlierDays } from '../visits/midnight.js';
 
@@ -22,7 +23,7 @@ async function moveVisit(trx, { id, memberId }, localDate) {
 }
 
 /**
- * Re-dates the last two days' visits and sales for a club that moves to `timeZone`. Without this,
+ * Re-dates the last two days' visits and sales, and the open requests, for a club that moves to `timeZone`. Without this,
  * members who are in would be charged again today, or be refused tomorrow.
  */
 export async function redateForZone(trx, club, timeZone) {
@@ -53,4 +54,9 @@ export async function redateForZone(trx, club, timeZone) {
   for (const visit of moving) await moveVisit(trx, visit, dateInNewZone(visit));
   for (const sale of await recent('sales', 'at'))
     await setDate(trx, 'sales', sale.id, dateInNewZone(sale));
+
+  const requests = trx.selectFrom('requests').select(['id', 'at', 'date as localDate']);
+  for (const request of await requests.where(openWith(club.id)).execute()) {
+    await updateRequest(trx, club.id, request.id, { date: dateInNewZone(request) });
+  }
 }

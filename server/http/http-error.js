@@ -16,6 +16,11 @@ export const HTTP_ERRORS = {
   needs_renewal: [409, 'This member has no visit left for that day.'],
   visits_spent: [409, 'Fewer visits are left than this sale added.'],
   id_reused: [409, 'This id was used for another change.'],
+  request_ended: [409, 'This request has already been dealt with.'],
+  requests_full: [
+    409,
+    'The club holds as many left numbers as it can. Staff must deal with some first.',
+  ],
   amount_mismatch: [409, 'The amount or currency is not that of the renewal.'],
   too_large: [413, 'The request is too large.'],
   rate_limited: [429, 'Too many requests. Try again in a minute.'],

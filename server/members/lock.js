@@ -43,3 +43,10 @@ export async function lockWithMember(trx, table, clubId, id) {
   const member = await lockMember(trx, clubId, found.memberId);
   return { member, row: await query.executeTakeFirst() };
 }
+
+/** Locks the club's row, before any member's, for whatever counts its members or left numbers. */
+export const lockClub = (trx, id) =>
+  locking(trx, trx.selectFrom('clubs'))
+    .select('memberCount')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();

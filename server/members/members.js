@@ -3,13 +3,14 @@ import { cleanName } from '../../domain/names.js';
 import { BEFORE_OPENING, changeBalance } from '../balances/balance.js';
 import { writeOnce } from '../balances/receipts.js';
 import { isDuplicate } from '../db/failures.js';
-import { locking } from '../db/statement.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
 import { forgetMemberRenewals } from '../renewals/renewals.js';
+import { claimLeftNumbers } from '../requests/left-numbers.js';
+import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
 import { removeOpenVisit } from '../visits/visits.js';
-import { lockMember, requireMember } from './lock.js';
+import { lockClub, lockMember, requireMember } from './lock.js';
 import { nameKeyOf } from './search.js';
 
 const selectMember = (db, ...ids) =>
@@ -32,13 +33,6 @@ async function refusingTakenNumber(query) {
     throw isDuplicate(error) ? new HttpError('phone_taken') : error;
   }
 }
-
-/** Locks the club's row, so that its member count is changed by one transaction at a time. */
-const lockClub = (trx, id) =>
-  locking(trx, trx.selectFrom('clubs'))
-    .select('memberCount')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
 
 const countMembers = (trx, clubId, change) =>
   trx
@@ -73,7 +67,9 @@ export async function addMember(
   await refusingTakenNumber(trx.insertInto('members').values(row));
   await countMembers(trx, clubId, 1);
   const opening = { kind: 'opening', by: 'staff', change: visitsRemaining, expiresOn };
-  return changeBalance(trx, { ...row, timeZone }, opening);
+  const member = await changeBalance(trx, { ...row, timeZone }, opening);
+  await claimLeftNumbers(trx, member);
+  return member;
 }
 
 const differs = (member, fields) => Object.keys(fields).some((key) => fields[key] !== member[key]);
@@ -92,6 +88,7 @@ async function applyEdit(trx, member, { expected = {}, ...changes }) {
     const row = { ...details, updatedAt: timestamp() };
     await refusingTakenNumber(trx.updateTable('members').set(row).where('id', '=', member.id));
     edited = { ...member, ...row };
+    if (edited.phoneE164 !== member.phoneE164) await claimLeftNumbers(trx, edited);
   }
   if (!differs(member, { visitsRemaining, expiresOn })) return edited;
   const change = visitsRemaining - member.visitsRemaining;
@@ -99,6 +96,8 @@ async function applyEdit(trx, member, { expected = {}, ...changes }) {
 }
 
 export async function editMember(trx, clubId, memberId, { changeId, expected, ...changes }) {
+  // A number that is being left at the kiosk just now must not stay `unknown`.
+  if (changes.phoneE164) await lockClub(trx, clubId);
   const edit = (member) => applyEdit(trx, member, { expected, ...changes });
   if (changeId) {
     const receipt = { clubId, memberId, action: 'edit', id: changeId };
@@ -119,6 +118,7 @@ export async function deleteMember(trx, club, id) {
 
   await removeOpenVisit(trx, id, clubToday(club));
   await forgetMemberRenewals(trx, id);
+  for (const kind of ['renewal', 'missed']) await endRequests(trx, club.id, { memberId: id, kind });
   await trx
     .updateTable('members')
     .set({

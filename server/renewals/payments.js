@@ -1,8 +1,10 @@
+import { needsRenewal } from '../../domain/membership.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
 import { newId } from '../ids.js';
 import { lockWithMember } from '../members/lock.js';
+import { reportPayment } from '../requests/requests.js';
 import { recordSale } from '../sales/sales.js';
-import { timestamp } from '../time.js';
+import { clubToday, timestamp } from '../time.js';
 import { updateRenewal } from './pending-link.js';
 import { renewalStatus } from './renewals.js';
 
@@ -42,7 +44,18 @@ async function credit(trx, renewal, member, paymentId) {
   await recordPayment(trx, renewal, paymentId, 'credited');
   // Money for an ended link is the member's all the same, but they may have left the club by now.
   const checkIn = renewalStatus(renewal) === 'pending';
-  await recordSale(trx, member, { ...renewal, id: newId(), method: 'online', checkIn });
+  const { sale } = await recordSale(trx, member, {
+    ...renewal,
+    id: newId(),
+    method: 'online',
+    checkIn,
+  });
+  if (!needsRenewal(member, clubToday(member))) await reportPayment(trx, member, renewal, sale.id);
+}
+
+async function markForRefund(trx, renewal, member, paymentId) {
+  await recordPayment(trx, renewal, paymentId, 'refund_due');
+  await reportPayment(trx, member, renewal);
 }
 
 /** Resolves to the reason why this payment must be refunded, if it must. */
@@ -63,7 +76,7 @@ async function applyEvent(trx, { type, data }) {
   if (await isRepeat(trx, renewal, known, paymentId)) return null;
 
   const refund = known.length > 0 ? 'second payment' : member.deletedAt && 'member deleted';
-  if (refund) await recordPayment(trx, renewal, paymentId, 'refund_due');
+  if (refund) await markForRefund(trx, renewal, member, paymentId);
   else await credit(trx, renewal, member, paymentId);
   if (!renewal.paidAt) await updateRenewal(trx, renewal.id, { paidAt: timestamp() });
   return refund;

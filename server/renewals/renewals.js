@@ -5,6 +5,7 @@ import { statement } from '../db/statement.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
 import { newId, newSecret } from '../ids.js';
 import { lockMember, requireMember } from '../members/lock.js';
+import { requestRenewal } from '../requests/requests.js';
 import { clubToday, MINUTE, timestamp } from '../time.js';
 import { withNames } from '../visits/arrival.js';
 
@@ -31,6 +32,7 @@ export async function startRenewal(trx, clubId, memberId) {
   const member = requireMember(await lockMember(trx, clubId, memberId));
   const club = await findClub(trx, clubId);
   if (!needsRenewal(member, clubToday(club))) throw new HttpError('not_needed');
+  await requestRenewal(trx, member);
 
   const { name: packageName, priceMinor: amountMinor, ...others } = club.package;
   const terms = { packageName, amountMinor, ...others };

@@ -1,6 +1,14 @@
 import { LIMITS } from '../../domain/limits.js';
 import { DESK_METHODS } from '../../domain/money.js';
-import { byId, choiceField, flagField, object, uuidField, wholeNumber } from '../http/fields.js';
+import {
+  byId,
+  choiceField,
+  flagField,
+  idField,
+  object,
+  uuidField,
+  wholeNumber,
+} from '../http/fields.js';
 import { memberRecord, noContent, record, responses, saleRecord } from '../http/records.js';
 import { sellAtDesk, undoSale } from './sales.js';
 
@@ -12,6 +20,7 @@ const saleFields = object(
     validityDays: wholeNumber(LIMITS.validityDays),
     amountMinor: wholeNumber(LIMITS.priceMinor),
     checkIn: { type: 'boolean', description: 'true or false' },
+    requestId: idField,
   },
   ['id', 'method'],
 );

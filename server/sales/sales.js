@@ -7,6 +7,7 @@ import { statement } from '../db/statement.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
 import { lockWithMember, requireMember } from '../members/lock.js';
 import { endPendingLink, updateRenewal } from '../renewals/pending-link.js';
+import { answerRequest, releaseRequestsOfSale } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
 import { greetingFor, readArrival } from '../visits/arrival.js';
 import { giveVisitBack, holdVisit, recordVisit } from '../visits/spending.js';
@@ -73,8 +74,9 @@ export async function recordSale(
 }
 
 /** A sale by staff. Whatever `terms` leaves out is the club's package's. */
-export const sellAtDesk = (trx, clubId, memberId, { id: givenId, ...terms }) =>
+export const sellAtDesk = (trx, clubId, memberId, { id: givenId, requestId, ...terms }) =>
   writeOnce(trx, { clubId, memberId, action: 'sale', id: givenId }, async (member, id) => {
+    if (requestId) await answerRequest(trx, member, requestId, id);
     const { package: usual } = await findClub(trx, clubId);
     return recordSale(trx, member, { ...usual, amountMinor: usual.priceMinor, ...terms, id });
   });
@@ -88,13 +90,14 @@ export async function undoSale(trx, clubId, id, { withVisit }) {
   if (member.visitsRemaining < sale.visits) throw new HttpError('visits_spent');
 
   await updateSale(trx, sale.id, { undoneAt: timestamp() });
-  await changeBalance(trx, member, {
+  member = await changeBalance(trx, member, {
     kind: 'undo',
     by: 'staff',
     change: -sale.visits,
     expiresOn: await standingExpiry(trx, member.id),
     saleId: sale.id,
   });
+  await releaseRequestsOfSale(trx, member, sale.id);
 }
 
 const selectTakings = statement((db, $) =>

@@ -1,4 +1,13 @@
-import { atField, byId, dateField, object, orNull, timeFrom, uuidField } from '../http/fields.js';
+import {
+  atField,
+  byId,
+  dateField,
+  idField,
+  object,
+  orNull,
+  timeFrom,
+  uuidField,
+} from '../http/fields.js';
 import {
   count,
   date,
@@ -68,7 +77,7 @@ export async function visitRoutes(app, { database }) {
     schema: {
       summary: 'Record a visit for a member, today or on an earlier day',
       params: byId,
-      body: object({ id: uuidField, date: dateField }, ['id']),
+      body: object({ id: uuidField, date: dateField, requestId: idField }, ['id']),
       response: responses(
         { 201: record({ visit: visitRecord, member: memberRecord }) },
         'not_found',

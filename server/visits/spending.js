@@ -1,6 +1,7 @@
 // Spending a visit and giving it back. The caller holds the member's lock.
 import { changeBalance } from '../balances/balance.js';
 import { slotsFor, statement } from '../db/statement.js';
+import { endMissedRequest } from '../requests/requests.js';
 import { timestamp } from '../time.js';
 
 const RECORDED_BY = { kiosk: 'kiosk', renewal: 'payment', staff: 'staff' };
@@ -23,6 +24,7 @@ export async function recordVisit(trx, member, fields) {
     ...fields,
   };
   await insertVisit(trx, visit);
+  await endMissedRequest(trx, { ...visit, date: visit.localDate, endedAt: timestamp() });
   const entry = {
     kind: 'visit',
     by: RECORDED_BY[visit.source],

@@ -6,6 +6,7 @@ import { undoEntries } from '../balances/history.js';
 import { writeOnce } from '../balances/receipts.js';
 import { HttpError, invalidInput, orNotFound } from '../http/http-error.js';
 import { lockWithMember } from '../members/lock.js';
+import { answerRequest } from '../requests/requests.js';
 import { clubToday } from '../time.js';
 import { datesOfDay, withStatusOn } from './midnight.js';
 import { giveVisitBack, holdVisit, recordVisit } from './spending.js';
@@ -16,11 +17,12 @@ function refuseDateOutOfRange(date, today) {
 }
 
 /** Records a visit for today or an earlier `date`. A member who has one that day gets that one. */
-export const addStaffVisit = (trx, clubId, memberId, { id: givenId, date }) =>
+export const addStaffVisit = (trx, clubId, memberId, { id: givenId, date, requestId }) =>
   writeOnce(trx, { clubId, memberId, action: 'visit', id: givenId }, async (member, id) => {
     const today = clubToday(member);
     const localDate = date ?? today;
     refuseDateOutOfRange(localDate, today);
+    if (requestId) await answerRequest(trx, member, requestId);
 
     const visits = trx.selectFrom('visits').selectAll();
     const visit = await visits

@@ -97,26 +97,57 @@ const addDoorColumns = (text) => [
   )`,
 ];
 
-/** Links that were paid under format 1 become sales, so that their days show their takings. */
-async function addPaidLinks(trx) {
-  const { rows } = await sql`select r."clubId", r."memberId", r."paidAt" as "at", r."visits",
-      r."validityDays", r."amountMinor", r."currency", clubs."timeZone"
-    from renewals as r
-    join payments on payments."renewalId" = r."id" and payments."outcome" = 'credited'
+const addRequests = (text) => [
+  // Only an open `unknown` request holds a number. The others point to their member.
+  // "saleId" is the sale that answered the request, or for a `payment`, the one that it is about.
+  sql`create table requests (
+    "clubId" ${text} not null,
+    "id" ${text} not null,
+    "kind" ${text} not null check ("kind" in ('renewal', 'missed', 'unknown', 'payment')),
+    "at" ${text} not null,
+    "date" ${text} not null,
+    "memberId" ${text},
+    "phoneE164" ${text},
+    "amountMinor" integer,
+    "currency" ${text},
+    "saleId" ${text},
+    "endedAt" ${text},
+    primary key ("clubId", "id")
+  )`,
+  sql`create index requests_open on requests ("clubId", "memberId") where "endedAt" is null`,
+];
+
+/**
+ * Format 1's credited payments become sales, so that their days show their takings. Those that are
+ * due a refund become requests, since until now only the server's log told of them.
+ */
+async function convertPayments(trx) {
+  const { rows } = await sql`select r."clubId", r."memberId", r."visits", r."validityDays",
+      r."amountMinor", r."currency", p."receivedAt" as "at", p."outcome", clubs."timeZone"
+    from payments as p
+    join renewals as r on r."id" = p."renewalId"
     join clubs on clubs."id" = r."clubId"`.execute(trx);
-  for (const { timeZone, ...paid } of rows) {
-    const localDate = clubDate(Date.parse(paid.at), timeZone);
+  for (const { timeZone, outcome, visits, validityDays, ...payment } of rows) {
+    const date = clubDate(Date.parse(payment.at), timeZone);
+    const [table, fields] =
+      outcome === 'credited'
+        ? ['sales', { localDate: date, method: 'online', visits, validityDays }]
+        : ['requests', { date, kind: 'payment' }];
     await trx
-      .insertInto('sales')
-      .values({ ...paid, id: newId(), localDate, method: 'online' })
+      .insertInto(table)
+      .values({ id: newId(), ...payment, ...fields })
       .execute();
   }
 }
 
 export async function addHistoryTables(trx, text) {
-  const steps = [rebuildVisits, addHistory, allowOnePendingLink, addDoorColumns].flatMap((part) =>
-    part(text),
-  );
+  const steps = [
+    rebuildVisits,
+    addHistory,
+    allowOnePendingLink,
+    addDoorColumns,
+    addRequests,
+  ].flatMap((part) => part(text));
   for (const step of steps) await step.execute(trx);
-  await addPaidLinks(trx);
+  await convertPayments(trx);
 }

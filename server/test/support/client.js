@@ -117,6 +117,17 @@ export function deviceOf(server, session) {
         }),
         201,
       ),
+    leaveNumber: async ({ phoneE164 }, fields) =>
+      expectStatus(
+        await api.post('/kiosk/requests', {
+          id: randomUUID(),
+          phoneE164,
+          at: new Date().toISOString(),
+          ...fields,
+        }),
+        204,
+      ),
+    requests: async () => (await read('/requests')).requests,
     remove: async (path) => expectStatus(await api.delete(path), 204),
     edit: async ({ id }, fields) => expectStatus(await api.put(`/members/${id}`, fields), 200),
     visitsOf: async ({ id }) => (await read(`/members/${id}/visits?limit=200`)).visits,

@@ -22,6 +22,7 @@ export async function everyRoute(t, store) {
   const { visitId } = await club.checkIn(member, attemptId);
   const renewal = await club.startRenewal(member);
 
+  const [{ id: requestId }] = await club.requests();
   const { sale } = await club.sell(await club.addMember({ firstName: 'Private' }));
 
   const { id, phoneE164 } = member;
@@ -48,7 +49,7 @@ export async function everyRoute(t, store) {
     'GET /members/:id': { id },
     'GET /members/:id/visits': { id, query: { limit: 5, cursor: '', beforeHistory: true } },
     'GET /members/:id/history': { id, query: { limit: 5, cursor: '' } },
-    'POST /members/:id/visits': { id, body: { id: randomUUID(), date: '2027-01-05' } },
+    'POST /members/:id/visits': { id, body: { id: randomUUID(), date: '2027-01-05', requestId } },
     'POST /members/:id/sales': {
       id,
       body: {
@@ -58,6 +59,7 @@ export async function everyRoute(t, store) {
         validityDays: 1,
         amountMinor: 1,
         checkIn: true,
+        requestId,
       },
     },
     'DELETE /sales/:id': { id: sale.id, query: { withVisit: true } },
@@ -78,6 +80,11 @@ export async function everyRoute(t, store) {
     'GET /visits/today': { query: { date: '2027-01-06' } },
     'POST /visits/:id/close': { id: visitId, body: { at: new Date().toISOString() } },
     'POST /visits/:id/reopen': { id: visitId, body: { at: new Date().toISOString() } },
+    'GET /requests': {},
+    'POST /kiosk/requests': {
+      body: { id: randomUUID(), phoneE164: newNumber(), at: new Date().toISOString() },
+    },
+    'DELETE /requests/:id': { id: requestId },
     'POST /renewals': { body: { memberId: id } },
     'GET /renewals/:id': { id: renewal.id },
     'POST /payments/events': { body: { type: 'payment.succeeded', data: payment } },

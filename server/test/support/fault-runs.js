@@ -28,6 +28,11 @@ async function liveStory(server, club, told) {
     told.visits = 1;
     return;
   }
+  if (told.kind === 'sale') {
+    await club.sell(member, { checkIn: true });
+    told.visits = 1;
+    return;
+  }
   const attemptId = randomUUID();
   assert.equal((await club.checkIn(member, attemptId)).outcome, 'ok');
   if (told.kind === 'withdrawal') await club.withdraw(attemptId);
@@ -38,7 +43,8 @@ async function auditStory(club, told) {
   if (!told.added && (await club.get(`/members/${told.id}`)).status === 404) return;
   const [balance, visits] = await club.account(told);
   const paid = told.renewalId && (await club.read(`/renewals/${told.renewalId}`)).status === 'paid';
-  const given = told.kind === 'payment' ? (paid ? PACKAGE.visits : 0) : START_BALANCE;
+  const bought = paid || (told.kind === 'sale' && visits > 0);
+  const given = (told.kind === 'payment' ? 0 : START_BALANCE) + (bought ? PACKAGE.visits : 0);
   assert.equal(balance, given - visits, `balance against history: ${JSON.stringify(told)}`);
   const changes = (await club.history(told)).reduce((sum, { change }) => sum + change, 0);
   assert.equal(changes, balance, `entries against balance: ${JSON.stringify(told)}`);
@@ -55,7 +61,7 @@ async function inLanes(items, work) {
 
 /** Kills the server with SIGKILL `kills` times under load, then audits every member. */
 export async function killRun(store, kills) {
-  const KINDS = ['check-in', 'withdrawal', 'payment'];
+  const KINDS = ['check-in', 'withdrawal', 'payment', 'sale'];
   let server = await spawnServer(store);
   const { token } = await openClub(server, { timeZone: middayZone() });
   const stories = [];
@@ -124,6 +130,27 @@ async function raceOnce(servers, tablets) {
     expectStatus(paid, 204);
   });
   assert.deepEqual(await club.account(payer), [PACKAGE.visits - 1, 1]);
+
+  const buyer = await club.addMember({ visitsRemaining: 0 });
+  await club.startRenewal(buyer);
+  const { id: requestId } = (await club.requests()).find(({ member }) => member?.id === buyer.id);
+  const sales = await everywhere((n) =>
+    tablets[n].post(`/members/${buyer.id}/sales`, {
+      id: randomUUID(),
+      method: 'cash',
+      checkIn: true,
+      requestId,
+    }),
+  );
+  assert.deepEqual(await club.account(buyer), [PACKAGE.visits - 1, 1]);
+  const { sale } = sales.find(({ status }) => status === 201).body;
+  await everywhere((n) =>
+    Promise.all([
+      tablets[n].remove(`/sales/${sale.id}?withVisit=true`),
+      tablets[n].remove(`/visits/${sale.visitId}`),
+    ]),
+  );
+  assert.deepEqual(await club.account(buyer), [0, 0]);
 
   const twin = { firstName: 'Twin', phoneE164: newNumber() };
   const added = await everywhere((n) => tablets[n].post('/members', twin));
