@@ -14,6 +14,7 @@ export const TIMING = {
   syncInterval: 30_000,
   rosterInterval: 2500,
   renewalInterval: 3000,
+  deskInterval: 2500,
 
   greeting: 8000,
   goodbye: 3000,
@@ -31,5 +32,6 @@ export const TIMING = {
    * one.
    */
   tileSettle: 400,
+  undoToast: 10_000,
   crashRetry: 5000,
 };

@@ -1,6 +1,7 @@
 /** Every range that a form, the pad or a route enforces. */
 export const LIMITS = {
   nameLength: 100,
+  payInstructionsLength: 500,
   phoneTextLength: 64,
   phoneDigits: 19, // E.164's fifteen, after an exit code of up to four
   pinDigits: 4,

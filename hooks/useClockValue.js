@@ -5,5 +5,5 @@ function everySecond(onTick) {
   return () => clearInterval(timer);
 }
 
-/** A number or boolean that depends on the time. It renders only when the value changes. */
+/** A number, text or boolean that depends on the time. It renders only when the value changes. */
 export const useClockValue = (read) => useSyncExternalStore(everySecond, read);

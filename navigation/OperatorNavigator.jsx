@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { Toasts } from '../components/operator/Toasts';
 import { KEYS } from '../hooks/operator/queryKeys';
+import { useRequestAlerts } from '../hooks/operator/useRequests';
 import { selectClub } from '../redux/slices/club';
 import { ChoosePin } from '../screens/operator/ChoosePin';
 import { ClubSettings } from '../screens/operator/ClubSettings';
@@ -29,6 +30,7 @@ function StackLayout({ navigation, children }) {
 
 export function OperatorNavigator() {
   const hasClub = useSelector((state) => selectClub(state) !== null);
+  useRequestAlerts(hasClub);
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

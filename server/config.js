@@ -119,7 +119,7 @@ function payments({ PAYMENT_URL: url, PAYMENT_WEBHOOK_SECRET: secret, TEST_CARDS
   if (url && !secret) {
     throw new SetupError('PAYMENT_URL needs PAYMENT_WEBHOOK_SECRET, or no payment is credited.');
   }
-  return { url, secret, testCards };
+  return { url, secret, testCards, atDesk: !url && !testCards };
 }
 
 /** Turns environment variables into the server's configuration, or names the one that is wrong. */

@@ -21,7 +21,7 @@ function notesOn(config, publicUrl) {
         "PUBLIC_URL to this computer's address on the network.",
     !config.sms && 'SMS_URL is not set, so security codes are printed here.',
     payments.testCards && 'Test cards are on: anyone can renew without paying.',
-    !payments.testCards && !payments.url && 'PAYMENT_URL is not set, so members renew at the desk.',
+    payments.atDesk && 'PAYMENT_URL is not set, so members renew at the desk.',
     !existsSync(path.join(config.webRoot, 'index.html')) &&
       `There is no web app in ${config.webRoot}, so only the API is served.`,
   ].filter(Boolean);

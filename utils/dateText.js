@@ -3,6 +3,10 @@ import { clubWallClock } from '../domain/calendar.js';
 const STYLES = {
   date: { year: 'numeric', month: 'long', day: 'numeric' },
   day: { weekday: 'long', month: 'long', day: 'numeric' },
+  shortDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  shortDate: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+  monthDay: { month: 'long', day: 'numeric' },
+  weekday: { weekday: 'long' },
   time: { hour: 'numeric', minute: '2-digit' },
 };
 
@@ -18,9 +22,12 @@ function write(style, wallClock, locale) {
   return formatters.get(key).format(wallClock);
 }
 
-/** A club date with its month in words: February 5, 2027. */
-export const dateText = (date, locale) => write('date', new Date(`${date}T00:00:00Z`), locale);
+/** A club date in one of STYLES, by default with its month in words: February 5, 2027. */
+export const dateText = (date, locale, style = 'date') =>
+  write(style, new Date(`${date}T00:00:00Z`), locale);
 
-/** An instant as the club sees it, in the style 'date', 'day' or 'time'. */
+export const isSameYear = (date, other) => date.slice(0, 4) === other.slice(0, 4);
+
+/** An instant as the club sees it, in one of STYLES. */
 export const clubTimeText = (style, instant, timeZone, locale) =>
   write(style, clubWallClock(+new Date(instant), timeZone), locale);

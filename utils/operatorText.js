@@ -1,13 +1,46 @@
-import { clubTimeText, dateText } from './dateText';
+import { shiftDate } from '../domain/calendar.js';
+import { hasExpired } from '../domain/membership.js';
+import { formatPrice } from '../domain/money.js';
+import { clubTimeText, dateText, isSameYear } from './dateText';
 
 export const fullName = (t, { firstName, lastName }) =>
   [firstName, lastName].filter(Boolean).join(' ') || t('home.formerMember');
 
 export const longDate = (t, date) => dateText(date, t.locale);
 
+export const visitCountText = (t, count) => t('member.visitCount', { count });
+
+export const timeText = (t, instant, timeZone) => clubTimeText('time', instant, timeZone, t.locale);
+
+export const amountText = (t, { amountMinor, currency }) =>
+  formatPrice(amountMinor, currency, t.locale);
+
+/** "Today", "Yesterday" or "Tue, Jan 5", with the year if it is another. */
+export function dayText(t, date, today) {
+  if (date === today) return t('today');
+  if (date === shiftDate(today, -1)) return t('yesterday');
+  return dateText(date, t.locale, isSameYear(date, today) ? 'shortDay' : 'shortDate');
+}
+
+export function expiryText(t, expiresOn, today) {
+  if (!expiresOn) return t('member.noExpiry');
+  return t(hasExpired(expiresOn, today) ? 'standing.expired' : 'standing.expires', {
+    date: longDate(t, expiresOn),
+  });
+}
+
+export const saleDoneText = (t, { sale, member }) =>
+  t('sale.done', {
+    visits: visitCountText(t, sale.visits),
+    name: member.firstName,
+    price: amountText(t, sale),
+  });
+
 /** A visit's line in a list: its times on the club's clock, and a tag while it is open. */
 export function visitRow(t, { status, source, signedInAt, signedOutAt }, timeZone) {
-  const time = (instant) => instant && clubTimeText('time', instant, timeZone, t.locale);
+  // An earlier day's visit that staff recorded has no real time.
+  if (source === 'staff' && status === 'autoClosed') return { detail: t('visit.byStaff') };
+  const time = (instant) => instant && timeText(t, instant, timeZone);
   const times = t(`visit.${status}`, { from: time(signedInAt), to: time(signedOutAt) });
   return {
     detail: source === 'renewal' ? t('visit.renewed', { times }) : times,
@@ -15,8 +48,11 @@ export function visitRow(t, { status, source, signedInAt, signedOutAt }, timeZon
   };
 }
 
-/** Why a call failed. The server's refusals are written for people, so they are shown as they are. */
+const TEXT_FOR_CODE = { visits_spent: 'undoing.spent', request_ended: 'requests.ended' };
+
+/** Why a call failed. The server's other messages are written for people, and shown as they are. */
 export function failureText(t, { kind, code, message }) {
   if (kind === 'unreachable') return t('failure.unreachable');
+  if (code in TEXT_FOR_CODE) return t(TEXT_FOR_CODE[code]);
   return kind === 'refused' || code === 'sms_failed' ? message : t('failure.trouble');
 }

@@ -35,28 +35,35 @@ const textColorOf = (variant, { onBrand, text, brand, tones }) =>
   ({ main: onBrand, plain: text, chosen: brand, danger: tones.danger.text, bare: brand })[variant];
 
 /**
- * `variant` is 'main', 'plain', 'chosen', 'danger' or 'bare'. A `pill` is the kiosk's larger,
- * round button. While `busy` it ignores presses, and shows a spinner if that lasts.
+ * `variant` is 'main', 'plain', 'danger' or 'bare'. A `pill` is the kiosk's larger, round button, and
+ * `chosen` says whether one of a set is the choice. While `busy` it ignores presses, and shows a
+ * spinner if that lasts.
  */
 export function Button({
   label,
   onPress,
-  variant = 'main',
+  variant: usual = 'main',
   pill,
   as = pill ? 'label' : 'strong',
   icon,
+  chosen,
   busy = false,
   disabled,
   style,
   ...rest
 }) {
   const styles = useStyles();
+  const variant = chosen ? 'chosen' : usual;
   const color = textColorOf(variant, useTheme().palette);
   const iconSize = useTextSize(as) * 1.15;
   return (
     <AppPressable
       aria-label={label}
       aria-busy={busy}
+      {...(chosen !== undefined && {
+        'aria-pressed': chosen,
+        accessibilityState: { selected: chosen },
+      })}
       disabled={disabled}
       onPress={() => !busy && onPress()}
       style={[

@@ -29,6 +29,7 @@ export function Callout({
   as = 'strong',
   quiet,
   style,
+  children,
 }) {
   const styles = useStyles();
   const color = useTheme().palette.tones[tone].text;
@@ -40,6 +41,7 @@ export function Callout({
       <AppText as={as} color={color} style={styles.text}>
         {text}
       </AppText>
+      {children}
     </View>
   );
 }

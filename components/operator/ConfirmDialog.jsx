@@ -7,38 +7,57 @@ import { Callout } from '../common/Callout';
 import { Dialog } from './Dialog';
 
 const styles = StyleSheet.create({
-  body: { gap: GAP.base },
+  // The padding leaves room for a field's focus ring.
+  body: { gap: GAP.base, padding: 1 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.medium },
-  answer: { flexGrow: 1 },
+  answer: { flexGrow: 1, paddingHorizontal: GAP.base },
 });
 
-/** Asks before something that cannot be undone. The system's alert does nothing in a browser. */
+/**
+ * Asks before a change is made, since the system's alert does nothing in a browser. Its `text` and
+ * children scroll, and its answers stay in view. `other` is the props of a third answer.
+ */
 export function ConfirmDialog({
   title,
   text,
   confirm,
+  variant = 'danger',
   cancel,
+  other,
   busy,
   failure,
   onConfirm,
   onCancel,
+  children,
 }) {
+  const t = useOperatorTexts();
   return (
     <Dialog title={title} onClose={onCancel}>
-      <ScrollView contentContainerStyle={styles.body}>
-        <AppText soft>{text}</AppText>
-        {failure && <Callout tone="danger" text={failure} />}
-        <View style={styles.answers}>
-          <Button variant="plain" label={cancel} onPress={onCancel} style={styles.answer} />
-          <Button
-            variant="danger"
-            label={confirm}
-            busy={busy}
-            onPress={onConfirm}
-            style={styles.answer}
-          />
-        </View>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        {text && <AppText soft>{text}</AppText>}
+        {children}
       </ScrollView>
+      {failure && <Callout tone="danger" text={failure} />}
+      <View style={styles.answers}>
+        <Button
+          variant="plain"
+          label={cancel ?? t('cancel')}
+          onPress={onCancel}
+          style={styles.answer}
+        />
+        {other && <Button variant="plain" {...other} style={styles.answer} />}
+        <Button
+          variant={variant}
+          label={confirm}
+          busy={busy}
+          onPress={onConfirm}
+          style={styles.answer}
+        />
+      </View>
     </Dialog>
   );
 }

@@ -43,22 +43,7 @@ const useStyles = themedStyles((theme) => ({
   opener: { flexDirection: 'row', alignItems: 'center', gap: GAP.small },
   shown: { flex: 1 },
   icon: { marginLeft: GAP.base },
-  action: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));
-
-/** A button at the end of a field's box. */
-export function FieldAction({ icon, label, onPress }) {
-  return (
-    <AppPressable aria-label={label} onPress={onPress} style={useStyles().action}>
-      <AppIcon name={icon} color={useTheme().palette.softText} />
-    </AppPressable>
-  );
-}
 
 /**
  * The one field: a label, a box, and under it the error or else the hint. It takes typing, or with

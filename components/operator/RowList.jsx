@@ -4,7 +4,7 @@ import { Row } from './Row';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
-/** A scrolling list of `list.rows`, each drawn from `rowOf(row)`, with its other states. */
+/** A scrolling list of `list.rows`, each drawn from `rowOf(row)` or by `renderItem`, with its states. */
 export function RowList({ list, rowOf, header, empty, ...rest }) {
   return (
     <FlatList

@@ -1,10 +1,11 @@
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
-import { Field, FieldAction } from './Field';
+import { IconButton } from '../common/IconButton';
+import { Field } from './Field';
 
 export function SearchField({ value, onChange, ...rest }) {
   const t = useOperatorTexts();
   const clear = (
-    <FieldAction icon="close-circle" label={t('clearSearch')} onPress={() => onChange('')} />
+    <IconButton icon="close-circle" label={t('clearSearch')} onPress={() => onChange('')} />
   );
   return (
     <Field

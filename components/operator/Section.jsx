@@ -15,9 +15,11 @@ const useStyles = themedStyles((theme) => ({
 export function Section({ title, children }) {
   return (
     <Panel style={useStyles().section}>
-      <AppText as="strong" heading={2}>
-        {title}
-      </AppText>
+      {title && (
+        <AppText as="strong" heading={2}>
+          {title}
+        </AppText>
+      )}
       {children}
     </Panel>
   );

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStableList } from '../../hooks/kiosk/useStableList';
+import { useStableList } from '../../hooks/useStableList';
 import { useTexts } from '../../hooks/useTexts';
 import { useTheme } from '../../hooks/useTheme';
 import { textSizeOf } from '../common/AppText';

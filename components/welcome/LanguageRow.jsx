@@ -22,9 +22,8 @@ export function LanguageRow({ onChoose }) {
             pill
             lang={language}
             label={t('languageName')}
-            variant={t === current ? 'chosen' : 'plain'}
-            aria-pressed={t === current}
-            accessibilityState={{ selected: t === current }}
+            variant="plain"
+            chosen={t === current}
             onPress={() => onChoose(language)}
           />
         );

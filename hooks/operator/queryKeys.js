@@ -1,10 +1,10 @@
 /** Every query of the operator's side starts with `all`, so that they can be dropped together. */
 export const KEYS = {
   all: ['operator'],
-  today: ['operator', 'today'],
   wakeLock: ['operator', 'wakeLock'],
-  lists: ['operator', 'members'],
-  list: (search) => ['operator', 'members', search],
-  member: (id) => ['operator', 'member', id],
-  history: (id) => ['operator', 'history', id],
+  fromServer: ['operator', 'server'],
+  day: (date = 'today') => ['operator', 'server', 'day', date],
+  requests: ['operator', 'server', 'requests'],
+  list: (search) => ['operator', 'server', 'members', search],
+  member: (id, part) => ['operator', 'server', 'member', id, part],
 };

@@ -1,109 +1,99 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { balanceOf } from '../../domain/membership.js';
 import { selectClub } from '../../redux/slices/club';
-import { deleteMember, postMember, putMember } from '../../services/api/memberCalls';
+import { postMember, putMember } from '../../services/api/memberCalls';
 import { newId } from '../../services/device/ids';
 import { memberSchema, memberTexts } from '../../utils/forms/memberForm';
 import { changedFields } from '../../utils/forms/rules';
-import { failureText, longDate } from '../../utils/operatorText';
-import { KEYS } from './queryKeys';
+import { longDate, visitCountText } from '../../utils/operatorText';
+import { useRefresh } from './useChange';
 import { useOperatorTexts } from './useOperatorTexts';
 import { useUnsavedGuard } from './useUnsavedGuard';
 import { useValidatedForm } from './useValidatedForm';
 
 const balanceChangedText = (t, { visitsRemaining, expiresOn }) =>
   t('member.balanceChanged', {
-    visits: t('member.visitCount', { count: visitsRemaining }),
+    visits: visitCountText(t, visitsRemaining),
     expiry: expiresOn
       ? t('member.expiring', { date: longDate(t, expiresOn) })
       : t('member.notExpiring'),
   });
 
-/** Adds a member, or edits and deletes `member`. */
-export function useMemberForm(member) {
+const isEmpty = (fields) => Object.keys(fields).length === 0;
+
+/** A repeat changes nothing, so whatever was retyped since the first try is sent as an edit. */
+async function saveRetyped(saved, retyped) {
+  if (!isEmpty(changedFields(saved, retyped))) await putMember(saved.id, retyped);
+}
+
+/** Adds a member, or edits `member`. A new member's number may come from a `request` at the door. */
+export function useMemberForm(member, request) {
   const t = useOperatorTexts();
-  const queries = useQueryClient();
+  const navigation = useNavigation();
+  const refresh = useRefresh();
   const club = useSelector(selectClub);
   const [region] = useState(club.region);
   const [id] = useState(() => member?.id ?? newId());
-  const [texts] = useState(() => memberTexts(member, region));
-  // The member as the operator last saw them. Only what differs from this is sent.
-  const [seen, setSeen] = useState(member);
-  const [isConfirming, setConfirming] = useState(false);
+  // The member as the form last showed them. Only what differs from this is sent.
+  const [seen, setSeen] = useState(member ?? { phoneE164: request?.phoneE164 });
   const tries = useRef([]);
+  const changeIds = useRef({});
 
-  const schema = memberSchema(t, region, seen?.visitsRemaining);
+  const texts = memberTexts(seen, region);
+  const schema = memberSchema(t, region, seen.visitsRemaining);
   const form = useValidatedForm({ texts, schema, send, explain });
   const guard = useUnsavedGuard(form.dirty);
+  const typedOver = Object.keys(changedFields(texts, balanceOf(form.values)));
 
-  /**
-   * Adds the member. If an earlier try arrived but its reply was lost, the server returns that
-   * member unchanged, so any fields retyped since then are sent as an edit.
-   */
   async function add(fields) {
     tries.current.push(fields);
     const saved = await postMember({ id, ...fields });
-    const retyped = Object.assign(...tries.current.map((tried) => changedFields(tried, fields)));
-    if (Object.keys(changedFields(saved, retyped)).length > 0) await putMember(id, retyped);
+    await saveRetyped(
+      saved,
+      Object.assign(...tries.current.map((tried) => changedFields(tried, fields))),
+    );
   }
 
-  const editedBalance = (fields) => Object.keys(changedFields(seen, balanceOf(fields)));
-
-  function edit(fields) {
-    const expected = editedBalance(fields).length > 0 ? balanceOf(seen) : undefined;
-    return putMember(id, { ...changedFields(seen, fields), expected });
+  async function edit({ visitsRemaining, expiresOn, ...others }) {
+    const details = changedFields(seen, others);
+    const balance = changedFields(seen, { visitsRemaining, expiresOn });
+    if (isEmpty(balance)) return putMember(id, details);
+    // Saving the same balance again reuses its id. Otherwise a save whose reply was lost could be
+    // applied a second time, after a check-in.
+    const change = { ...balance, expected: balanceOf(seen) };
+    const changeId = (changeIds.current[JSON.stringify(change)] ??= newId());
+    return saveRetyped(await putMember(id, { ...details, ...change, changeId }), details);
   }
-
-  const refreshLists = () => void queries.invalidateQueries({ queryKey: KEYS.lists });
 
   async function send(fields) {
-    await (member ? edit(fields) : add(fields)).finally(refreshLists);
-    guard.finish(t('member.saved'));
+    await (member ? edit(fields) : add(fields)).finally(refresh);
+    const leadOn = () => navigation.replace('Member', { id, request });
+    guard.finish(t('member.saved'), request && !member ? leadOn : undefined);
   }
 
-  /**
-   * Handles a balance that changed during the edit. Typed values stay, and the other fields are
-   * updated.
-   */
-  function meetNewBalance(current) {
-    const edited = editedBalance(schema.cast(form.values));
-    for (const [name, text] of Object.entries(balanceOf(memberTexts(current, region)))) {
-      if (!edited.includes(name)) form.change(name, text);
-    }
-    setSeen({ ...seen, ...balanceOf(current) });
-    return { fields: { [edited[0]]: balanceChangedText(t, current) } };
+  // The fields follow the member's balance. One that has been typed over must keep the balance that
+  // it was typed over, so that the server can refuse a stale save.
+  const showBalanceOf = (current) => setSeen({ ...seen, ...balanceOf(current) });
+  const [followed, setFollowed] = useState(member);
+  if (member !== followed && typedOver.length === 0) {
+    setFollowed(member);
+    showBalanceOf(member);
   }
 
   function explain({ code, reply }) {
     if (code === 'phone_taken') return { fields: { phoneE164: t('member.phoneTaken') } };
-    if (code === 'balance_changed') return meetNewBalance(reply.member);
     if (code === 'not_found') return { notice: t('member.gone') };
-    return reply?.fields && { fields: reply.fields };
+    if (code !== 'balance_changed') return reply?.fields && { fields: reply.fields };
+    showBalanceOf(reply.member);
+    return { fields: { [typedOver[0]]: balanceChangedText(t, reply.member) } };
   }
-
-  const deleting = useMutation({
-    mutationFn: () => deleteMember(id).finally(refreshLists),
-    onSuccess() {
-      setConfirming(false);
-      guard.finish(t('member.deleted'));
-    },
-  });
 
   return {
     form,
     clubGoal: club.defaultWeeklyGoal,
     discardDialog: guard.dialog,
-    askToDelete() {
-      deleting.reset();
-      setConfirming(true);
-    },
-    deleteDialog: isConfirming && {
-      busy: deleting.isPending,
-      failure: deleting.error && failureText(t, deleting.error),
-      onConfirm: () => deleting.mutate(),
-      onCancel: () => setConfirming(false),
-    },
+    leave: guard.finish,
   };
 }

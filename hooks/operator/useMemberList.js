@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { clubDate } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { selectClub } from '../../redux/slices/club';
 import { getMembers } from '../../services/api/memberCalls';
-import { serverNow } from '../../services/clock';
 import { KEYS } from './queryKeys';
+import { useClubToday } from './useClubToday';
 import { usePagedList } from './usePagedList';
 
 const TYPING_PAUSE_MS = 200;
 
 export function useMemberList() {
   const navigation = useNavigation();
-  const { region, timeZone } = useSelector(selectClub);
+  const { region } = useSelector(selectClub);
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
 
@@ -33,7 +32,7 @@ export function useMemberList() {
   return {
     members,
     region,
-    today: clubDate(serverNow(), timeZone),
+    today: useClubToday(),
     typed,
     setTyped,
     isWholeClub: search === '' && !members.outdated,

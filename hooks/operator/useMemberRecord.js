@@ -1,33 +1,45 @@
-import { useQuery } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
-import { selectClub } from '../../redux/slices/club';
-import { getMember, getMemberVisits } from '../../services/api/memberCalls';
+import { getMember, getMemberHistory, getMemberVisits } from '../../services/api/memberCalls';
 import { KEYS } from './queryKeys';
+import { useLiveQuery } from './useLiveQuery';
 import { useOperatorTexts } from './useOperatorTexts';
 import { loadStateOf, usePagedList } from './usePagedList';
 
-/** A member as they are now. A form never starts from the list's copy, whose balance may be old. */
+/** A member as they are now. A page never starts from the list's copy, whose balance may be old. */
 export function useMemberRecord(id) {
   const t = useOperatorTexts();
-  const query = useQuery({
-    queryKey: KEYS.member(id),
+  const query = useLiveQuery({
+    queryKey: KEYS.member(id, 'record'),
     queryFn: ({ signal }) => getMember(id, signal),
     enabled: id !== undefined,
-    gcTime: 0,
   });
-  return {
-    ...loadStateOf(t, query),
-    ...(query.error?.code === 'not_found' && { failure: t('member.gone') }),
-    member: query.data,
-  };
+  const state = loadStateOf(t, query);
+  return query.error?.code === 'not_found'
+    ? { ...state, failure: t('member.gone') }
+    : { ...state, member: query.data };
 }
 
-export function useVisitHistory(id) {
-  const { timeZone } = useSelector(selectClub);
-  const visits = usePagedList({
-    queryKey: KEYS.history(id),
-    listed: 'visits',
-    fetchPage: (cursor, signal) => getMemberVisits(id, { cursor, limit: 10 }, signal),
+/** The member's latest visit: null if they have none, and undefined until that is known. */
+export const useLastVisit = (id) =>
+  useLiveQuery({
+    queryKey: KEYS.member(id, 'lastVisit'),
+    queryFn: async ({ signal }) =>
+      (await getMemberVisits(id, { limit: 1 }, signal)).visits[0] ?? null,
+  }).data;
+
+/** The first page is short, so that the member's fields stay within reach below it. */
+const pageFrom = (cursor) => ({ cursor, limit: cursor ? 20 : 5 });
+
+export const useHistory = (id) =>
+  usePagedList({
+    queryKey: KEYS.member(id, 'history'),
+    listed: 'entries',
+    fetchPage: (cursor, signal) => getMemberHistory(id, pageFrom(cursor), signal),
   });
-  return { visits, timeZone };
-}
+
+export const useVisitsBeforeHistory = (id) =>
+  usePagedList({
+    queryKey: KEYS.member(id, 'beforeHistory'),
+    listed: 'visits',
+    fetchPage: (cursor, signal) =>
+      getMemberVisits(id, { ...pageFrom(cursor), beforeHistory: true }, signal),
+  });

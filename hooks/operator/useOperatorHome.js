@@ -1,25 +1,33 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { TIMING } from '../../constants/timing';
+import { shiftDate } from '../../domain/calendar.js';
 import { selectClub } from '../../redux/slices/club';
 import { selectOnline } from '../../redux/slices/connection';
-import { getTodaysVisits } from '../../services/api/visitCalls';
+import { getClubDay } from '../../services/api/visitCalls';
 import { ignoreApiError } from '../../services/background';
 import { refreshClub } from '../../services/clubSettings';
 import { wakeLockProblem } from '../../services/device/wakeLock';
 import { hasPin, lockKiosk } from '../../services/kioskLock';
 import { drainOutbox } from '../../services/offline/delivery';
 import { KEYS } from './queryKeys';
+import { useClubToday } from './useClubToday';
+import { useLiveQuery } from './useLiveQuery';
 import { useOperatorTexts } from './useOperatorTexts';
 import { loadStateOf } from './usePagedList';
 
 /** Sign-outs that wait on this tablet go first, so the counts agree with the kiosk's list. */
 async function readToday() {
   await drainOutbox();
-  const [today] = await Promise.all([getTodaysVisits(), refreshClub()]);
+  const [today] = await Promise.all([getClubDay(), refreshClub()]);
   return today;
 }
+
+const rowsOf = ({ visits = [], takenBack = [] } = {}) => [
+  ...visits,
+  ...takenBack.map((visit) => ({ ...visit, isTakenBack: true })),
+];
 
 export function useOperatorHome() {
   const t = useOperatorTexts();
@@ -28,12 +36,23 @@ export function useOperatorHome() {
   const club = useSelector(selectClub);
   const online = useSelector(selectOnline);
 
-  const today = useQuery({
-    queryKey: KEYS.today,
-    queryFn: readToday,
-    enabled: isShowing,
-    refetchInterval: TIMING.rosterInterval,
+  // Undefined stands for today, so that a screen left open follows midnight.
+  const [earlierDate, setEarlierDate] = useState();
+  const clubToday = useClubToday();
+
+  const today = useLiveQuery({ queryKey: KEYS.day(), queryFn: readToday });
+  const earlier = useLiveQuery({
+    queryKey: KEYS.day(earlierDate ?? 'none'),
+    queryFn: ({ signal }) => getClubDay(earlierDate, signal),
+    enabled: earlierDate !== undefined,
   });
+  const shown = earlierDate ? earlier : today;
+
+  function stepDay(days) {
+    const date = shiftDate(earlierDate ?? clubToday, days);
+    setEarlierDate(date < clubToday ? date : undefined);
+  }
+
   const wakeLock = useQuery({ queryKey: KEYS.wakeLock, queryFn: wakeLockProblem });
 
   const starting = useMutation({
@@ -50,7 +69,8 @@ export function useOperatorHome() {
     club,
     isShowing,
     today: today.data,
-    visits: { ...loadStateOf(t, today), rows: today.data?.visits ?? [] },
+    day: { ...shown.data, earlierDate, onStep: stepDay },
+    visits: { ...loadStateOf(t, shown), rows: rowsOf(shown.data) },
     mayDim: wakeLock.data,
     starting: starting.isPending,
     startKiosk: () => starting.mutate(),

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { TIMING } from '../../constants/timing';
 import { failureText } from '../../utils/operatorText';
 import { useOperatorTexts } from './useOperatorTexts';
 
@@ -9,7 +11,7 @@ export const loadStateOf = (t, { isPending, error, refetch }) => ({
   retry: () => refetch(),
 });
 
-/** A list that the server gives in pages. `listed` names the field of a page that holds its rows. */
+/** A list that comes in pages, and stays current. `listed` names the field that holds a page's rows. */
 export function usePagedList({ queryKey, listed, fetchPage }) {
   const t = useOperatorTexts();
   const query = useInfiniteQuery({
@@ -18,12 +20,17 @@ export function usePagedList({ queryKey, listed, fetchPage }) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    // A refresh fetches every loaded page again, so a long list is refreshed less often.
+    refetchInterval: ({ state }) => TIMING.deskInterval * (state.data?.pages.length ?? 1),
   });
   return {
     ...loadStateOf(t, query),
     rows: query.data?.pages.flatMap((page) => page[listed]) ?? [],
-    fetching: query.isFetching,
+    fetching: query.isFetchingNextPage,
     outdated: query.isPlaceholderData,
-    more: query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined,
+    more: query.hasNextPage
+      ? () => query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
+      : undefined,
   };
 }

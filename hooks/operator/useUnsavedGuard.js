@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import Toast from 'react-native-toast-message';
 import { askBeforeUnload } from '../../services/device/unloadGuard';
+import { showDone } from '../../services/toasts';
 
 /** Holds back every way out of a form with unsaved text, until the operator has been asked. */
 export function useUnsavedGuard(dirty) {
@@ -17,10 +17,10 @@ export function useUnsavedGuard(dirty) {
   return {
     guarded,
     /** Leaves with no question, and says what was done. */
-    finish(message) {
+    finish(message, leave = navigation.goBack) {
       isFinished.current = true;
-      Toast.show({ text1: message });
-      if (navigation.isFocused()) navigation.goBack();
+      showDone(message);
+      if (navigation.isFocused()) leave();
     },
     dialog: held && {
       onCancel: () => setHeld(null),

@@ -1,7 +1,8 @@
-import { useFormik } from 'formik';
+import { useFormik, yupToFormErrors } from 'formik';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ignoreApiError } from '../../services/background';
+import { changedFields } from '../../utils/forms/rules';
 import { failureText } from '../../utils/operatorText';
 import { useOperatorTexts } from './useOperatorTexts';
 
@@ -10,8 +11,9 @@ const notSaved = (t, failure) => ({
 });
 
 /**
- * Formik over a yup schema. The form holds `texts`; `send` gets them as the schema casts them. If
- * it rejects, the texts stay, and `explain(failure)` may give `{fields}` or `{notice}` to show.
+ * Formik over a yup schema. The form shows `texts`, and is `dirty` while any is typed over.
+ * `send` gets the values as the schema casts them. If it rejects, what was typed stays, and
+ * `explain(failure)` may give `{fields}` or `{notice}` to show.
  */
 export function useValidatedForm({ texts, schema, send, explain }) {
   const t = useOperatorTexts();
@@ -24,10 +26,10 @@ export function useValidatedForm({ texts, schema, send, explain }) {
     inputs.current[name]?.focus();
   }
 
-  async function onSubmit(values) {
+  async function onSubmit(typed) {
     Keyboard.dismiss();
     try {
-      await send(schema.validateSync(values));
+      await send(schema.validateSync({ ...texts, ...typed }));
     } catch (failure) {
       ignoreApiError(failure);
       const shown = explain?.(failure) ?? notSaved(t, failure);
@@ -37,11 +39,17 @@ export function useValidatedForm({ texts, schema, send, explain }) {
   }
 
   const formik = useFormik({
-    initialValues: texts,
-    validationSchema: schema,
+    // Formik holds only what was typed, so every other field follows `texts` when that changes.
+    initialValues: {},
+    validate: (typed) =>
+      schema
+        .validate({ ...texts, ...typed }, { abortEarly: false })
+        .then(() => ({}), yupToFormErrors),
     validateOnBlur: false,
     onSubmit,
   });
+
+  const values = { ...texts, ...formik.values };
 
   async function submit() {
     if (isRunning.current) return;
@@ -53,12 +61,12 @@ export function useValidatedForm({ texts, schema, send, explain }) {
 
   function change(name, text) {
     setSubmitError((shown) => ({ ...shown, fields: { ...shown.fields, [name]: undefined } }));
-    formik.setFieldValue(name, text);
+    formik.setFieldValue(name, text === texts[name] ? undefined : text);
   }
 
   return {
-    values: formik.values,
-    dirty: formik.dirty,
+    values,
+    dirty: Object.keys(changedFields(texts, formik.values)).length > 0,
     busy: formik.isSubmitting,
     notice: submitError.notice,
     submit,
@@ -69,7 +77,7 @@ export function useValidatedForm({ texts, schema, send, explain }) {
     },
     /** The props of the field called `name`. Nothing is marked wrong before the first try. */
     field: (name) => ({
-      value: formik.values[name],
+      value: values[name],
       error:
         submitError.fields?.[name] ?? (formik.submitCount > 0 ? formik.errors[name] : undefined),
       onChange: (text) => change(name, text),

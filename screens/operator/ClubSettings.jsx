@@ -65,6 +65,15 @@ export function ClubSettings({ navigation }) {
           <Field {...field('price')} inputMode="decimal" hint={priceHint(t, form.values)} />
           <ChoiceField {...field('currency')} listChoices={currencyChoices} />
         </SideBySide>
+        {!isSetup && (
+          <Field
+            {...field('payInstructions')}
+            multiline
+            numberOfLines={3}
+            onEnter={undefined}
+            hint={t('club.payInstructionsHint')}
+          />
+        )}
       </Section>
       {!isSetup && (
         <Section title={t('club.kiosk')}>

@@ -26,11 +26,12 @@ export async function findClub(db, id) {
   };
 }
 
-function columnsFrom({ name, kioskPin, package: terms, ...plain }) {
+function columnsFrom({ name, kioskPin, payInstructions, package: terms, ...plain }) {
   return {
     ...plain,
     ...(name && { name: cleanName(name) }),
     ...(kioskPin && { kioskPinHash: hashPin(kioskPin, newSecret(12)) }),
+    ...(payInstructions !== undefined && { payInstructions: payInstructions?.trim() ?? '' }),
     ...(terms && {
       packageName: cleanName(terms.name),
       packageVisits: terms.visits,

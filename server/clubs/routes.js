@@ -1,5 +1,13 @@
 import { LIMITS } from '../../domain/limits.js';
-import { digits, formatted, nameField, object, wholeNumber } from '../http/fields.js';
+import {
+  digits,
+  formatted,
+  nameField,
+  object,
+  orNull,
+  plainText,
+  wholeNumber,
+} from '../http/fields.js';
 import { clubRecord, record, responses } from '../http/records.js';
 import { findClub, saveClub } from './clubs.js';
 
@@ -10,6 +18,7 @@ const clubFields = object({
   defaultWeeklyGoal: wholeNumber(LIMITS.weeklyGoal),
   idleTimeoutSec: wholeNumber(LIMITS.idleTimeoutSec),
   kioskPin: digits(LIMITS.pinDigits),
+  payInstructions: orNull(plainText(LIMITS.payInstructionsLength)),
   package: record({
     name: nameField,
     visits: wholeNumber(LIMITS.packageVisits),

@@ -37,6 +37,7 @@ export const clubRecord = record({
   idleTimeoutSec: count,
   kioskPinHash: orNull(text),
   package: packageRecord,
+  payInstructions: text,
   createdAt: instant,
 });
 

@@ -16,10 +16,19 @@ const sourceOf = (value) => (value instanceof Markup ? value.source : escapeMark
 const markup = (parts, ...values) =>
   new Markup(String.raw({ raw: parts }, ...values.map(sourceOf)));
 
-/** The page runs no script and loads nothing; its one style sheet is allowed by its hash. */
+// The Clipboard API exists only over HTTPS, and a club's own server may not have that.
+const COPY_SCRIPT = `document.getElementById('copy').onclick = ({ target }) => {
+  getSelection().selectAllChildren(document.getElementById('instructions'));
+  if (document.execCommand('copy')) target.textContent = target.dataset.done;
+};`;
+
+const hashSource = (source) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+
+/** The page loads nothing. Its one style sheet and its one script are allowed by their hashes. */
 export const CHECKOUT_POLICY = [
   "default-src 'none'",
-  `style-src 'sha256-${createHash('sha256').update(CHECKOUT_STYLE).digest('base64')}'`,
+  `style-src ${hashSource(CHECKOUT_STYLE)}`,
+  `script-src ${hashSource(COPY_SCRIPT)}`,
   'img-src data:',
   "form-action 'self'",
   "base-uri 'none'",
@@ -71,6 +80,14 @@ function wayToPay(view, t) {
   return view.testCards ? testCardForm(view, t) : notice(t('desk'), t('deskDetail'));
 }
 
+const clubInstructions = ({ renewal }, t) => markup`
+  <section class="card instructions">
+    <h2>${t('howToPay')}</h2>
+    <p id="instructions" dir="auto">${renewal.payInstructions}</p>
+    <button id="copy" class="action" aria-live="polite" data-done="${t('copied')}">${t('copy')}</button>
+  </section>
+  <script>${new Markup(COPY_SCRIPT)}</script>`;
+
 const offer = (view, t) => markup`
   <main>
     <header>
@@ -80,6 +97,7 @@ const offer = (view, t) => markup`
     </header>
     ${packageCard(view, t)}
     ${wayToPay(view, t)}
+    ${view.renewal.payInstructions && clubInstructions(view, t)}
   </main>`;
 
 const timeOfPayment = (view) =>

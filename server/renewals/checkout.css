@@ -106,6 +106,15 @@ svg.warn {
   box-shadow: var(--shadow);
 }
 
+.instructions {
+  display: grid;
+  gap: 0.75rem;
+}
+
+.instructions p {
+  white-space: pre-wrap;
+}
+
 .total {
   display: flex;
   flex-wrap: wrap;

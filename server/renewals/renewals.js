@@ -93,6 +93,7 @@ export const findCheckout = (db, secret) =>
       'clubs.name as clubName',
       'clubs.region',
       'clubs.timeZone',
+      'clubs.payInstructions',
       'members.deletedAt as memberDeletedAt',
     ])
     .where('renewals.secret', '=', secret)

@@ -11,14 +11,20 @@ import {
 import { checkoutUrl } from './checkout-routes.js';
 import { renewalProgress, startRenewal } from './renewals.js';
 
-export async function renewalRoutes(app, { database }) {
+export async function renewalRoutes(app, { database, config: { payments } }) {
   app.post('/renewals', {
     schema: {
       summary: 'Get a checkout link for a member',
       body: object({ memberId: idField }, ['memberId']),
       response: responses(
         {
-          200: record({ id: text, checkoutUrl: text, expiresAt: instant, package: packageRecord }),
+          200: record({
+            id: text,
+            checkoutUrl: text,
+            expiresAt: instant,
+            package: packageRecord,
+            payAtDesk: { type: 'boolean' },
+          }),
         },
         'not_found',
         'not_needed',
@@ -29,7 +35,12 @@ export async function renewalRoutes(app, { database }) {
         startRenewal(trx, caller.club.id, body.memberId),
       );
       const terms = { ...renewal, name: renewal.packageName, priceMinor: renewal.amountMinor };
-      return { ...renewal, checkoutUrl: checkoutUrl(app, renewal), package: terms };
+      return {
+        ...renewal,
+        checkoutUrl: checkoutUrl(app, renewal),
+        package: terms,
+        payAtDesk: payments.atDesk,
+      };
     },
   });
 

@@ -9,6 +9,9 @@ export const getMember = (id, signal) =>
 export const getMemberVisits = (id, params, signal) =>
   callServer({ url: `/members/${id}/visits`, params, expectField: 'visits', signal });
 
+export const getMemberHistory = (id, params, signal) =>
+  callServer({ url: `/members/${id}/history`, params, expectField: 'entries', signal });
+
 export const postMember = (data) =>
   callServer({ method: 'POST', url: '/members', data, expectField: 'phoneE164' });
 

@@ -1,19 +1,10 @@
 import { object, string } from 'yup';
 import { isTimeZone } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
-import { formatPrice, minorDigits } from '../../domain/money.js';
-import { priceAsTyped, readPrice } from '../../domain/typedPrice.js';
+import { formatPrice } from '../../domain/money.js';
+import { readPrice } from '../../domain/typedPrice.js';
+import { termsFields, termsTexts } from './packageForm';
 import { changedFields, cleanInput, countWithin, requiredName } from './rules';
-
-const EXAMPLE_PRICE_MINOR = 1999;
-
-function checkPrice(t, text, { parent: { currency }, createError }) {
-  const { problem } = readPrice(text, currency);
-  if (!problem) return true;
-  const example = priceAsTyped(EXAMPLE_PRICE_MINOR, currency);
-  const digits = minorDigits(currency);
-  return createError({ message: t(`invalid.price.${problem}`, { currency, digits, example }) });
-}
 
 export const clubSchema = (t) =>
   object({
@@ -22,10 +13,13 @@ export const clubSchema = (t) =>
     region: string().required(t('invalid.required')),
     defaultWeeklyGoal: countWithin(t, LIMITS.weeklyGoal),
     packageName: requiredName(t),
-    visits: countWithin(t, LIMITS.packageVisits),
-    validityDays: countWithin(t, LIMITS.validityDays),
-    price: string().test((text = '', context) => checkPrice(t, text, context)),
-    currency: string().required(t('invalid.required')),
+    ...termsFields(t),
+    payInstructions: string()
+      .trim()
+      .max(
+        LIMITS.payInstructionsLength,
+        t('invalid.tooLong', { max: LIMITS.payInstructionsLength }),
+      ),
     idleTimeoutSec: countWithin(t, LIMITS.idleTimeoutSec),
     kioskPin: string()
       .transform(cleanInput)
@@ -45,6 +39,7 @@ export const blankClubTexts = ({ timeZone, region, currency }) => ({
   validityDays: '',
   price: '',
   currency,
+  payInstructions: '',
   idleTimeoutSec: String(LIMITS.idleTimeoutSec.default),
   kioskPin: '',
 });
@@ -55,10 +50,8 @@ export const clubTexts = ({ package: terms, ...club }) => ({
   region: club.region,
   defaultWeeklyGoal: String(club.defaultWeeklyGoal),
   packageName: terms.name,
-  visits: String(terms.visits),
-  validityDays: String(terms.validityDays),
-  price: priceAsTyped(terms.priceMinor, terms.currency),
-  currency: terms.currency,
+  ...termsTexts(terms),
+  payInstructions: club.payInstructions ?? '',
   idleTimeoutSec: String(club.idleTimeoutSec),
   kioskPin: '',
 });

@@ -1,7 +1,16 @@
 import { object } from 'yup';
 import { LIMITS } from '../../domain/limits.js';
+import { hasExpired } from '../../domain/membership.js';
 import { formatStoredPhone } from '../../domain/phone.js';
-import { countWithin, mobileNumber, optionalDate, optionalName, requiredName } from './rules';
+import { longDate } from '../operatorText';
+import {
+  countWithin,
+  mobileNumber,
+  optionalDate,
+  optionalName,
+  readDate,
+  requiredName,
+} from './rules';
 
 /** Renewals can lift a balance above the most that may be typed, which must not block a save. */
 export const memberSchema = (t, region, balance = 0) =>
@@ -18,10 +27,19 @@ export const memberSchema = (t, region, balance = 0) =>
   });
 
 export const memberTexts = (member, region) => ({
-  firstName: member?.firstName ?? '',
-  lastName: member?.lastName ?? '',
-  phoneE164: member ? formatStoredPhone(member.phoneE164, region) : '',
-  visitsRemaining: String(member?.visitsRemaining ?? 0),
-  expiresOn: member?.expiresOn ?? '',
-  weeklyGoal: String(member?.weeklyGoal ?? ''),
+  firstName: member.firstName ?? '',
+  lastName: member.lastName ?? '',
+  phoneE164: member.phoneE164 ? formatStoredPhone(member.phoneE164, region) : '',
+  visitsRemaining: String(member.visitsRemaining ?? 0),
+  expiresOn: member.expiresOn ?? '',
+  weeklyGoal: String(member.weeklyGoal ?? ''),
 });
+
+/** The typed expiry date in words, so that a slip is seen before it is saved. */
+export function expiryHint(t, typed, today) {
+  const date = readDate(typed);
+  if (!date) return t('member.noExpiryHint');
+  return t(hasExpired(date, today) ? 'member.expiredOn' : 'member.goodThrough', {
+    date: longDate(t, date),
+  });
+}

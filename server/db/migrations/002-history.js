@@ -98,6 +98,7 @@ const addDoorColumns = (text) => [
 ];
 
 const addRequests = (text) => [
+  sql`alter table clubs add column "payInstructions" ${text} not null default ''`,
   // Only an open `unknown` request holds a number. The others point to their member.
   // "saleId" is the sale that answered the request, or for a `payment`, the one that it is about.
   sql`create table requests (

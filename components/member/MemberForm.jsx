@@ -1,24 +1,28 @@
 import { StyleSheet } from 'react-native';
+import { useClubToday } from '../../hooks/operator/useClubToday';
+import { useDialog } from '../../hooks/operator/useDialog';
 import { useMemberForm } from '../../hooks/operator/useMemberForm';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
-import { fullName } from '../../utils/operatorText';
+import { expiryHint } from '../../utils/forms/memberForm';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from './ConfirmDialog';
+import { Field } from '../operator/Field';
+import { FormPage } from '../operator/FormPage';
+import { Section, SideBySide } from '../operator/Section';
 import { ExpiryField } from './ExpiryField';
-import { Field } from './Field';
-import { FormPage } from './FormPage';
-import { Section, SideBySide } from './Section';
-import { VisitHistory } from './VisitHistory';
+import { DeleteMemberDialog } from './MemberDialogs';
 
 const styles = StyleSheet.create({ delete: { alignSelf: 'flex-start' } });
 
-/** The form of `member`, or of a new one. */
-export function MemberForm({ member, ...page }) {
+/** The form of `member`, or of a new one. Its children stand above the fields. */
+export function MemberForm({ member, request, children, ...page }) {
   const t = useOperatorTexts();
-  const { form, clubGoal, discardDialog, askToDelete, deleteDialog } = useMemberForm(member);
+  const { form, clubGoal, discardDialog, leave } = useMemberForm(member, request);
+  const { dialog, open } = useDialog();
+  const today = useClubToday();
   const field = (name) => ({ label: t(`member.${name}`), ...form.field(name) });
   return (
     <FormPage {...page} form={form} discardDialog={discardDialog}>
+      {children}
       <Section title={t('member.person')}>
         <SideBySide>
           <Field {...field('firstName')} autoCapitalize="words" />
@@ -29,7 +33,7 @@ export function MemberForm({ member, ...page }) {
       <Section title={t('member.membership')}>
         <SideBySide>
           <Field {...field('visitsRemaining')} inputMode="numeric" selectTextOnFocus />
-          <ExpiryField {...field('expiresOn')} />
+          <ExpiryField {...field('expiresOn')} hint={expiryHint(t, form.values.expiresOn, today)} />
           <Field
             {...field('weeklyGoal')}
             inputMode="numeric"
@@ -38,26 +42,15 @@ export function MemberForm({ member, ...page }) {
         </SideBySide>
       </Section>
       {member && (
-        <>
-          <VisitHistory memberId={member.id} />
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('member.delete')}
-            onPress={askToDelete}
-            style={styles.delete}
-          />
-        </>
-      )}
-      {deleteDialog && (
-        <ConfirmDialog
-          title={t('member.deleteTitle', { name: fullName(t, member) })}
-          text={t('member.deleteText')}
-          confirm={t('member.confirmDelete')}
-          cancel={t('cancel')}
-          {...deleteDialog}
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('member.delete')}
+          onPress={() => open(DeleteMemberDialog, { member, onDeleted: leave })}
+          style={styles.delete}
         />
       )}
+      {dialog}
     </FormPage>
   );
 }

@@ -6,8 +6,9 @@ import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { useTheme } from '../../hooks/useTheme';
 import { longDate } from '../../utils/operatorText';
 import { Button } from '../common/Button';
-import { Dialog } from './Dialog';
-import { Field, FieldAction } from './Field';
+import { IconButton } from '../common/IconButton';
+import { Dialog } from '../operator/Dialog';
+import { Field } from '../operator/Field';
 
 /** Android's picker is a dialog with its own buttons. The iPad's is a view, so it is given ours. */
 function Calendar({ title, date, onPick, onClose }) {
@@ -44,7 +45,7 @@ export function ExpiryField({ value, onChange, ...field }) {
   const t = useOperatorTexts();
   const [isOpen, setOpen] = useState(false);
   const clear = (
-    <FieldAction icon="close-circle" label={t('member.clearDate')} onPress={() => onChange('')} />
+    <IconButton icon="close-circle" label={t('member.clearDate')} onPress={() => onChange('')} />
   );
   return (
     <>

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { readDate } from '../../utils/forms/rules';
-import { longDate } from '../../utils/operatorText';
-import { Field, FieldAction } from './Field';
+import { IconButton } from '../common/IconButton';
+import { Field } from '../operator/Field';
 
 const HIDDEN = { position: 'absolute', right: 0, bottom: 0, width: 1, visibility: 'hidden' };
 
@@ -18,11 +18,10 @@ export function ExpiryField(field) {
     <Field
       {...field}
       placeholder={t('member.dateFormat')}
-      hint={date ? t('member.goodThrough', { date: longDate(t, date) }) : t('member.noExpiryHint')}
       action={
         'showPicker' in HTMLInputElement.prototype && (
           <>
-            <FieldAction
+            <IconButton
               icon="calendar-outline"
               label={t('member.calendar')}
               onPress={() => calendar.current.showPicker()}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { TIMING } from '../../constants/timing';
-import { touchHandlers } from '../../utils/touchHandlers';
-import { reportActivity } from '../../utils/userActivity';
+import { TIMING } from '../constants/timing';
+import { touchHandlers } from '../utils/touchHandlers';
+import { reportActivity } from '../utils/userActivity';
 
 function followFinger(setHeld) {
   let isDown = false;

@@ -1,0 +1,2 @@
+/** An installed app has no tab whose title could show a count. */
+export const showCountInTitle = () => () => {};
