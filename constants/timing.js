@@ -1,7 +1,6 @@
 /** Every wait in the app, in milliseconds. */
 export const TIMING = {
   requestTimeout: 10_000,
-  withdrawalHeadStart: 2000,
   spinnerDelay: 300,
   /** Other screens' code is fetched after this delay, so that it does not slow the first screen. */
   preloadDelay: 1500,
@@ -18,6 +17,9 @@ export const TIMING = {
 
   greeting: 8000,
   goodbye: 3000,
+  thanks: 4000,
+  /** A notice that goes by itself is shown for at least this long. */
+  notice: 4000,
   missPause: 3000,
   idleWarning: 10_000,
   screenSaverDelay: 60_000,
@@ -25,8 +27,9 @@ export const TIMING = {
   unlockedIdle: 5 * 60_000,
   unlockedWarning: 30_000,
 
-  /** A second touch on the same spot within this is part of a double tap. */
-  doubleTap: 600,
+  hold: 600,
+  /** A list keeps still for this long after it was touched or scrolled. */
+  listHold: 600,
   /**
    * A finger on its way to a tile cannot follow a move, so tiles ignore taps for this long after
    * one.

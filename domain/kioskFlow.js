@@ -12,7 +12,8 @@ export const INITIAL_FLOW = {
   screenKey: 0,
   misses: 0,
   language: null,
-  typed: '',
+  keys: '',
+  wasSubmitted: false,
   notice: null,
   busy: false,
   member: null,
@@ -35,10 +36,16 @@ const backToPad = (flow, notice) =>
     ? { ...flow, notice, busy: false }
     : show(flow, 'pad', { notice, member: null });
 
-function withKey(typed, key) {
-  if (key === 'delete') return typed.slice(0, -1);
-  if (key === '+') return typed.startsWith('+') ? typed : `+${typed}`;
-  return typed.length < LIMITS.phoneDigits ? typed + key : typed;
+/** The number that the keys spell. A + counts as its first sign, whenever it was pressed. */
+export const typedNumber = ({ keys }) => (keys.includes('+') ? `+${keys.replace('+', '')}` : keys);
+
+function keysAfter(flow, key) {
+  if (key === 'clear') return '';
+  if (key === 'delete') return flow.keys.slice(0, -1);
+  // A submitted number was whole, so another digit is the start of the next person's.
+  const keys = flow.wasSubmitted ? '' : flow.keys;
+  const isFull = keys.length >= LIMITS.phoneDigits;
+  return isFull || (key === '+' && keys.includes('+')) ? keys : keys + key;
 }
 
 function answered(flow, reply) {
@@ -46,28 +53,37 @@ function answered(flow, reply) {
     return { ...backToPad(flow, 'notFound'), misses: flow.misses + 1 };
   const screen = SCREEN_FOR[reply.outcome];
   if (!screen) return backToPad(flow, 'trouble');
-  const member = screen === 'already' ? { firstName: reply.firstName } : reply;
-  // Renewal keeps the number, to ask again when the member wants a new code.
-  return show(flow, screen, { member, misses: 0, typed: screen === 'renewal' ? flow.typed : '' });
+  const { firstName, language } = reply;
+  // Only a greeting straight from the pad can be taken back, and not one that follows a payment.
+  const attemptId = flow.screen === 'pad' ? reply.attemptId : undefined;
+  const member = screen === 'already' ? { firstName, language } : { ...reply, attemptId };
+  return show(flow, screen, { member, misses: 0 });
 }
+
+const home = ({ screenKey, misses }, language) =>
+  show({ ...INITIAL_FLOW, screenKey, misses, language }, 'welcome');
+
+const holdsNumber = (flow) => ['pad', 'renewal'].includes(flow.screen);
 
 /** An event that does not belong to the screen showing, such as a late reply, changes nothing. */
 const EVENTS = {
-  wentHome: (flow) =>
-    show({ ...INITIAL_FLOW, screenKey: flow.screenKey, misses: flow.misses }, 'welcome'),
+  wentHome: (flow) => home(flow, null),
+  wentBack: (flow) =>
+    home(flow, ['pad', 'roster', 'pin'].includes(flow.screen) ? flow.language : null),
   opened: (flow, screen) => show(flow, screen),
   choseLanguage: (flow, language) => ({ ...flow, language }),
   pressedKey: (flow, key) =>
     flow.screen === 'pad' &&
-    !flow.busy && { ...flow, typed: withKey(flow.typed, key), notice: null },
+    !flow.busy && { ...flow, keys: keysAfter(flow, key), wasSubmitted: false, notice: null },
   mistyped: (flow) => flow.screen === 'pad' && backToPad(flow, 'incomplete'),
-  asked: (flow) =>
-    ['pad', 'renewal'].includes(flow.screen) && { ...flow, busy: true, notice: null },
+  asked: (flow) => holdsNumber(flow) && { ...flow, busy: true, wasSubmitted: true, notice: null },
   answered: (flow, reply) => flow.busy && answered(flow, reply),
   failed: (flow, notice) => flow.busy && backToPad(flow, notice),
+  leftNumber: (flow) => flow.busy && show(flow, 'thanks'),
   paid: (flow, reply) => flow.screen === 'renewal' && !flow.busy && answered(flow, reply),
-  memberLeft: (flow, firstName) =>
-    flow.screen === 'roster' && show(flow, 'goodbye', { member: { firstName } }),
+  tookBack: (flow) => flow.screen === 'greeting' && backToPad(flow, null),
+  memberLeft: (flow, member) => flow.screen === 'roster' && show(flow, 'goodbye', { member }),
+  memberStayed: (flow) => flow.screen === 'goodbye' && show(flow, 'roster', { member: null }),
 };
 
 export const kioskReducer = (flow, [event, detail]) => EVENTS[event](flow, detail) || flow;

@@ -48,3 +48,7 @@ export function sortRoster(visits) {
     .sort((a, b) => (a.key === b.key ? a.arrival - b.arrival : a.key < b.key ? -1 : 1))
     .map(({ visit }) => visit);
 }
+
+/** A member as the kiosk may name them to others: "Ana M.", or "Ana" with no last name. */
+export const shortName = ({ firstName, lastInitial }) =>
+  lastInitial ? `${firstName} ${lastInitial}.` : firstName;

@@ -1,7 +1,9 @@
-// Takes a picture of every kiosk screen: npm run screenshots -- FOLDER [WIDTHxHEIGHT] [THEME] [LANGUAGE] [TYPE_SCALE]
+// Takes a picture of every screen: npm run screenshots -- FOLDER [WIDTHxHEIGHT] [THEME] [LANGUAGE] [TYPE_SCALE]
 import path from 'node:path';
 import { launchBrowser } from '../scripts/lib/browser.mjs';
+import { buildIfStale } from '../scripts/lib/project.mjs';
 import { seedClub } from './support/club.mjs';
+import { operatorTourClub, tourOperator } from './support/operatorTour.mjs';
 import { startServer } from './support/server.mjs';
 import { signInOperator, startKiosk } from './support/steps.mjs';
 import { newTablet } from './support/tablet.mjs';
@@ -9,22 +11,33 @@ import { tourClub, tourKiosk } from './support/tour.mjs';
 
 const [folder, size = '1180x820', colorScheme = 'light', language = 'en', typeScale = 1] =
   process.argv.slice(2);
-const { now, tablet, ...seed } = tourClub();
-const [browser, server] = await Promise.all([
-  launchBrowser([`--blink-settings=defaultFontSize=${16 * typeScale}`]),
-  startServer({ now }),
-]);
+buildIfStale();
+const browser = await launchBrowser([`--blink-settings=defaultFontSize=${16 * typeScale}`]);
+
+/** Signs a tablet in to a seeded club, and calls `tour(club, look)`. */
+async function photograph({ now, tablet, ...seed }, tour) {
+  const server = await startServer({ now });
+  try {
+    const seeded = await seedClub(server, seed);
+    const page = await newTablet(browser, { size: size.split('x').map(Number), colorScheme });
+    await tablet?.prepare(page);
+    await page.goto(server.url);
+    await signInOperator(page, server);
+    await tour({ page, server, ...seeded }, async (name) => {
+      await page.waitForTimeout(1000);
+      await page.screenshot({ path: path.join(folder, `${name}.png`) });
+    });
+  } finally {
+    await server.close();
+  }
+}
+
 try {
-  await seedClub(server, seed);
-  const page = await newTablet(browser, { size: size.split('x').map(Number), colorScheme });
-  await tablet.prepare(page);
-  await page.goto(server.url);
-  await signInOperator(page, server);
-  await startKiosk(page);
-  await tourKiosk({ page, server }, language, async (name) => {
-    await page.waitForTimeout(1000);
-    await page.screenshot({ path: path.join(folder, `${name}.png`) });
+  await photograph(operatorTourClub(), tourOperator);
+  await photograph(tourClub(), async (kiosk, look) => {
+    await startKiosk(kiosk.page);
+    await tourKiosk(kiosk, language, look);
   });
 } finally {
-  await Promise.all([browser.close(), server.close()]);
+  await browser.close();
 }

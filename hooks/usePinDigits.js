@@ -13,7 +13,7 @@ export function usePinDigits(onComplete) {
 
   const pressKey = useCallback((key) => {
     if (key === '+') return;
-    const pin = key === 'delete' ? digits.current.slice(0, -1) : digits.current + key;
+    const pin = { delete: digits.current.slice(0, -1), clear: '' }[key] ?? digits.current + key;
     digits.current = pin.length === LIMITS.pinDigits ? '' : pin;
     setCount(digits.current.length);
     if (pin.length === LIMITS.pinDigits) complete.current(pin);

@@ -2,8 +2,9 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { selectSide } from '../redux/selectSide';
 import { holdScreenAwake } from '../services/device/wakeLock';
-import { followStoredMode } from '../services/kioskLock';
+import { followStoredMode, relockIfKiosk } from '../services/kioskLock';
 import { watchReachability } from '../services/offline/reachability';
+import { restoreSession } from '../services/session';
 import { useAppState } from './useAppState';
 
 /** Which side of the app to mount, and what floats over it. */
@@ -16,7 +17,9 @@ export function useSide() {
   // The screen also stays awake on the operator's side. A tablet that fell asleep there would be
   // dark when it locked itself again.
   useEffect(() => (isKioskDevice ? holdScreenAwake() : undefined), [isKioskDevice]);
-  useAppState('active', followStoredMode);
+  useAppState('background', relockIfKiosk);
+  // Another browser tab may have started the kiosk, or signed in again.
+  useAppState('active', () => followStoredMode().then(restoreSession));
 
   return { side, isKioskDevice };
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { TIMING } from '../constants/timing';
 import { touchHandlers } from '../utils/touchHandlers';
 import { reportActivity } from '../utils/userActivity';
+import { useBriefFlag } from './useBriefFlag';
 
 function followFinger(setHeld) {
   let isDown = false;
@@ -11,7 +12,7 @@ function followFinger(setHeld) {
     stop();
     isDown = down;
     setHeld(true);
-    if (!down) timer = setTimeout(setHeld, TIMING.doubleTap, false);
+    if (!down) timer = setTimeout(setHeld, TIMING.listHold, false);
   }
   function onScroll() {
     reportActivity();
@@ -29,21 +30,15 @@ function followFinger(setHeld) {
 export function useStableList(latest) {
   const [shown, setShown] = useState(latest);
   const [held, setHeld] = useState(false);
-  const [settling, setSettling] = useState(false);
+  const [settling, startSettling] = useBriefFlag(TIMING.tileSettle);
 
   if (latest !== shown && !held) {
     setShown(latest);
-    if (shown.some(({ id }, place) => latest[place] && latest[place].id !== id)) setSettling({});
+    if (shown.some(({ id }, place) => latest[place] && latest[place].id !== id)) startSettling();
   }
-
-  useEffect(() => {
-    if (!settling) return undefined;
-    const timer = setTimeout(setSettling, TIMING.tileSettle, false);
-    return () => clearTimeout(timer);
-  }, [settling]);
 
   const [{ touchProps, onScroll, stop }] = useState(() => followFinger(setHeld));
   useEffect(() => stop, [stop]);
 
-  return { shown, settling: Boolean(settling), touchProps, onScroll };
+  return { shown, settling, touchProps, onScroll };
 }

@@ -30,9 +30,11 @@ function StackLayout({ navigation, children }) {
 
 export function OperatorNavigator() {
   const hasClub = useSelector((state) => selectClub(state) !== null);
+  const needsNewPin = useSelector((state) => state.lock.needsNewPin);
   useRequestAlerts(hasClub);
   return (
     <Stack.Navigator
+      initialRouteName={hasClub && needsNewPin ? 'ReplacePin' : undefined}
       screenOptions={{ headerShown: false }}
       layout={(props) => <StackLayout {...props} />}
     >
@@ -43,6 +45,7 @@ export function OperatorNavigator() {
           <Stack.Screen name="Member" component={MemberEdit} />
           <Stack.Screen name="Settings" component={ClubSettings} />
           <Stack.Screen name="ChoosePin" component={ChoosePin} />
+          <Stack.Screen name="ReplacePin" component={ChoosePin} />
         </>
       ) : (
         <Stack.Screen name="ClubSetup" component={ClubSettings} />

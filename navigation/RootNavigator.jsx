@@ -61,7 +61,6 @@ export function RootNavigator() {
           )}
         </StatusPills>
       )}
-      {/* The PIN's last key acts on touch-down, so its finger lifts over the operator's screen. */}
       {side === 'operator' && <DoubleTapGuard />}
       <StatusBar style="auto" hidden={side === 'kiosk'} />
     </>

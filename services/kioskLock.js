@@ -2,6 +2,7 @@ import { pinMatches, pinWaitMs } from '../domain/pin.js';
 import { kioskLocked, kioskUnlocked, pinRefused } from '../redux/slices/lock';
 import { persistor, readStoredMode, store } from '../redux/store';
 import { serverNow } from './clock';
+import { refreshClub } from './clubSettings';
 import { currentSession } from './session';
 
 export const hasPin = () => currentSession().pinHash !== null;
@@ -39,4 +40,10 @@ export function unlockWithPin(pin) {
   store.dispatch(isRight ? kioskUnlocked() : pinRefused(serverNow()));
   persistor.flush();
   return isRight;
+}
+
+/** Asks the server about a PIN that was refused here, and unlocks if it is the club's new one. */
+export async function unlockIfPinWasChangedTo(pin, signal) {
+  const { kioskPinHash } = await refreshClub();
+  if (!signal.aborted && pinMatches(pin, kioskPinHash)) store.dispatch(kioskUnlocked());
 }

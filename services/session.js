@@ -28,6 +28,8 @@ function adopt(record) {
   store.dispatch(sessionChanged(Boolean(session.token && session.refreshToken)));
 }
 
+const load = async () => readJson(await readSecret(SECRET_NAME));
+
 export const currentSession = () => session;
 
 /**
@@ -37,7 +39,7 @@ export const currentSession = () => session;
 export const restoreSession = () =>
   keychainQueue(async () => {
     try {
-      adopt(readJson(await readSecret(SECRET_NAME)));
+      adopt(await load());
     } catch {
       nextRead = setTimeout(restoreSession, TIMING.keychainRetry);
     }
@@ -61,10 +63,15 @@ export const updateSession = (changes) =>
 export const amendSession = (refreshToken, changes) =>
   keychainQueue(async () => {
     if (session.refreshToken !== refreshToken) return false;
-    if (Object.entries(changes).some(([name, value]) => session[name] !== value)) {
-      adopt({ ...session, ...changes });
-      await save(session).catch(reportCrash);
+    if (Object.entries(changes).every(([name, value]) => session[name] === value)) return true;
+    // Another browser tab may have signed in since, and its session must not be written over.
+    const stored = await load().catch(() => null);
+    if (stored && stored.refreshToken !== refreshToken) {
+      adopt(stored);
+      return false;
     }
+    adopt({ ...session, ...changes });
+    await save(session).catch(reportCrash);
     return true;
   });
 

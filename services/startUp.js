@@ -3,15 +3,15 @@ import { membersLeft } from '../redux/slices/roster';
 import { store, storeIsRead } from '../redux/store';
 import { reportCrash, setCrashClub } from './device/crashReports';
 import { lockKiosk } from './kioskLock';
-import { abandonAttempts, readOutbox } from './offline/outbox';
+import { abandonAttempts } from './offline/outbox';
+import { unsentRosterChanges } from './roster';
 import { currentSession, restoreSession } from './session';
 
 async function recoverOutbox() {
   await abandonAttempts();
   // A power cut can fall between storing a sign-out and saving the list, so the list is corrected
   // from the outbox.
-  const signOuts = (await readOutbox()).filter(({ kind }) => kind === 'signOut');
-  store.dispatch(membersLeft(signOuts.map(({ id }) => id)));
+  store.dispatch(membersLeft((await unsentRosterChanges()).gone));
 }
 
 /** Reads all that the tablet has stored. It needs no network, and damage never stops it. */

@@ -14,8 +14,14 @@ let realWork = Promise.resolve();
 
 export const startClock = (moment = WEDNESDAY) => jest.useFakeTimers({ now: new Date(moment) });
 
-/** Moves the clock without running any timer, as if the tablet had been switched off. */
-export const jumpTo = (moment) => jest.setSystemTime(new Date(moment));
+/** Lets time pass without running any timer. `jest.setSystemTime` alone is someone setting the clock. */
+export function jumpTo(moment) {
+  const [skipped, steadyNow] = [new Date(moment) - Date.now(), performance.now];
+  const total = (steadyNow.total ?? 0) + skipped;
+  const base = steadyNow.base ?? steadyNow;
+  performance.now = Object.assign(() => base() + total, { base, total });
+  jest.setSystemTime(new Date(moment));
+}
 
 export const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 

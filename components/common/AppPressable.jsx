@@ -13,7 +13,7 @@ const useStyles = themedStyles((theme) => ({
   pressed: pressedStyle(theme),
 }));
 
-/** Anything that is pressed. A press by screen reader or keyboard counts as input, like a touch. */
+/** Anything that is pressed on the operator's side. A screen reader's press counts as activity too. */
 export function AppPressable({ style, onPress, ...rest }) {
   const styles = useStyles();
   return (

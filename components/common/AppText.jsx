@@ -14,6 +14,12 @@ export function textSizeOf(role, { scale, textScale }) {
   return Math.round(Math.max(base, scaled * textScale + (base - scaled) / 2));
 }
 
+const LETTER_WIDTH = 0.6;
+
+/** The first of `roles` in which this many letters fit in `width`, or else the last. */
+export const roleThatFits = (roles, letters, width, theme) =>
+  roles.find((role) => letters * LETTER_WIDTH * textSizeOf(role, theme) <= width) ?? roles.at(-1);
+
 function fontOf(bold) {
   const fontFamily = bold ? 'Inter-Bold' : 'Inter-Medium';
   if (Platform.OS !== 'web') return { fontFamily };

@@ -3,13 +3,14 @@ import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppIcon } from './AppIcon';
 import { AppPressable } from './AppPressable';
 import { AppText, useTextSize } from './AppText';
+import { KioskPressable } from './KioskPressable';
 import { raisedSurface, tonedSurface } from './Panel';
 import { Spinner } from './Spinner';
 
 const useStyles = themedStyles((theme) => ({
   main: { backgroundColor: theme.palette.brand },
   plain: raisedSurface(theme),
-  chosen: { ...tonedSurface(theme, 'brand'), borderColor: theme.palette.brand },
+  tinted: { ...tonedSurface(theme, 'brand'), borderColor: theme.palette.brand },
   danger: tonedSurface(theme, 'danger'),
   bare: {},
   button: {
@@ -32,12 +33,12 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 const textColorOf = (variant, { onBrand, text, brand, tones }) =>
-  ({ main: onBrand, plain: text, chosen: brand, danger: tones.danger.text, bare: brand })[variant];
+  ({ main: onBrand, plain: text, tinted: brand, danger: tones.danger.text, bare: brand })[variant];
 
 /**
- * `variant` is 'main', 'plain', 'danger' or 'bare'. A `pill` is the kiosk's larger, round button, and
+ * `variant` is 'main', 'plain', 'tinted', 'danger' or 'bare'. A `pill` is the kiosk's round button, and
  * `chosen` says whether one of a set is the choice. While `busy` it ignores presses, and shows a
- * spinner if that lasts.
+ * spinner if that lasts. With an `effect` it is a KioskPressable.
  */
 export function Button({
   label,
@@ -45,6 +46,7 @@ export function Button({
   variant: usual = 'main',
   pill,
   as = pill ? 'label' : 'strong',
+  effect = pill ? 'navigates' : undefined,
   icon,
   chosen,
   busy = false,
@@ -53,11 +55,13 @@ export function Button({
   ...rest
 }) {
   const styles = useStyles();
-  const variant = chosen ? 'chosen' : usual;
+  const variant = chosen ? 'tinted' : usual;
   const color = textColorOf(variant, useTheme().palette);
   const iconSize = useTextSize(as) * 1.15;
+  const Pressable = effect ? KioskPressable : AppPressable;
   return (
-    <AppPressable
+    <Pressable
+      effect={effect}
       aria-label={label}
       aria-busy={busy}
       {...(chosen !== undefined && {
@@ -80,6 +84,6 @@ export function Button({
         {label}
       </AppText>
       {busy && <Spinner color={color} size="small" />}
-    </AppPressable>
+    </Pressable>
   );
 }

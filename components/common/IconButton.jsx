@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { AppIcon } from './AppIcon';

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useClubToday } from '../../hooks/operator/useClubToday';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useDialog } from '../../hooks/operator/useDialog';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';

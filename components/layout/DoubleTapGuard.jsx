@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TIMING } from '../../constants/timing';
+import { TOUCH_RULES } from '../../domain/touchRules.js';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
-import { touchWithin } from '../../utils/userActivity';
+import { lastPress } from '../../services/fingers';
 
-const SIZE = 96;
+const { echoMs, echoPoints } = TOUCH_RULES.navigates;
 
-const styles = StyleSheet.create({ guard: { position: 'absolute', width: SIZE, height: SIZE } });
+const styles = StyleSheet.create({
+  guard: { position: 'absolute', width: 2 * echoPoints, height: 2 * echoPoints },
+});
 
 /**
- * Mounted with each new screen, it briefly covers the spot that was last touched. The second half
- * of a double tap lands on it, not on a key, a greeting or somebody's name. The rest of the
- * screen answers at once.
+ * The operator's buttons do not follow the kiosk's touch rules. So as their side opens, this briefly
+ * covers the PIN's last key, and a double tap on that presses nothing behind it.
  */
 export function DoubleTapGuard() {
-  const [touch] = useState(() => touchWithin(TIMING.doubleTap));
-  const spent = useDelayedFlag(touch !== null, TIMING.doubleTap);
-  if (!touch || spent) return null;
-  const place = { left: touch.x - SIZE / 2, top: touch.y - SIZE / 2 };
+  const [touch] = useState(() => performance.now() - lastPress()?.at < echoMs && lastPress());
+  const isOver = useDelayedFlag(Boolean(touch), echoMs);
+  if (!touch || isOver) return null;
+  const place = { left: touch.x - echoPoints, top: touch.y - echoPoints };
   return (
     <View
       collapsable={false}

@@ -3,19 +3,16 @@ import { View } from 'react-native';
 import { ThemeContext, useSystemTheme } from '../../hooks/useTheme';
 import { watchKeyPresses } from '../../services/device/keyPresses';
 import { touchHandlers } from '../../utils/touchHandlers';
-import { reportActivity, reportTouchEnd } from '../../utils/userActivity';
+import { reportActivity } from '../../utils/userActivity';
 
-const REPORT_TOUCHES = touchHandlers({
-  onDown: ({ nativeEvent }) => reportActivity({ x: nativeEvent.pageX, y: nativeEvent.pageY }),
-  onUp: reportTouchEnd,
-});
+const REPORT_TOUCHES = touchHandlers({ onDown: reportActivity });
 
 /**
  * The view around every screen. It provides the theme, and reports each touch and key as activity.
  */
 export function RootView({ children }) {
   const theme = useSystemTheme();
-  useEffect(() => watchKeyPresses(() => reportActivity()), []);
+  useEffect(() => watchKeyPresses(reportActivity), []);
   return (
     <ThemeContext value={theme}>
       <View

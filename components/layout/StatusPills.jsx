@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { CORNER, GAP } from '../../constants/tokens';
+import { CORNER, GAP, STATUS_PILLS_HEIGHT } from '../../constants/tokens';
 import { useIdleCountdown } from '../../hooks/useIdleCountdown';
 import { useTexts } from '../../hooks/useTexts';
 import { selectOnline } from '../../redux/slices/connection';
+import { textStyleOf } from '../common/AppText';
 import { Callout } from '../common/Callout';
 
 const styles = StyleSheet.create({
@@ -20,6 +21,11 @@ const styles = StyleSheet.create({
   },
   pill: { borderRadius: CORNER.round, paddingVertical: GAP.tiny, minHeight: 40, flexShrink: 1 },
 });
+
+/** The room that two pills need side by side. With large text on a narrow screen, each takes two lines. */
+export const statusPillsHeightOf = (theme) =>
+  STATUS_PILLS_HEIGHT +
+  (theme.width / theme.textScale < 520 ? textStyleOf('strong', theme).lineHeight : 0);
 
 /** Calls `onIdle` after `timeoutMs` without input, and counts down the last `warningMs` in words. */
 export function IdlePill({ textKey, ...idle }) {

@@ -4,8 +4,8 @@ import { AppText } from '../common/AppText';
 import { Headline } from './Headline';
 import { TimedScreen } from './TimedScreen';
 
-/** A TimedScreen that shows only an icon and a sentence. */
-export function TimedMessage({ icon, title, titleAs, detail, ...timed }) {
+/** A TimedScreen that shows an icon, a sentence, and any children below. */
+export function TimedMessage({ icon, title, titleAs, detail, children, ...timed }) {
   const { scale } = useTheme();
   return (
     <TimedScreen spoken={title} {...timed}>
@@ -16,6 +16,7 @@ export function TimedMessage({ icon, title, titleAs, detail, ...timed }) {
           {detail}
         </AppText>
       )}
+      {children}
     </TimedScreen>
   );
 }

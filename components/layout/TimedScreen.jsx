@@ -1,11 +1,15 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
+import { GAP } from '../../constants/tokens';
+import { TOUCH_RULES } from '../../domain/touchRules.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTimeout } from '../../hooks/useTimeout';
-import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { KioskPressable } from '../common/KioskPressable';
+import { HardwareKeys } from '../pad/HardwareKeys';
 import { KioskLayout } from './KioskLayout';
 
 const SHRINK = css.keyframes({
@@ -14,7 +18,9 @@ const SHRINK = css.keyframes({
 });
 
 const useStyles = themedStyles(({ scale, palette }) => ({
-  screen: { flex: 1, userSelect: 'none' },
+  screen: { flex: 1 },
+  corner: { position: 'absolute', top: GAP.medium, left: GAP.medium, maxWidth: '60%' },
+  belowCorner: { marginTop: scale(48) },
   result: { gap: scale(28) },
   finish: { alignSelf: 'center', padding: scale(16) },
   timerBar: {
@@ -28,8 +34,16 @@ const useStyles = themedStyles(({ scale, palette }) => ({
   },
 }));
 
-/** A result that screen readers say as `spoken`, and that leaves after `ms` or a tap anywhere. */
-export function TimedScreen({ ms, spoken, onDone, backdrop, children }) {
+function ResultKeys({ onDone }) {
+  const hasBeenSeen = useDelayedFlag(true, TOUCH_RULES.dismisses.unseenMs);
+  return hasBeenSeen && <HardwareKeys onEnter={onDone} onEscape={onDone} />;
+}
+
+/**
+ * A result that screen readers say as `spoken`. It leaves after `ms`, or once it has been seen, on a
+ * tap anywhere, Enter or Escape. `corner` stands at the top left, far from where Submit was.
+ */
+export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) {
   const t = useTexts();
   const styles = useStyles();
   const { prefersReducedMotion } = useTheme();
@@ -42,19 +56,28 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, children }) {
     animationFillMode: 'forwards',
   };
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onDone()} style={styles.screen}>
+    <KioskPressable
+      effect="dismisses"
+      accessible={false}
+      role={undefined}
+      onPress={onDone}
+      style={styles.screen}
+      whilePressed={false}
+    >
       {backdrop}
-      <KioskLayout>
+      <KioskLayout style={corner && styles.belowCorner}>
         <View role="alert" style={styles.result}>
           {children}
         </View>
-        <AppPressable onPress={onDone} style={styles.finish}>
+        <KioskPressable effect="dismisses" onPress={onDone} style={styles.finish}>
           <AppText as="detail" soft centred>
             {t('greeting.finish')}
           </AppText>
-        </AppPressable>
+        </KioskPressable>
       </KioskLayout>
+      {corner && <View style={styles.corner}>{corner}</View>}
       {!prefersReducedMotion && <Animated.View style={[styles.timerBar, countdown]} />}
-    </Pressable>
+      <ResultKeys onDone={onDone} />
+    </KioskPressable>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { needsRenewal } from '../../domain/membership.js';
 import { useClubToday } from '../../hooks/operator/useClubToday';

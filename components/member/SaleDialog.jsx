@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { DESK_METHODS } from '../../domain/money.js';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';

@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 });
 
 /** Passes on a hardware keyboard's keys, through a field that never raises the on-screen one. */
-export function HardwareKeys({ onKey, onEnter }) {
+export function HardwareKeys({ onKey, onEnter, onEscape }) {
   const length = useRef(SPARE_TEXT.length);
 
   function onChangeText(text) {
@@ -20,7 +20,7 @@ export function HardwareKeys({ onKey, onEnter }) {
     const added = text.slice(length.current).match(/[\d+]/g) ?? [];
     length.current = text.length;
     reportActivity();
-    [...Array(removed).fill('delete'), ...added].forEach((key) => onKey(key));
+    [...Array(removed).fill('delete'), ...added].forEach((key) => onKey?.(key));
   }
 
   return (
@@ -36,6 +36,7 @@ export function HardwareKeys({ onKey, onEnter }) {
       defaultValue={SPARE_TEXT}
       onChangeText={onChangeText}
       onSubmitEditing={() => onEnter?.()}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onEscape?.()}
       style={styles.hidden}
     />
   );

@@ -1,10 +1,9 @@
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { AppText, textSizeOf, textStyleOf } from '../common/AppText';
+import { AppText, roleThatFits, textStyleOf } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { padColumnOf } from './PadLayout';
 
-const ROLES = ['key', 'heading', 'subheading', 'label', 'smallDetail'];
-const CHARACTER_WIDTH = 0.6;
+const ROLES = ['key', 'heading', 'subheading', 'label', 'smallDetail', 'note'];
 
 const useStyles = themedStyles((theme) => ({
   display: {
@@ -16,11 +15,9 @@ const useStyles = themedStyles((theme) => ({
 /** The number so far, in the largest type that fits it on a line. Its box never changes size. */
 export function NumberDisplay({ number }) {
   const theme = useTheme();
-  const fits = (role) =>
-    number.length * CHARACTER_WIDTH * textSizeOf(role, theme) <= padColumnOf(theme);
   return (
     <Panel aria-live="polite" style={useStyles().display}>
-      <AppText as={ROLES.find(fits) ?? 'note'} centred tabular>
+      <AppText as={roleThatFits(ROLES, number.length, padColumnOf(theme), theme)} centred tabular>
         {number}
       </AppText>
     </Panel>

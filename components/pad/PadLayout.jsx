@@ -1,9 +1,11 @@
 import { View } from 'react-native';
-import { GAP, STATUS_PILLS_HEIGHT } from '../../constants/tokens';
+import { GAP } from '../../constants/tokens';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText, textStyleOf } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
+import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
+import { statusPillsHeightOf } from '../layout/StatusPills';
 import { HardwareKeys } from './HardwareKeys';
 import { keyGapOf, Keypad } from './Keypad';
 
@@ -20,6 +22,7 @@ const rolesOf = ({ textScale }) =>
 const useStyles = themedStyles((theme) => {
   const { scale, landscape } = theme;
   const column = padColumnOf(theme);
+  const noticeHeight = 2 * (textStyleOf(rolesOf(theme).notice, theme).lineHeight + GAP.medium + 1);
   const sideBySide = {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
@@ -29,7 +32,7 @@ const useStyles = themedStyles((theme) => {
     screen: {
       flex: 1,
       alignItems: 'center',
-      paddingBottom: STATUS_PILLS_HEIGHT,
+      paddingBottom: statusPillsHeightOf(theme),
       ...(landscape && sideBySide),
     },
     back: landscape
@@ -38,12 +41,20 @@ const useStyles = themedStyles((theme) => {
     prompt: {
       width: column,
       gap: scale(landscape ? 22 : 10),
-      marginTop: landscape ? scale(72) : GAP.small,
+      marginTop: landscape ? scale(120) : GAP.small,
     },
-    // Room for two lines is kept, so that the keys never move when a notice appears.
+    // Room is kept for a notice of two lines and its button, so that nothing moves when they appear.
     notice: {
-      minHeight: 2 * (textStyleOf(rolesOf(theme).notice, theme).lineHeight + GAP.medium + 1),
+      minHeight: (landscape ? 2 : 1) * noticeHeight,
       marginBottom: GAP.small,
+      gap: GAP.small,
+      ...(!landscape && { flexDirection: 'row', alignItems: 'flex-start' }),
+    },
+    callout: landscape ? {} : { flex: 3 },
+    offer: {
+      minHeight: scale(72),
+      paddingHorizontal: GAP.small,
+      ...(!landscape && { flex: 2, alignSelf: 'stretch' }),
     },
     keys: {
       width: column,
@@ -54,8 +65,11 @@ const useStyles = themedStyles((theme) => {
   };
 });
 
-/** A title, what was typed (the children) and a notice, beside or above the keys and an action. */
-export function PadLayout({ title, notice, action, withPlus, onKey, onEnter, onBack, children }) {
+/**
+ * A title, what was typed (the children) and a notice, beside or above the keys and an action.
+ * `offer` is the props of a button that goes with the notice. Other props are the Keypad's.
+ */
+export function PadLayout({ title, notice, offer, action, onEnter, onBack, children, ...keypad }) {
   const styles = useStyles();
   const roles = rolesOf(useTheme());
   return (
@@ -66,13 +80,24 @@ export function PadLayout({ title, notice, action, withPlus, onKey, onEnter, onB
           {title}
         </AppText>
         {children}
-        <View style={styles.notice}>{notice && <Callout as={roles.notice} text={notice} />}</View>
+        <View style={styles.notice}>
+          {notice && <Callout as={roles.notice} text={notice} style={styles.callout} />}
+          {offer && (
+            <Button
+              effect="navigates"
+              variant="tinted"
+              as={roles.notice}
+              {...offer}
+              style={styles.offer}
+            />
+          )}
+        </View>
       </View>
       <View style={styles.keys}>
-        <Keypad onKey={onKey} withPlus={withPlus} />
+        <Keypad {...keypad} />
         {action}
       </View>
-      <HardwareKeys onKey={onKey} onEnter={onEnter} />
+      {!keypad.disabled && <HardwareKeys onKey={keypad.onKey} onEnter={onEnter} />}
     </View>
   );
 }

@@ -23,13 +23,16 @@ const useStyles = themedStyles(({ scale, palette }) => ({
   filled: { backgroundColor: palette.brand },
 }));
 
-/** A whole screen that takes a PIN and calls `onComplete(pin)` at its last digit. */
-export function PinPad({ onComplete, ...layout }) {
+/**
+ * A whole screen that takes a PIN and calls `onComplete(pin)` at its last digit. Its `notice` is
+ * about the last try, so it goes as the next one starts.
+ */
+export function PinPad({ onComplete, notice, ...layout }) {
   const t = useTexts();
   const styles = useStyles();
   const { count, pressKey } = usePinDigits(onComplete);
   return (
-    <PadLayout onKey={pressKey} {...layout}>
+    <PadLayout onKey={pressKey} notice={count === 0 && notice} {...layout}>
       <View
         accessible
         role="img"

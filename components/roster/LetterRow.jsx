@@ -4,8 +4,8 @@ import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { foldText, initialOf } from '../../domain/names.js';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { KioskPressable } from '../common/KioskPressable';
 import { tonedSurface } from '../common/Panel';
 
 /** This many letters are enough to land near any name, in any number of scripts. */
@@ -52,7 +52,8 @@ export const LetterRow = memo(function LetterRow({ visits, onJump }) {
   return (
     <View style={[styles.row, { maxWidth: Math.ceil(letters.length / rows) * PITCH }]}>
       {letters.map(([letter, place]) => (
-        <AppPressable
+        <KioskPressable
+          effect="harmless"
           key={letter}
           aria-label={letter}
           accessibilityHint={t('roster.jumpTo', { letter })}
@@ -62,7 +63,7 @@ export const LetterRow = memo(function LetterRow({ visits, onJump }) {
           <AppText as="label" color={palette.brand}>
             {letter}
           </AppText>
-        </AppPressable>
+        </KioskPressable>
       ))}
     </View>
   );

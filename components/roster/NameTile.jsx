@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shortName } from '../../domain/names.js';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppAvatar } from '../common/AppAvatar';
-import { AppPressable } from '../common/AppPressable';
-import { AppText, textStyleOf } from '../common/AppText';
+import { AppText, roleThatFits, textStyleOf } from '../common/AppText';
+import { KioskPressable } from '../common/KioskPressable';
 import { raisedSurface } from '../common/Panel';
 
 /** Every cell has one height, with room for two lines, so a row's place is known without measuring. */
@@ -21,28 +22,50 @@ const useStyles = themedStyles((theme) => ({
     gap: theme.scale(18),
     paddingHorizontal: theme.scale(20),
   },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
+  firstName: { flexShrink: 1, minWidth: 0 },
+  initial: { flexShrink: 0 },
 }));
 
-const LONG_NAME = 22;
+const ROLES = ['subheading', 'label'];
 
-export const NameTile = memo(function NameTile({ visit, disabled, onPress }) {
+/** What of a cell's width is not the name's: its share of the margins, the padding and the avatar. */
+const AROUND_NAME = 172;
+
+export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress }) {
   const styles = useStyles();
-  const { scale } = useTheme();
-  const name = visit.lastInitial ? `${visit.firstName} ${visit.lastInitial}.` : visit.firstName;
-  const longestWord = Math.max(...visit.firstName.split(' ').map((word) => word.length));
+  const theme = useTheme();
+  const { firstName } = visit;
+  const initial = shortName(visit).slice(firstName.length);
+  const longestLine = Math.max(
+    firstName.length / 2,
+    ...firstName.split(' ').map((word) => word.length),
+  );
+  const role = roleThatFits(
+    ROLES,
+    longestLine + initial.length,
+    theme.width / columns - theme.scale(AROUND_NAME),
+    theme,
+  );
   return (
     <View style={[styles.cell, disabled && styles.disabled]}>
-      <AppPressable onPress={() => onPress(visit)} style={styles.tile}>
-        <AppAvatar name={visit.firstName} size={scale(72)} />
-        <AppText
-          as={name.length > LONG_NAME || longestWord > LONG_NAME / 2 ? 'label' : 'subheading'}
-          numberOfLines={2}
-          style={styles.name}
-        >
-          {name}
-        </AppText>
-      </AppPressable>
+      <KioskPressable
+        effect="signsOut"
+        aria-label={shortName(visit)}
+        onPress={() => onPress(visit)}
+        style={styles.tile}
+      >
+        <AppAvatar name={firstName} size={theme.scale(72)} />
+        {/* The initial is a text of its own, so that a long first name is cut and not the initial. */}
+        <View style={styles.name}>
+          <AppText as={role} numberOfLines={2} style={styles.firstName}>
+            {firstName}
+          </AppText>
+          <AppText as={role} style={styles.initial}>
+            {initial}
+          </AppText>
+        </View>
+      </KioskPressable>
     </View>
   );
 });

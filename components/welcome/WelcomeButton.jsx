@@ -1,8 +1,8 @@
 import { CORNER } from '../../constants/tokens';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppIcon } from '../common/AppIcon';
-import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { KioskPressable } from '../common/KioskPressable';
 import { raisedSurface } from '../common/Panel';
 
 const useStyles = themedStyles((theme) => ({
@@ -25,11 +25,16 @@ export function WelcomeButton({ label, icon, main, onPress }) {
   const { palette, scale } = useTheme();
   const color = main ? palette.onBrand : palette.text;
   return (
-    <AppPressable aria-label={label} onPress={onPress} style={[styles.button, main && styles.main]}>
+    <KioskPressable
+      effect="harmless"
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, main && styles.main]}
+    >
       <AppIcon name={icon} size={scale(88)} color={color} />
       <AppText as="display" centred color={color}>
         {label}
       </AppText>
-    </AppPressable>
+    </KioskPressable>
   );
 }

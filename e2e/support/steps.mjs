@@ -22,7 +22,9 @@ export async function signInOperator(page, server, phoneE164 = OPERATOR_PHONE) {
 /** From Operator home to welcome, choosing the PIN if the club has none yet. */
 export async function startKiosk(page, pin = PIN) {
   await tap(page, 'Start kiosk');
-  const asksForPin = text(page, 'Choose a PIN');
+  const [asksForPin, warnsPhone] = [text(page, 'Choose a PIN'), button(page, 'Lock and start')];
+  await warnsPhone.or(asksForPin).or(button(page, 'Sign In')).waitFor();
+  if (await warnsPhone.isVisible()) await warnsPhone.tap();
   await asksForPin.or(button(page, 'Sign In')).waitFor();
   if (await asksForPin.isVisible()) {
     await typeNumber(page, pin);

@@ -36,11 +36,12 @@ const ODD_NAMES = {
   markup: '<b>Jo</b> 🌻',
 };
 
-/** Results leave by themselves after 3 or 8 seconds; on the tour they wait to be looked at. */
+/** Results leave by themselves after some seconds; on the tour they wait to be looked at. */
 function holdResults() {
   const { setTimeout } = window;
   const endsResult = (ms) =>
-    (ms === 3000 || ms === 8000) && document.querySelector('[role=alert] h1');
+    [3000, 4000, 8000].includes(ms) &&
+    document.querySelector(ms === 4000 ? '[role=alert]' : '[role=alert] h1');
   window.setTimeout = (task, ms, ...rest) => setTimeout(task, endsResult(ms) ? 1e9 : ms, ...rest);
 }
 
@@ -57,6 +58,8 @@ export const tourClub = (tablet) => ({
       expiresOn: '2027-09-25',
     }),
     person(3, 'Sam', 'Okafor', { visitsRemaining: 0 }),
+    person(4, LONG_NAME, 'Ríos', { visitsRemaining: 3, expiresOn: '2027-01-03' }),
+    person(5, 'Ana Guadalupe Concepción', 'Ruiz', { checkedIn: true }),
     ...Object.values(ODD_NAMES).map((name, at) =>
       person(10 + at, name, '', { visitsRemaining: 9999, weeklyGoal: 1 }),
     ),
@@ -65,7 +68,7 @@ export const tourClub = (tablet) => ({
 });
 
 /** Calls `look(name)` on each screen, in this language. */
-export async function tourKiosk({ page, server }, language, look) {
+export async function tourKiosk({ page, server, api }, language, look) {
   const texts = TEXTS[language];
   const choose = () => tap(page, texts.languageName);
   const named = (template, name) => template.replace('%{name}', name);
@@ -91,11 +94,16 @@ export async function tourKiosk({ page, server }, language, look) {
 
   await choose();
   await stop('welcome', texts.welcome.signIn);
-  await arrive('pad', 99, texts.notice.notFound, texts.back);
+  await arrive('pad', 99, texts.notice.notFound, texts.leave.offer);
+  await stop('thanks', texts.leave.thanks, texts.greeting.finish);
   await arrive('greeting', 1, named(texts.greeting.title, 'Ana'));
   await arrive('celebration', 2, texts.greeting.goalReached);
   await arrive('already', 1, named(texts.greeting.already, 'Ana'));
-  await arrive('renewal', 3, texts.renewal.scan, texts.renewal.cancel);
+  await arrive('renewal', 3, texts.renewal.payAtDesk, texts.renewal.cancel);
+  await api.put('/club', {
+    package: { ...CLUB.package, name: LONG_NAME, priceMinor: 15_000_000, currency: 'COP' },
+  });
+  await arrive('long-renewal', 4, texts.renewal.payAtDesk, texts.renewal.cancel);
   await enter('signOut');
   await stop('list', 'Álvaro R.', 'Ana M.');
   await stop('goodbye', texts.roster.seeYou, texts.greeting.finish);
@@ -105,7 +113,7 @@ export async function tourKiosk({ page, server }, language, look) {
   await arrive('long-already', 10, named(texts.greeting.already, LONG_NAME));
   await choose();
   await openPinPrompt(page, CLUB.name, texts.pin.enter);
-  await page.keyboard.type('99999');
+  await page.keyboard.type('9999');
   await stop('pin', texts.pin.wrong, texts.back);
 
   await server.stop();

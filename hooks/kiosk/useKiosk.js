@@ -33,21 +33,24 @@ function useBackgroundSync(hasSession) {
 /** All that holds for as long as the kiosk is showing, whichever its screen. */
 export function useKiosk() {
   const flow = useKioskFlow();
-  const { goHome } = flow;
+  const { goHome, goBack } = flow;
   const hasSession = useSelector(selectHasSession);
   const idleTimeoutSec = useSelector(selectClub)?.idleTimeoutSec ?? LIMITS.idleTimeoutSec.default;
   const [ownLanguage] = useState(tabletLanguage);
 
   useEffect(() => hideSystemBars(), []);
-  useEffect(() => interceptBack(goHome), [goHome]);
+  useEffect(() => interceptBack(goBack), [goBack]);
   useAppState('background', goHome);
   useBackgroundSync(hasSession);
 
-  const needsStaff = !hasSession && ['welcome', 'pad', 'roster', 'renewal'].includes(flow.screen);
+  const needsStaff =
+    !hasSession && ['welcome', 'pad', 'roster', 'renewal', 'pin'].includes(flow.screen);
   return {
     flow,
     screen: needsStaff ? 'staffNeeded' : flow.screen,
-    language: flow.language ?? ownLanguage,
+    language: [flow.language, flow.member?.language, ownLanguage].find((language) =>
+      LANGUAGES.includes(language),
+    ),
     idleTimeoutMs: idleTimeoutSec * 1000,
   };
 }

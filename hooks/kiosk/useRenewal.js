@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { TIMING } from '../../constants/timing';
 import { formatPrice } from '../../domain/money.js';
 import { getRenewal, postRenewal } from '../../services/api/renewalCalls';
+import { serverTimestamp } from '../../services/clock';
+import { dateText, isSameYear } from '../../utils/dateText';
 import { noticeFor } from '../../utils/noticeFor';
 import { useTexts } from '../useTexts';
 
@@ -14,6 +16,12 @@ const describe = ({ name, visits, validityDays, priceMinor, currency }, t) => ({
   terms: `${t('renewal.visits', { count: visits })} · ${t('renewal.days', { count: validityDays })}`,
   price: formatPrice(priceMinor, currency, t.locale),
 });
+
+function reasonFor({ visitsLeft, expiresOn }, t) {
+  if (visitsLeft === 0) return t('renewal.noVisits');
+  const style = isSameYear(expiresOn, serverTimestamp()) ? 'monthDay' : 'date';
+  return t('renewal.expiredOn', { date: dateText(expiresOn, t.locale, style) });
+}
 
 /**
  * A checkout link and its result. A new code is asked for by submitting the number again, so a
@@ -37,15 +45,18 @@ export function useRenewal({ member, screenKey, busy, submit, greetAfterPayment 
   });
 
   const { status, welcome: greeting } = progress.data ?? {};
-  const credited = link.error?.code === 'not_needed';
+  const credited = link.error?.code === 'not_needed' || progress.data?.credited === true;
   const moveOn = useEffectEvent(() => (greeting ? greetAfterPayment(greeting) : submit()));
   useEffect(() => {
     if (greeting || credited) moveOn();
   }, [greeting, credited]);
 
-  const ended = status === 'failed' || status === 'expired';
+  const ended = !credited && (status === 'failed' || status === 'expired');
   const failure = credited ? null : (link.error ?? progress.error);
   return {
+    reason: reasonFor(member, t),
+    howToPay: t(link.data?.payAtDesk ? 'renewal.payAtDesk' : 'renewal.scan'),
+    staffWereNotTold: link.isError && !credited,
     offer: link.data && describe(link.data.package, t),
     checkoutUrl: ended ? null : link.data?.checkoutUrl,
     notice: ended ? t(`renewal.${status}`) : failure && t(`notice.${noticeFor(failure)}`),

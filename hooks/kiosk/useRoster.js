@@ -21,12 +21,11 @@ export function useRoster({ sayGoodbye }) {
 
   // The same function each time, or every tile would be drawn again with the screen.
   const signOut = useCallback(
-    async ({ id, firstName }) => {
+    async (visit) => {
       if (leaving.current) return;
       leaving.current = true;
       try {
-        await signOutVisit(id);
-        sayGoodbye(firstName);
+        sayGoodbye({ ...visit, at: await signOutVisit(visit.id) });
       } catch (error) {
         ignoreApiError(error);
         leaving.current = false;

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { regionOfPhone } from '../../domain/phone.js';
 import { selectClub } from '../../redux/slices/club';
-import { signOutOfDevice } from '../../services/account';
+import { countUnsent, signOutOfDevice } from '../../services/account';
 import { ignoreApiError } from '../../services/background';
 import { refreshClub, saveClub } from '../../services/clubSettings';
 import { deviceCurrency, deviceTimeZone } from '../../services/device/deviceLocale';
@@ -43,7 +43,15 @@ export function useClubForm() {
 
   const form = useValidatedForm({ texts, schema: clubSchema(t), send });
   const guard = useUnsavedGuard(form.dirty);
-  const signingOut = useMutation({ mutationFn: signOutOfDevice, onError: ignoreApiError });
+  // It resolves to the number of unsent entries that kept it from signing out.
+  const signingOut = useMutation({
+    async mutationFn({ isConfirmed }) {
+      const unsent = isConfirmed ? 0 : await countUnsent();
+      if (unsent === 0) await signOutOfDevice();
+      return unsent;
+    },
+    onError: ignoreApiError,
+  });
 
   async function send(values) {
     if (!opened) return saveClub(clubFrom(values));
@@ -61,7 +69,12 @@ export function useClubForm() {
     isSetup: !opened,
     ownZones: [texts.timeZone, deviceTimeZone()],
     discardDialog: guard.dialog,
-    signOut: () => guard.guarded(() => signingOut.mutate()),
+    signOut: () => guard.guarded(() => signingOut.mutate({ isConfirmed: false })),
+    unsentWarning: signingOut.data > 0 && {
+      count: signingOut.data,
+      onConfirm: () => signingOut.mutate({ isConfirmed: true }),
+      onCancel: signingOut.reset,
+    },
     signingOut: signingOut.isPending,
   };
 }

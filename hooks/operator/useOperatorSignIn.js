@@ -3,10 +3,16 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { formatStoredPhone } from '../../domain/phone.js';
 import { selectClub } from '../../redux/slices/club';
-import { sendSecurityCode, signInWithCode } from '../../services/account';
+import {
+  forgetAwaitedCode,
+  numberAwaitingCode,
+  sendSecurityCode,
+  signInWithCode,
+} from '../../services/account';
 import { deviceRegion } from '../../services/device/deviceLocale';
 import { codeSchema, numberSchema } from '../../utils/forms/signInForm';
 import { failureText } from '../../utils/operatorText';
+import { useUnmountSignal } from '../useUnmountSignal';
 import { useOperatorTexts } from './useOperatorTexts';
 import { useValidatedForm } from './useValidatedForm';
 
@@ -18,16 +24,23 @@ function reasonFor(t, failure) {
 }
 
 /** The two steps of signing in. `sentTo` is set during the second. */
-export function useOperatorSignIn({ inKiosk }) {
+export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
   const t = useOperatorTexts();
   const club = useSelector(selectClub);
   const region = (inKiosk && club?.region) || deviceRegion();
-  const [phoneE164, setPhoneE164] = useState(null);
+  const untilLeft = useUnmountSignal();
+  const [phoneE164, setPhoneE164] = useState(numberAwaitingCode);
+  const [wasResumed] = useState(phoneE164 !== null);
   const [message, setMessage] = useState(null);
+
+  function startAgain() {
+    forgetAwaitedCode();
+    setPhoneE164(null);
+  }
 
   function fail(failure) {
     setMessage({ tone: 'danger', text: reasonFor(t, failure) });
-    if (ENDS_THE_FLOW.includes(failure.code)) setPhoneE164(null);
+    if (ENDS_THE_FLOW.includes(failure.code)) startAgain();
     return {};
   }
 
@@ -36,7 +49,7 @@ export function useOperatorSignIn({ inKiosk }) {
     schema: codeSchema(t),
     send({ code }) {
       setMessage(null);
-      return signInWithCode(phoneE164, code);
+      return signInWithCode(phoneE164, code, { signal: untilLeft(), needsNewPin: pinWasForgotten });
     },
     explain: (failure) =>
       failure.code === 'code_incorrect'
@@ -69,7 +82,10 @@ export function useOperatorSignIn({ inKiosk }) {
 
   return {
     hasRegion: region !== null,
-    sentTo: phoneE164 && formatStoredPhone(phoneE164, region),
+    // Whoever comes back to a kiosk's sign-in may not be the operator, so the number is masked.
+    sentTo:
+      phoneE164 &&
+      (wasResumed ? `•••• ${phoneE164.slice(-2)}` : formatStoredPhone(phoneE164, region)),
     numberForm,
     codeForm,
     message,
@@ -77,7 +93,7 @@ export function useOperatorSignIn({ inKiosk }) {
     resending: resending.isPending,
     changeNumber() {
       setMessage(null);
-      setPhoneE164(null);
+      startAgain();
     },
   };
 }

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { saveClub } from '../../services/clubSettings';
-import { lockKiosk } from '../../services/kioskLock';
 import { failureText } from '../../utils/operatorText';
 import { useOperatorTexts } from './useOperatorTexts';
 
-/** Takes a new PIN twice, saves it and starts the kiosk. */
-export function usePinChoice() {
+/** Takes a new PIN twice, saves it and calls `onSaved`. */
+export function usePinChoice(onSaved) {
   const t = useOperatorTexts();
   const [first, setFirst] = useState(null);
   const [notice, setNotice] = useState(null);
@@ -17,7 +16,7 @@ export function usePinChoice() {
   }
 
   const saving = useMutation({
-    mutationFn: (kioskPin) => saveClub({ kioskPin }).then(lockKiosk),
+    mutationFn: (kioskPin) => saveClub({ kioskPin }).then(onSaved),
     onError: (failure) =>
       startAgain(failure.kind === 'unreachable' ? t('pin.offline') : failureText(t, failure)),
   });

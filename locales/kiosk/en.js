@@ -11,7 +11,17 @@ export const en = {
     trouble: 'Something went wrong – please ask staff',
   },
   welcome: { unnamedClub: 'Welcome', signIn: 'Sign In', signOut: 'Sign Out' },
-  pad: { title: 'Enter your mobile number', deleteDigit: 'Delete digit', submit: 'Submit' },
+  pad: {
+    title: 'Enter your mobile number',
+    deleteDigit: 'Delete digit',
+    clear: 'Clear',
+    submit: 'Submit',
+  },
+  leave: {
+    offer: 'Leave my number for staff',
+    thanks: 'Thank you',
+    staffWillFinish: 'Staff will finish your check-in',
+  },
   greeting: {
     title: 'Welcome, %{name}',
     already: "You've already checked in today, %{name}",
@@ -24,6 +34,7 @@ export const en = {
     visitedOn: 'Visited on %{days}',
     goalReached: 'Weekly goal reached!',
     streak: '%{count} weeks in a row',
+    notMe: 'Not %{name}?',
     finish: 'Tap anywhere to finish',
   },
   roster: {
@@ -31,6 +42,8 @@ export const en = {
     count: '%{count} checked in',
     empty: 'Nobody is checked in',
     jumpTo: 'Names from %{letter}',
+    more: 'More names below',
+    undo: 'Undo',
     goodbye: 'Goodbye, %{name}',
     seeYou: 'See you next time',
   },
@@ -39,6 +52,10 @@ export const en = {
     visits: { one: '1 visit', other: '%{count} visits' },
     days: { one: 'valid for 1 day', other: 'valid for %{count} days' },
     scan: 'Scan the code with your phone and pay there. You are signed in as soon as it is paid.',
+    payAtDesk:
+      'Please pay at the desk. Staff have been told. The code shows the details on your phone.',
+    noVisits: 'No visits left',
+    expiredOn: 'Your visits expired on %{date}',
     qrCode: 'QR code',
     failed: 'The payment failed',
     expired: 'This code has expired',

@@ -12,7 +12,17 @@ export const es = {
     trouble: 'Algo salió mal – consulta al personal',
   },
   welcome: { unnamedClub: 'Hola', signIn: 'Entrar', signOut: 'Salir' },
-  pad: { title: 'Escribe tu número de celular', deleteDigit: 'Borrar dígito', submit: 'Enviar' },
+  pad: {
+    title: 'Escribe tu número de celular',
+    deleteDigit: 'Borrar dígito',
+    clear: 'Borrar todo',
+    submit: 'Enviar',
+  },
+  leave: {
+    offer: 'Dejar mi número al personal',
+    thanks: 'Gracias',
+    staffWillFinish: 'El personal completará tu registro',
+  },
   greeting: {
     title: '¡Hola, %{name}!',
     already: 'Ya registraste tu visita de hoy, %{name}',
@@ -25,6 +35,7 @@ export const es = {
     visitedOn: 'Días con visita: %{days}',
     goalReached: '¡Meta semanal cumplida!',
     streak: '%{count} semanas seguidas',
+    notMe: '¿No eres %{name}?',
     finish: 'Toca la pantalla para terminar',
   },
   roster: {
@@ -32,6 +43,8 @@ export const es = {
     count: { one: '1 persona en el club', other: '%{count} personas en el club' },
     empty: 'No hay nadie en el club',
     jumpTo: 'Nombres desde la %{letter}',
+    more: 'Hay más nombres abajo',
+    undo: 'Deshacer',
     goodbye: 'Adiós, %{name}',
     seeYou: 'Hasta la próxima',
   },
@@ -40,6 +53,10 @@ export const es = {
     visits: { one: '1 visita', other: '%{count} visitas' },
     days: { one: 'vigencia de 1 día', other: 'vigencia de %{count} días' },
     scan: 'Escanea el código con tu celular y paga ahí. Tu entrada se registra en cuanto pagues.',
+    payAtDesk:
+      'Paga en recepción, por favor. Ya avisamos al personal. El código muestra los detalles en tu celular.',
+    noVisits: 'No te quedan visitas',
+    expiredOn: 'Tus visitas vencieron el %{date}',
     qrCode: 'Código QR',
     failed: 'El pago no se completó',
     expired: 'Este código ya venció',

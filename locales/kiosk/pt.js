@@ -12,7 +12,17 @@ export const pt = {
     trouble: 'Algo deu errado – fale com a equipe',
   },
   welcome: { unnamedClub: 'Olá', signIn: 'Entrar', signOut: 'Sair' },
-  pad: { title: 'Digite seu número de celular', deleteDigit: 'Apagar dígito', submit: 'Enviar' },
+  pad: {
+    title: 'Digite seu número de celular',
+    deleteDigit: 'Apagar dígito',
+    clear: 'Limpar',
+    submit: 'Enviar',
+  },
+  leave: {
+    offer: 'Deixar meu número com a equipe',
+    thanks: 'Agradecemos',
+    staffWillFinish: 'A equipe vai concluir seu registro',
+  },
   greeting: {
     title: 'Boas-vindas, %{name}',
     already: 'Você já registrou sua visita de hoje, %{name}',
@@ -25,6 +35,7 @@ export const pt = {
     visitedOn: 'Dias com visita: %{days}',
     goalReached: 'Meta da semana alcançada!',
     streak: '%{count} semanas seguidas',
+    notMe: 'Não é %{name}?',
     finish: 'Toque na tela para concluir',
   },
   roster: {
@@ -32,6 +43,8 @@ export const pt = {
     count: { one: '1 pessoa no clube', other: '%{count} pessoas no clube' },
     empty: 'Não há ninguém no clube',
     jumpTo: 'Nomes a partir de %{letter}',
+    more: 'Há mais nomes abaixo',
+    undo: 'Desfazer',
     goodbye: 'Tchau, %{name}',
     seeYou: 'Até a próxima',
   },
@@ -40,6 +53,10 @@ export const pt = {
     visits: { one: '1 visita', other: '%{count} visitas' },
     days: { one: 'validade de 1 dia', other: 'validade de %{count} dias' },
     scan: 'Leia o código com seu celular e pague por lá. Sua entrada é registrada assim que você pagar.',
+    payAtDesk:
+      'Pague na recepção, por favor. A equipe já foi avisada. O código mostra os detalhes no seu celular.',
+    noVisits: 'Suas visitas acabaram',
+    expiredOn: 'Suas visitas venceram em %{date}',
     qrCode: 'Código QR',
     failed: 'O pagamento não foi concluído',
     expired: 'Este código expirou',

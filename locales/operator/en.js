@@ -81,6 +81,13 @@ export const en = {
     kioskPin: 'New PIN',
     pinHint: '%{digits} digits, needed to leave the kiosk. Leave it empty to change nothing.',
     signOut: 'Sign out of this device',
+    unsentTitle: 'Not everything has been sent',
+    unsentText: {
+      one: '1 sign-out or other change from the kiosk is not sent yet. If you sign out now, it waits here until this club signs in again.',
+      other:
+        '%{count} sign-outs or other changes from the kiosk are not sent yet. If you sign out now, they wait here until this club signs in again.',
+    },
+    signOutAnyway: 'Sign out anyway',
     saved: 'Settings saved',
   },
   home: {
@@ -91,6 +98,10 @@ export const en = {
     startKiosk: 'Start kiosk',
     visits: "Today's visits",
     visitsOn: { one: '%{day} · 1 visit', other: '%{day} · %{count} visits' },
+    lockTitle: 'Lock this device as a kiosk?',
+    lockText:
+      "The kiosk locks this device to the members' screens, also after a restart. To get back, hold the club's name for 3 seconds and enter your PIN.",
+    confirmLock: 'Lock and start',
     previousDay: 'Previous day',
     nextDay: 'Next day',
     noVisitsThen: 'No visits on this day',

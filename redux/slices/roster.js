@@ -3,45 +3,48 @@ import { sortRoster } from '../../domain/names.js';
 
 const tile = ({ id, firstName, lastInitial }) => ({ id, firstName, lastInitial });
 
+const changed = (roster, changes) => ({
+  ...roster,
+  ...changes,
+  etag: null,
+  revision: roster.revision + 1,
+});
+
 /**
- * Who is checked in. A slow reply from the server can be older than what this tablet knows. So
- * `gone` holds the visits signed out here, which stay hidden, and `arrivals` counts the check-ins
- * made here, so that a reply requested before one of them is dropped.
+ * Who is checked in. The server can know less than this tablet, in two ways. A slow reply may be
+ * older than a change made here, so `revision` counts those changes and such a reply is dropped.
+ * And changes may still be in the outbox, so the visits in `gone` stay hidden, and those that a
+ * reply is given as `returned` stay listed.
  */
 export const rosterSlice = createSlice({
   name: 'roster',
-  initialState: { date: null, endsAt: 0, visits: [], gone: [], etag: null, arrivals: 0 },
+  initialState: { date: null, endsAt: 0, visits: [], gone: [], etag: null, revision: 0 },
   reducers: {
-    rosterReceived(roster, { payload: { date, dayEndsAt, visits, etag, arrivals } }) {
-      if (arrivals !== roster.arrivals) return roster;
-      const listed = new Set(visits.map(({ id }) => id));
-      const gone = roster.gone.filter((id) => date === roster.date || listed.has(id));
+    rosterReceived(
+      roster,
+      { payload: { date, dayEndsAt, visits, etag, revision, gone, returned } },
+    ) {
+      if (revision !== roster.revision) return roster;
+      const isMissing = ({ id }) =>
+        returned.includes(id) && !visits.some((visit) => visit.id === id);
+      const missing = roster.visits.filter(isMissing);
       return {
         date,
         endsAt: Date.parse(dayEndsAt),
-        visits: visits.map(tile),
+        visits: (missing.length > 0 ? sortRoster([...visits, ...missing]) : visits).map(tile),
         gone,
-        etag,
-        arrivals,
+        etag: gone.length + returned.length > 0 ? null : etag,
+        revision,
       };
     },
-    memberArrived(roster, { payload: { visit, date, endsAt } }) {
+    memberArrived(roster, { payload: { visit, date = roster.date, endsAt = roster.endsAt } }) {
       const others = date === roster.date ? roster.visits.filter(({ id }) => id !== visit.id) : [];
-      const visits = sortRoster([...others, tile(visit)]);
-      return { ...roster, date, endsAt, visits, etag: null, arrivals: roster.arrivals + 1 };
+      const gone = roster.gone.filter((id) => id !== visit.id);
+      return changed(roster, { date, endsAt, gone, visits: sortRoster([...others, tile(visit)]) });
     },
-    membersLeft: (roster, { payload: ids }) => ({
-      ...roster,
-      gone: [...new Set([...roster.gone, ...ids])],
-    }),
-    rosterCleared: (roster) => ({
-      ...roster,
-      date: null,
-      endsAt: 0,
-      visits: [],
-      etag: null,
-      arrivals: roster.arrivals + 1,
-    }),
+    membersLeft: (roster, { payload: ids }) =>
+      changed(roster, { gone: [...new Set([...roster.gone, ...ids])] }),
+    rosterCleared: (roster) => changed(roster, { date: null, endsAt: 0, visits: [] }),
   },
 });
 

@@ -1,3 +1,4 @@
+import { Button } from '../../components/common/Button';
 import { TimedMessage } from '../../components/layout/TimedMessage';
 import { TIMING } from '../../constants/timing';
 import { useTexts } from '../../hooks/useTexts';
@@ -12,6 +13,16 @@ export function Goodbye({ flow }) {
       detail={t('roster.seeYou')}
       ms={TIMING.goodbye}
       onDone={flow.goHome}
-    />
+    >
+      <Button
+        pill
+        effect="takesBack"
+        variant="plain"
+        icon="arrow-undo-outline"
+        label={t('roster.undo')}
+        onPress={flow.undoSignOut}
+        style={{ alignSelf: 'center' }}
+      />
+    </TimedMessage>
   );
 }

@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { KioskPressable } from '../../components/common/KioskPressable';
 import { BalancePanel } from '../../components/greeting/BalancePanel';
 import { Confetti } from '../../components/greeting/Confetti';
 import { GoalBadge } from '../../components/greeting/GoalBadge';
@@ -6,7 +8,10 @@ import { WeekPanel } from '../../components/greeting/WeekPanel';
 import { Headline } from '../../components/layout/Headline';
 import { TimedScreen } from '../../components/layout/TimedScreen';
 import { TIMING } from '../../constants/timing';
+import { CORNER, MIN_TOUCH_SIZE } from '../../constants/tokens';
+import { shortName } from '../../domain/names.js';
 import { useGreeting } from '../../hooks/kiosk/useGreeting';
+import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 
 const useStyles = themedStyles(({ scale, landscape, palette }) => {
@@ -20,6 +25,15 @@ const useStyles = themedStyles(({ scale, landscape, palette }) => {
       backgroundColor: palette.page,
       boxShadow: `0 0 20px 12px ${palette.page}`,
     },
+    notMe: {
+      minHeight: Math.max(scale(56), MIN_TOUCH_SIZE),
+      justifyContent: 'center',
+      paddingHorizontal: scale(24),
+      borderRadius: CORNER.round,
+      borderWidth: 1,
+      borderColor: palette.fieldBorder,
+      backgroundColor: palette.page,
+    },
     panels: { flexDirection: landscape ? 'row' : 'column', gap: scale(26), marginTop: scale(8) },
     balance: { ...panel, paddingTop: scale(12), ...(landscape && { flex: 6 }) },
     week: { ...panel, ...(landscape && { flex: 7 }) },
@@ -27,6 +41,7 @@ const useStyles = themedStyles(({ scale, landscape, palette }) => {
 });
 
 export function Greeting({ flow }) {
+  const t = useTexts();
   const styles = useStyles();
   const { prefersReducedMotion } = useTheme();
   const { title, balance, week, goalLines, spoken } = useGreeting(flow.member);
@@ -36,6 +51,15 @@ export function Greeting({ flow }) {
       ms={TIMING.greeting}
       spoken={spoken}
       onDone={flow.goHome}
+      corner={
+        flow.member.attemptId && (
+          <KioskPressable effect="takesBack" onPress={flow.takeBack} style={styles.notMe}>
+            <AppText as="smallDetail" soft numberOfLines={1}>
+              {t('greeting.notMe', { name: shortName(flow.member) })}
+            </AppText>
+          </KioskPressable>
+        )
+      }
       backdrop={celebrates && !prefersReducedMotion && <Confetti />}
     >
       <View style={celebrates && styles.titleBackdrop}>

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { lazyScreen } from '../../components/common/lazyScreen';
-import { DoubleTapGuard } from '../../components/layout/DoubleTapGuard';
+import { KioskScreen } from '../../components/layout/KioskScreen';
 import { IdlePill, StatusPills } from '../../components/layout/StatusPills';
 import { TIMING } from '../../constants/timing';
 import { useKiosk } from '../../hooks/kiosk/useKiosk';
@@ -11,6 +10,7 @@ import { AlreadyCheckedIn } from './AlreadyCheckedIn';
 import { Goodbye } from './Goodbye';
 import { Greeting } from './Greeting';
 import { NumberEntry } from './NumberEntry';
+import { NumberLeft } from './NumberLeft';
 import { PinPrompt } from './PinPrompt';
 import { Roster } from './Roster';
 import { StaffNeeded } from './StaffNeeded';
@@ -22,7 +22,7 @@ const OperatorSignIn = lazyScreen(() => import('../operator/OperatorSignIn'), 'O
 function StaffSignIn({ flow }) {
   return (
     <LanguageContext value="en">
-      <OperatorSignIn onBack={flow.goHome} />
+      <OperatorSignIn onBack={flow.goHome} pinWasForgotten={flow.screen === 'forgotPin'} />
     </LanguageContext>
   );
 }
@@ -35,7 +35,9 @@ const SCREENS = {
   renewal: Renewal,
   roster: Roster,
   goodbye: Goodbye,
+  thanks: NumberLeft,
   pin: PinPrompt,
+  forgotPin: StaffSignIn,
   staffSignIn: StaffSignIn,
   staffNeeded: StaffNeeded,
 };
@@ -44,9 +46,9 @@ const SCREENS = {
  * These screens show no idle countdown. Results leave by themselves, and welcome only resets its
  * language.
  */
-const WITHOUT_COUNTDOWN = ['welcome', 'greeting', 'already', 'goodbye'];
+const WITHOUT_COUNTDOWN = ['welcome', 'greeting', 'already', 'goodbye', 'thanks'];
 
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden', userSelect: 'none' } });
 
 /** The kiosk's one route. Only one screen is ever mounted, so none keeps the last member's data. */
 export function Kiosk() {
@@ -62,9 +64,9 @@ export function Kiosk() {
   return (
     <LanguageContext value={language}>
       <View lang={language} accessibilityLanguage={language} style={styles.fill}>
-        <SafeAreaView style={styles.fill}>
-          <Screen key={flow.screenKey} flow={flow} />
-        </SafeAreaView>
+        <KioskScreen key={flow.screenKey}>
+          <Screen flow={flow} />
+        </KioskScreen>
         <StatusPills>
           {(flow.screen !== 'welcome' || flow.language) && (
             <IdlePill
@@ -76,7 +78,6 @@ export function Kiosk() {
             />
           )}
         </StatusPills>
-        <DoubleTapGuard key={flow.screenKey} />
       </View>
     </LanguageContext>
   );

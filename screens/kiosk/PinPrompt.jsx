@@ -5,19 +5,20 @@ import { useTexts } from '../../hooks/useTexts';
 
 export function PinPrompt({ flow }) {
   const t = useTexts();
-  const { tryPin, notice } = usePinPrompt();
+  const { tryPin, notice, mustWait } = usePinPrompt();
   return (
     <PinPad
       title={t('pin.enter')}
       notice={notice}
+      disabled={mustWait}
       onComplete={tryPin}
-      onBack={flow.goHome}
+      onBack={flow.goBack}
       action={
         <Button
           pill
           variant="bare"
           label={t('pin.forgot')}
-          onPress={() => flow.open('staffSignIn')}
+          onPress={() => flow.open('forgotPin')}
         />
       }
     />

@@ -3,25 +3,31 @@ import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { BackButton } from '../../components/common/BackButton';
 import { Callout } from '../../components/common/Callout';
+import { statusPillsHeightOf } from '../../components/layout/StatusPills';
 import { NameGrid } from '../../components/roster/NameGrid';
-import { GAP, STATUS_PILLS_HEIGHT } from '../../constants/tokens';
+import { GAP } from '../../constants/tokens';
 import { useRoster } from '../../hooks/kiosk/useRoster';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles } from '../../hooks/useTheme';
 
-const useStyles = themedStyles(({ scale, landscape }) => ({
-  screen: { flex: 1, paddingTop: GAP.large, paddingBottom: STATUS_PILLS_HEIGHT, gap: scale(14) },
+const useStyles = themedStyles((theme) => ({
+  screen: {
+    flex: 1,
+    paddingTop: GAP.large,
+    paddingBottom: statusPillsHeightOf(theme),
+    gap: theme.scale(14),
+  },
   header: {
     paddingHorizontal: GAP.large,
     gap: GAP.small,
-    ...(landscape && { flexDirection: 'row' }),
+    ...(theme.landscape && { flexDirection: 'row' }),
   },
   side: {
     alignItems: 'flex-start',
-    ...(landscape && { flexGrow: 1, flexBasis: 0, minWidth: 'auto' }),
+    ...(theme.landscape && { flexGrow: 1, flexBasis: 0, minWidth: 'auto' }),
   },
   titles: { flexShrink: 1 },
-  names: { flex: 1, paddingHorizontal: scale(36) },
+  names: { flex: 1, paddingHorizontal: theme.scale(36) },
   notice: { alignSelf: 'center' },
 }));
 
@@ -35,7 +41,7 @@ export function Roster({ flow }) {
     <View style={styles.screen}>
       <View style={styles.header}>
         <View style={styles.side}>
-          <BackButton onPress={flow.goHome} />
+          <BackButton onPress={flow.goBack} />
         </View>
         <View style={styles.titles}>
           <AppText as="heading" heading={1} centred>

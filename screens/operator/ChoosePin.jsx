@@ -5,22 +5,26 @@ import { PinPad } from '../../components/pad/PinPad';
 import { STATUS_PILLS_HEIGHT } from '../../constants/tokens';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { usePinChoice } from '../../hooks/operator/usePinChoice';
+import { lockKiosk } from '../../services/kioskLock';
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   spinner: { position: 'absolute', bottom: STATUS_PILLS_HEIGHT / 4, alignSelf: 'center' },
 });
 
-export function ChoosePin({ navigation }) {
+/** A club's first PIN leads on to the kiosk. One that replaces a forgotten PIN leads to Home. */
+export function ChoosePin({ navigation, route }) {
   const t = useOperatorTexts();
-  const { isRepeat, notice, saving, takePin } = usePinChoice();
+  const isReplacing = route.name === 'ReplacePin';
+  const goHome = () => (isReplacing ? navigation.replace('Home') : navigation.goBack());
+  const { isRepeat, notice, saving, takePin } = usePinChoice(isReplacing ? goHome : lockKiosk);
   return (
     <SafeAreaView style={styles.screen}>
       <PinPad
         title={t(isRepeat ? 'pin.repeat' : 'pin.choose')}
         notice={notice}
         onComplete={takePin}
-        onBack={navigation.goBack}
+        onBack={goHome}
       />
       {saving && <Spinner style={styles.spinner} />}
     </SafeAreaView>

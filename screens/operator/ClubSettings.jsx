@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ChoiceField } from '../../components/operator/ChoiceField';
+import { ConfirmDialog } from '../../components/operator/ConfirmDialog';
 import { Field } from '../../components/operator/Field';
 import { FormPage } from '../../components/operator/FormPage';
 import { Section, SideBySide } from '../../components/operator/Section';
@@ -21,7 +22,8 @@ const styles = StyleSheet.create({ signOut: { alignSelf: 'flex-start' } });
 /** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */
 export function ClubSettings({ navigation }) {
   const t = useOperatorTexts();
-  const { form, isSetup, ownZones, discardDialog, signOut, signingOut } = useClubForm();
+  const { form, isSetup, ownZones, discardDialog, signOut, signingOut, unsentWarning } =
+    useClubForm();
   const field = (name) => ({ label: t(`club.${name}`), ...form.field(name) });
   return (
     <FormPage
@@ -99,6 +101,14 @@ export function ClubSettings({ navigation }) {
         onPress={signOut}
         style={styles.signOut}
       />
+      {unsentWarning && (
+        <ConfirmDialog
+          title={t('club.unsentTitle')}
+          text={t('club.unsentText', { count: unsentWarning.count })}
+          confirm={t('club.signOutAnyway')}
+          {...unsentWarning}
+        />
+      )}
     </FormPage>
   );
 }

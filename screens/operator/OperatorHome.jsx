@@ -6,11 +6,14 @@ import { DayHeader } from '../../components/home/DayHeader';
 import { RequestList } from '../../components/home/RequestList';
 import { StatPanel } from '../../components/home/StatPanel';
 import { VisitRow } from '../../components/home/VisitRow';
+import { ConfirmDialog } from '../../components/operator/ConfirmDialog';
 import { Page } from '../../components/operator/Page';
 import { RowList } from '../../components/operator/RowList';
 import { GAP } from '../../constants/tokens';
+import { useDialog } from '../../hooks/operator/useDialog';
 import { useOperatorHome } from '../../hooks/operator/useOperatorHome';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
+import { useTheme } from '../../hooks/useTheme';
 
 const styles = StyleSheet.create({
   header: { gap: GAP.base, paddingBottom: GAP.small },
@@ -19,9 +22,33 @@ const styles = StyleSheet.create({
   action: { flexGrow: 1, minHeight: 60, paddingHorizontal: GAP.base },
 });
 
+const SMALLEST_TABLET = 520;
+
+/** An owner who tries Start kiosk on their own phone would not know how to get it back. */
+function LockPhoneDialog({ onConfirm, onClose }) {
+  const t = useOperatorTexts();
+  function confirm() {
+    onClose();
+    onConfirm();
+  }
+  return (
+    <ConfirmDialog
+      title={t('home.lockTitle')}
+      text={t('home.lockText')}
+      confirm={t('home.confirmLock')}
+      variant="main"
+      onConfirm={confirm}
+      onCancel={onClose}
+    />
+  );
+}
+
 export function OperatorHome() {
   const t = useOperatorTexts();
   const home = useOperatorHome();
+  const { width, height } = useTheme();
+  const { dialog, open } = useDialog();
+  const isPhone = Math.min(width, height) < SMALLEST_TABLET;
   // In a browser a covered screen stays in the page, and its names with it.
   if (!home.isShowing && Platform.OS === 'web') return null;
 
@@ -42,7 +69,9 @@ export function OperatorHome() {
       icon: 'tablet-landscape-outline',
       label: t('home.startKiosk'),
       busy: home.starting,
-      onPress: home.startKiosk,
+      onPress: isPhone
+        ? () => open(LockPhoneDialog, { onConfirm: home.startKiosk })
+        : home.startKiosk,
     },
   ];
 
@@ -77,6 +106,7 @@ export function OperatorHome() {
           />
         }
       />
+      {dialog}
     </Page>
   );
 }

@@ -19,10 +19,10 @@ const styles = StyleSheet.create({
 });
 
 /** With `onBack` it stands inside the kiosk, for a forgotten PIN or an ended session. */
-export function OperatorSignIn({ onBack }) {
+export function OperatorSignIn({ onBack, pinWasForgotten }) {
   const t = useOperatorTexts();
   const { hasRegion, sentTo, numberForm, codeForm, message, resend, resending, changeNumber } =
-    useOperatorSignIn({ inKiosk: Boolean(onBack) });
+    useOperatorSignIn({ inKiosk: Boolean(onBack), pinWasForgotten });
   const form = sentTo ? codeForm : numberForm;
   return (
     <Page onBack={onBack}>

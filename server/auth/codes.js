@@ -6,7 +6,6 @@ import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
 
-const CODE_MINUTES = 10;
 const RESEND_PAUSE = 30 * SECOND;
 const MOST_MISSES = LIMITS.codeTries;
 const HOURLY_PER_NUMBER = 5;
@@ -15,7 +14,8 @@ const DAILY_WITHOUT_CLUB = 200;
 
 const hashCode = (phoneE164, code) => digest(`${phoneE164} ${code}`);
 
-export const codeMessage = (code) => SMS_TEXTS.en('securityCode', { code, minutes: CODE_MINUTES });
+export const codeMessage = (code) =>
+  SMS_TEXTS.en('securityCode', { code, minutes: LIMITS.codeMinutes });
 
 const codesOf = (trx, phoneE164) =>
   trx.selectFrom('codes').where('phoneE164', '=', phoneE164).orderBy('serial', 'desc').selectAll();
@@ -103,7 +103,7 @@ export async function spendCode(trx, { advisoryLock }, phoneE164, code) {
   if (last?.status !== 'sent') return 'code_incorrect';
   if (last.misses >= MOST_MISSES) return 'too_many_attempts';
 
-  const fresh = last.createdAt > timestamp(-CODE_MINUTES * MINUTE);
+  const fresh = last.createdAt > timestamp(-LIMITS.codeMinutes * MINUTE);
   if (fresh && last.codeHash === hashCode(phoneE164, code)) {
     await updateCode(trx, last, { status: 'used' });
     return null;

@@ -1,26 +1,28 @@
-import { TIMING } from '../../constants/timing';
 import { singleFlight } from '../../utils/concurrency';
 import { getHealth } from '../api/healthCalls';
-import { withTimeout } from '../api/timeout';
-import { deleteAttempt, postVisitClose } from '../api/visitCalls';
+import { postLeftNumber } from '../api/requestCalls';
+import { deleteAttempt, postVisitClose, postVisitReopen } from '../api/visitCalls';
 import { ignoreApiError } from '../background';
 import { currentSession } from '../session';
 import { addToOutbox, readOutbox, removeFromOutbox } from './outbox';
 
 const SEND = {
-  withdrawal: ({ id, clubId }, signal) => deleteAttempt(id, { clubId, signal }),
-  signOut: ({ id, clubId, at }, signal) => postVisitClose(id, at, { clubId, signal }),
+  withdrawal: ({ id, clubId }) => deleteAttempt(id, { clubId }),
+  signOut: ({ id, clubId, at }) => postVisitClose(id, at, { clubId }),
+  reopen: ({ id, clubId, at }) => postVisitReopen(id, at, { clubId }),
+  leftNumber: ({ id, clubId, phoneE164, at }) => postLeftNumber({ id, phoneE164, at }, { clubId }),
 };
 
-async function dueEntries() {
+/** What the outbox has to send for the club that is signed in. */
+export async function dueEntries() {
   const entries = await readOutbox();
   return entries.filter(({ kind, clubId }) => SEND[kind] && clubId === currentSession().clubId);
 }
 
 /** Sends one entry. It is removed on success, or when the server says that it can never succeed. */
-async function deliver(entry, signal) {
+async function deliver(entry) {
   try {
-    await SEND[entry.kind](entry, signal);
+    await SEND[entry.kind](entry);
   } catch (failure) {
     if (failure.kind !== 'refused' || ![400, 404].includes(failure.status)) throw failure;
   }
@@ -28,13 +30,15 @@ async function deliver(entry, signal) {
 }
 
 async function deliverInOrder() {
-  const tried = new Set();
-  const next = async () => (await dueEntries()).find(({ id }) => !tried.has(id));
+  // A failed entry holds back later ones about the same visit, so that they keep their order.
+  const heldBack = new Set();
+  const next = async () =>
+    (await dueEntries()).find(({ id, kind }) => !heldBack.has(id) && !heldBack.has(kind));
   for (let entry = await next(); entry; entry = await next()) {
-    tried.add(entry.id);
     try {
       await deliver(entry);
     } catch (failure) {
+      heldBack.add(failure.code === 'requests_full' ? entry.kind : entry.id);
       if (failure.kind === 'noSession' || [401, 429].includes(failure.status)) throw failure;
       ignoreApiError(failure);
       // One failing entry must not block the rest. This throws if the whole server is down, and
@@ -55,15 +59,3 @@ export function withdraw(attempt) {
     () => void deliver(withdrawal).catch(ignoreApiError),
   );
 }
-
-/**
- * A member who tries again after a lost reply would be told "already checked in". So pending
- * withdrawals are sent just before a check-in, newest first, as that one is likely this member's.
- */
-export const hurryWithdrawals = (outerSignal) =>
-  withTimeout(TIMING.withdrawalHeadStart, outerSignal, async (signal) => {
-    const withdrawals = (await dueEntries()).filter(({ kind }) => kind === 'withdrawal');
-    await Promise.all(
-      withdrawals.reverse().map((entry) => deliver(entry, signal).catch(ignoreApiError)),
-    );
-  }).catch(ignoreApiError);

@@ -5,13 +5,15 @@ import { readJson } from '../../utils/readJson';
 /**
  * What this tablet still owes the server, oldest first. An entry is `{ kind, id, clubId }`:
  * - `attempt`: a check-in under way, by its attempt id;
- * - `withdrawal`: an attempt whose answer the member never saw;
+ * - `withdrawal`: an attempt whose answer the member never saw, or took back, with its `visitId`;
  * - `signOut`: a tapped name, by its visit id, with the time of the tap in `at`.
- * The disk is the only copy, and it holds no names or numbers.
+ * - `reopen`: the Undo of the sign-out with the same `id` and `at`;
+ * - `leftNumber`: a `phoneE164` that someone left for staff at `at`.
+ * The disk is the only copy. It holds no names, and no other numbers.
  */
 const STORAGE_KEY = 'club-kiosk.outbox';
-const FORMAT = 1;
-const KINDS = ['attempt', 'withdrawal', 'signOut'];
+const FORMAT = 2;
+const KINDS = ['attempt', 'withdrawal', 'signOut', 'reopen', 'leftNumber'];
 
 const diskQueue = serialQueue();
 
@@ -34,13 +36,16 @@ const rewrite = (change) =>
     return before;
   });
 
-const isSame = (a) => (b) => a.id === b.id && a.kind === b.kind;
+const isSame = (a) => (b) => a.id === b.id && a.kind === b.kind && a.at === b.at;
 
 export const readOutbox = () => diskQueue(load);
 
-/** Adds an entry, in place of any with its id. */
+/** Adds an entry, in place of any attempt with its id. Resolves to the entries before it. */
 export const addToOutbox = (entry) =>
-  rewrite((entries) => [...entries.filter(({ id }) => id !== entry.id), entry]);
+  rewrite((entries) => [
+    ...entries.filter((other) => !isSame({ kind: 'attempt', id: entry.id })(other)),
+    entry,
+  ]);
 
 /** Resolves to whether the entry was still there as given. */
 export async function removeFromOutbox(entry) {

@@ -5,7 +5,7 @@ import { reachabilityFound, selectOnline } from '../../redux/slices/connection';
 import { store } from '../../redux/store';
 import { getHealth } from '../api/healthCalls';
 import { startPolling } from '../background';
-import { correctClock } from '../clock';
+import { correctClock, followAppState, saveClockJump } from '../clock';
 import { SERVER_URL } from '../device/serverAddress';
 import { drainOutbox } from './delivery';
 
@@ -14,6 +14,7 @@ import { drainOutbox } from './delivery';
 NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/health`, reachabilityShouldRun: () => false });
 
 async function probe() {
+  saveClockJump();
   try {
     correctClock((await getHealth()).now);
   } catch (failure) {
@@ -29,7 +30,10 @@ export function watchReachability() {
     selectOnline(store.getState()) ? TIMING.probeIntervalOnline : TIMING.probeIntervalOffline;
   const { runNow, stop } = startPolling(probe, intervalMs);
   const stopNetInfo = NetInfo.addEventListener(runNow);
-  const appState = AppState.addEventListener('change', runNow);
+  const appState = AppState.addEventListener('change', (state) => {
+    followAppState(state);
+    runNow();
+  });
   return () => {
     stop();
     stopNetInfo();

@@ -1,0 +1,63 @@
+import { useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TIMING } from '../../constants/timing';
+import { useTheme } from '../../hooks/useTheme';
+import { useTimeout } from '../../hooks/useTimeout';
+import { addControl, fingerDown, fingerUp } from '../../services/fingers';
+import { controlHandlers } from '../../utils/touchHandlers';
+import { reportActivity } from '../../utils/userActivity';
+import { pressedStyle } from './AppPressable';
+
+const styles = StyleSheet.create({ control: { userSelect: 'none', cursor: 'pointer' } });
+
+/**
+ * Anything that is pressed on the kiosk. `effect` says what a touch would do, as a key of TOUCH_RULES.
+ * It acts as the finger lifts, or with `onTouchDown` as it lands. `onHold` runs if the finger stays.
+ */
+export function KioskPressable({
+  effect,
+  onTouchDown,
+  onPress,
+  onHold,
+  style,
+  whilePressed,
+  ...rest
+}) {
+  const theme = useTheme();
+  const view = useRef(null);
+  const id = useId();
+  const [pressed, setPressed] = useState(false);
+
+  const land = useEffectEvent(() => {
+    setPressed(true);
+    if (onTouchDown) onPress();
+  });
+  const lift = useEffectEvent((wasTap) => {
+    setPressed(false);
+    if (wasTap && !onTouchDown) onPress();
+  });
+  useLayoutEffect(() => {
+    const box = () => view.current.getBoundingClientRect();
+    return addControl(id, { effect, box, land: () => land(), lift: (wasTap) => lift(wasTap) });
+  }, [id, effect]);
+  useTimeout(pressed && onHold ? TIMING.hold : null, () => onHold());
+
+  const handlers = controlHandlers({
+    onDown: (finger) => fingerDown(id, finger),
+    onUp: fingerUp,
+    onActivate() {
+      reportActivity();
+      onPress();
+    },
+  });
+  return (
+    <View
+      ref={view}
+      accessible
+      role="button"
+      style={[styles.control, style, pressed && (whilePressed ?? pressedStyle(theme))]}
+      {...handlers}
+      {...rest}
+    />
+  );
+}
