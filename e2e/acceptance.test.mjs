@@ -6,8 +6,8 @@ import { button, field, see, seeWelcome, tap, text, typeNumber } from './support
 import { fillIn } from './support/forms.mjs';
 import { eventually, withClock } from './support/gestures.mjs';
 import { openKiosk, openServer, openTablet } from './support/open.mjs';
-import { PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
-import { accountOf, ANA, ana, BEA, bea, MONDAY, WEDNESDAY } from './support/people.mjs';
+import { payByTestCard, PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
+import { accountOf, ana, ANA, bea, BEA, MONDAY, WEDNESDAY } from './support/people.mjs';
 import {
   checkIn,
   leaveKiosk,
@@ -136,8 +136,7 @@ test('8. renewal, by the QR code and a phone', async (t) => {
   await checkIn(page, ANA);
   await see(page, '$45.00');
   const phone = await openTablet(t, await scanQrCode(page), { size: [390, 844] });
-  await field(phone, 'Card number').fill('4242 4242 4242 4242');
-  await tap(phone, 'Pay');
+  await payByTestCard(phone);
   await see(phone, 'Payment received');
   for (const words of ['Welcome, Ana', '9 visits left', 'Expires February 5, 2027'])
     await see(page, words);

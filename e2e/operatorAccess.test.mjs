@@ -4,8 +4,10 @@ import { axeFindings } from './support/accessibility.mjs';
 import { seedClub } from './support/club.mjs';
 import { field, see, tap } from './support/controls.mjs';
 import { fillIn, memberRow } from './support/forms.mjs';
-import { openServer, openTablet } from './support/open.mjs';
+import { openOperator, openServer, openTablet } from './support/open.mjs';
+import { operatorTourClub, tourOperator } from './support/operatorTour.mjs';
 import { signInOperator } from './support/steps.mjs';
+import { PHONE } from './support/tablet.mjs';
 
 const members = [{ firstName: 'W'.repeat(100), phoneE164: '+12015550123', checkedIn: true }];
 
@@ -18,9 +20,14 @@ const awkwardControls = () =>
     })
     .map((control) => control.getAttribute('aria-label') ?? control.textContent);
 
+async function faultsOn(page, screenName) {
+  const faults = [...(await axeFindings(page)), ...(await page.evaluate(awkwardControls))];
+  return faults.map((fault) => `${screenName}: ${fault}`);
+}
+
 for (const [colorScheme, size] of [
   ['light', [1180, 820]],
-  ['dark', [360, 700]],
+  ['dark', PHONE.size],
 ]) {
   test(`the operator's ${colorScheme} screens pass axe and fit ${size.join(' by ')}`, async (t) => {
     const server = await openServer(t);
@@ -29,8 +36,7 @@ for (const [colorScheme, size] of [
     const findings = [];
     async function check(words) {
       await see(page, words);
-      const faults = [...(await axeFindings(page)), ...(await page.evaluate(awkwardControls))];
-      findings.push(...faults.map((fault) => `${words}: ${fault}`));
+      findings.push(...(await faultsOn(page, words)));
     }
 
     await check('Operator sign-in');
@@ -57,7 +63,21 @@ for (const [colorScheme, size] of [
     await tap(page, 'Cancel');
     await tap(page, 'Back');
     await tap(page, 'Start kiosk');
+    if (size === PHONE.size) {
+      await check('Lock and start');
+      await tap(page, 'Lock and start');
+    }
     await check('Choose a PIN');
+    assert.deepEqual(findings, []);
+  });
+
+  test(`so do the desk's ${colorScheme} screens on a busy day`, async (t) => {
+    const desk = await openOperator(
+      t,
+      operatorTourClub({ colorScheme, size, reducedMotion: 'reduce' }),
+    );
+    const findings = [];
+    await tourOperator(desk, async (name) => findings.push(...(await faultsOn(desk.page, name))));
     assert.deepEqual(findings, []);
   });
 }

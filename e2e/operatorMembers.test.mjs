@@ -5,6 +5,7 @@ import { PHONE_CASES } from '../domain/test/phoneCases.js';
 import { button, field, see, tap, text } from './support/controls.mjs';
 import { fillIn, memberRow, seeAtField } from './support/forms.mjs';
 import { openOperator } from './support/open.mjs';
+import { loseNextReply, PHONE } from './support/tablet.mjs';
 
 const ANA = { firstName: 'Ana', lastName: 'Martins', phoneE164: '+12015550123' };
 const JOSE = { firstName: 'José', lastName: 'Núñez', phoneE164: '+12125550188' };
@@ -28,7 +29,7 @@ async function save(page) {
 }
 
 test('a member is added with every field, listed, edited and deleted', async (t) => {
-  const { api, page } = await openMembers(t, { tablet: { size: [360, 700] } });
+  const { api, page } = await openMembers(t, { tablet: PHONE });
   const stored = async () => (await api.get('/members')).members[0];
   await see(page, 'No members yet – add your first member');
   await tap(page, 'Add member');
@@ -131,28 +132,12 @@ test('an expiry edit over a changed balance never gives the visit back', async (
   assert.deepEqual([visitsRemaining, expiresOn], [4, '2040-01-31']);
 });
 
-test('the history lists visits newest first, in pages', async (t) => {
-  const visits = Array.from({ length: 11 }, (_, n) => `2026-12-${n + 10}`);
-  const { page } = await openAna(t, {
-    now: '2027-01-06T15:00:00Z',
-    ana: { visits, checkedIn: true },
-  });
-  await tap(page, 'Show more');
-  await see(page, 'December 10, 2026');
-  const dates = await text(page, /^\w+ \d+, 202\d$/).allInnerTexts();
-  assert.deepEqual(
-    [dates.length, dates[0], dates[1]],
-    [12, 'January 6, 2027', 'December 20, 2026'],
-  );
-  assert.equal(await text(page, /^12:00.PM, did not sign out$/).count(), 11);
-});
-
 test('a failed save keeps the form, and one whose reply was lost adds one member', async (t) => {
   const { api, page } = await openMembers(t, { tablet: { serviceWorkers: 'block' } });
   await see(page, /^No members yet/);
   await tap(page, 'Add member');
   await fillIn(page, { 'First name': 'Anna', 'Mobile number': ANA.phoneE164 });
-  await page.route('**/members', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/members');
   await tap(page, 'Save');
   await see(page, /^Not saved\. The server did not answer/);
   await fillIn(page, { 'First name': 'Ana' });

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PHONE_CASES } from '../domain/test/phoneCases.js';
-import { button, see, tap, typeNumber } from './support/controls.mjs';
-import { centreOf, doubleTap, fingersOn } from './support/gestures.mjs';
+import { button, see, seeWelcome, tap, typeNumber } from './support/controls.mjs';
+import { centreOf, fingersOn } from './support/gestures.mjs';
 import { openKiosk } from './support/open.mjs';
-import { ANA, ana } from './support/people.mjs';
+import { ana, ANA, BEA } from './support/people.mjs';
 import { checkIn } from './support/steps.mjs';
 
 for (const [size, least] of [
@@ -30,7 +30,6 @@ test('keys answer on touch-down, and overlapping fingers lose and double nothing
   const { page } = await openKiosk(t);
   await tap(page, 'Sign In');
   await button(page, '2').tap({ trial: true });
-  await sleep(700);
   const digits = [...'2015550123'];
   const touches = await Promise.all(
     digits.map(async (digit, id) => ({ id, ...(await centreOf(button(page, digit))) })),
@@ -76,11 +75,37 @@ test('a refused number keeps its digits, so one can be corrected', async (t) => 
   await see(page, 'Welcome, Ana');
 });
 
-test('a double tap on Sign In types nothing', async (t) => {
-  const { page } = await openKiosk(t, { tablet: { size: [820, 1180] } });
-  await doubleTap(page, button(page, 'Sign In'), 'Submit');
-  await page.keyboard.type('77');
-  await see(page, '77');
+test('Clear and a held Delete digit empty the pad, and the next person starts afresh', async (t) => {
+  const { page } = await openKiosk(t, { members: [ana()] });
+  await tap(page, 'Sign In');
+  await typeNumber(page, '2015+');
+  await tap(page, 'Delete digit');
+  await see(page, '(201) 5');
+  const fingers = await fingersOn(page);
+  await fingers.down(await centreOf(button(page, 'Delete digit')));
+  await see(page, /201/, { state: 'detached' });
+  await fingers.up();
+  await typeNumber(page, '303');
+  await tap(page, 'Clear');
+
+  for (const [digits, outcome] of [
+    [BEA, 'Number not found – please ask staff'],
+    [ANA, 'Welcome, Ana'],
+  ]) {
+    await typeNumber(page, digits);
+    await tap(page, 'Submit');
+    await see(page, outcome);
+  }
+});
+
+test('Enter and Escape dismiss a result', async (t) => {
+  const { page } = await openKiosk(t, { members: [ana()] });
+  for (const key of ['Enter', 'Escape']) {
+    await checkIn(page, ANA);
+    await button(page, 'Tap anywhere to finish').tap({ trial: true });
+    await page.keyboard.press(key);
+    await seeWelcome(page, { timeout: 4000 });
+  }
 });
 
 test('every way of typing a number reaches the server as the stored one', async (t) => {

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CLUB } from './support/club.mjs';
 import { see, seeWelcome, tap } from './support/controls.mjs';
-import { openKiosk } from './support/open.mjs';
-import { PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
-import { accountOf, ANA, ana, WEDNESDAY } from './support/people.mjs';
-import { checkIn } from './support/steps.mjs';
+import { fillIn } from './support/forms.mjs';
+import { openKiosk, openOperator, openTablet } from './support/open.mjs';
+import { payByTestCard, PAYMENT_ENV, paymentEvent, scanQrCode } from './support/payments.mjs';
+import { accountOf, ana, ANA, WEDNESDAY } from './support/people.mjs';
+import { checkIn, startKiosk } from './support/steps.mjs';
+import { PHONE } from './support/tablet.mjs';
 
 async function openRenewal(t) {
   const kiosk = await openKiosk(t, {
@@ -51,11 +53,38 @@ test('a payment after Cancel is credited and signs the member in, with nothing s
   assert.deepEqual(await accountOf(api, member), { left: 9, visits: ['open'] });
 });
 
-test('the price shown is the one that the link charges, though the package has changed', async (t) => {
-  const { page, api, link } = await openRenewal(t);
+test('a corrected price gives a new link at once, and the old one takes no card', async (t) => {
+  const { page, api, link, member } = await openRenewal(t);
+  const phone = await openTablet(t, link, PHONE);
   await api.put('/club', { package: { ...CLUB.package, priceMinor: 9900 } });
-  await page.reload();
+  await tap(page, 'Cancel');
   await checkIn(page, ANA);
-  assert.equal(await scanQrCode(page), link);
-  await see(page, '$45.00');
+  await see(page, '$99.00');
+  assert.notEqual(await scanQrCode(page), link);
+
+  await payByTestCard(phone);
+  await see(phone, 'This link has expired');
+  assert.deepEqual(await accountOf(api, member), { left: 0, visits: [] });
+});
+
+test('the club’s payment instructions reach the member’s phone as text, and can be copied', async (t) => {
+  const instructions = 'Zelle: <b>pay@sunrise.example</b>\nWrite your name & “10 visits”';
+  const { page } = await openOperator(t, {
+    now: WEDNESDAY,
+    members: [ana({ visitsRemaining: 3, expiresOn: '2027-01-03' })],
+  });
+  await tap(page, 'Settings');
+  await fillIn(page, { 'Payment instructions': instructions });
+  await tap(page, 'Save');
+  await startKiosk(page);
+  await checkIn(page, ANA);
+  await see(page, 'Your visits expired on January 3');
+
+  const phone = await openTablet(t, await scanQrCode(page), {
+    ...PHONE,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await tap(phone, 'Copy');
+  await see(phone, 'Copied');
+  assert.equal(await phone.evaluate(() => navigator.clipboard.readText()), instructions);
 });

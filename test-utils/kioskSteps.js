@@ -1,6 +1,7 @@
 // What people do at the kiosk.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { press, typeOnPad, wait } from './launchApp';
+import { fingerOn } from './touches';
 import { SECOND } from './virtualTime';
 
 /** The ten digits that a member of the sample club types. */
@@ -13,9 +14,16 @@ export async function enterNumber(member) {
 }
 
 export async function holdClubName(ms = 3 * SECOND) {
-  const name = screen.getByText('Sunrise Nutrition');
-  fireEvent(name, 'touchStart', { nativeEvent: {} });
+  const lift = fingerOn(screen.getByText('Sunrise Nutrition'));
   await wait(ms);
-  const stillThere = screen.queryByText('Sunrise Nutrition');
-  if (stillThere) fireEvent(stillThere, 'touchEnd', { nativeEvent: {} });
+  lift();
 }
+
+export async function tryPin(pin) {
+  await holdClubName();
+  await typeOnPad(pin);
+}
+
+/** The names on the list of who is checked in. */
+export const tiles = () =>
+  screen.queryAllByLabelText(/^\w+ \w\.$/).map(({ props }) => props['aria-label']);

@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openSampleClub } from './sampleClub';
 import { kioskTablet, newTablet, operatorTablet } from './tablet';
+import { touch } from './touches';
 import { settle, startClock } from './virtualTime';
 
 /** React catches up between steps, so a timer that an effect sets is at most this late. */
@@ -69,10 +70,6 @@ export async function fillIn(texts) {
 
 /** Touches the keys of a number or PIN pad. */
 export async function typeOnPad(keys) {
-  for (const key of keys) {
-    const target = screen.getByLabelText(key);
-    fireEvent(target, 'touchStart', { nativeEvent: { locationX: 1, locationY: 1 } });
-    fireEvent(target, 'touchEnd', { nativeEvent: {} });
-  }
+  for (const key of keys) touch(screen.getByLabelText(key));
   await wait();
 }

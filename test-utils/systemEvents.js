@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
 /** Plays the system's side of `source.addEventListener`, and returns who is listening. */
 export function listenersOf(source) {
   const listeners = new Set();
@@ -6,4 +9,10 @@ export function listenersOf(source) {
     return { remove: () => listeners.delete(listener) };
   });
   return listeners;
+}
+
+/** Call this before the launch. It returns a function that makes the app 'active', or puts it in the 'background'. */
+export function playAppState() {
+  const listeners = listenersOf(AppState);
+  return (state) => act(async () => [...listeners].forEach((listener) => listener(state)));
 }

@@ -173,7 +173,7 @@ test('an unchanged list is a 304, and a change from another tablet is taken', as
   expect(client.names()).toEqual(['Álvaro', 'Zoe']);
 });
 
-test('a tap at 23:58, replayed at 08:05, leaves the new day’s visit open', async () => {
+test('a tap at 23:58, replayed at 08:05, closes its own day’s visit and not the new one', async () => {
   const [ana] = await arrive('Ana');
   tablet.network.fail();
   jumpTo('2027-01-06T23:58:00-06:00');
@@ -182,7 +182,10 @@ test('a tap at 23:58, replayed at 08:05, leaves the new day’s visit open', asy
   await club.checkIn(ana);
   await reconnect();
   await finish(client.refreshRoster());
-  expect((await club.visitsOf(ana)).map(({ status }) => status)).toEqual(['open', 'autoClosed']);
+  expect(await club.visitsOf(ana)).toMatchObject([
+    { status: 'open' },
+    { status: 'closed', signedOutAt: '2027-01-07T05:58:00.000Z' },
+  ]);
   expect(client.names()).toEqual(['Ana']);
   expect(await client.readOutbox()).toEqual([]);
 });
@@ -204,9 +207,10 @@ test('no surname, number or balance is ever stored', async () => {
   for (const { phoneE164 } of [ana, bea]) expect(text).not.toContain(phoneE164.slice(2));
 });
 
-test('over random taps, outages and restarts, just the tapped visits close, at their taps', async () => {
+test('over random taps, undos, outages and restarts, just the tapped visits close, at their taps', async () => {
   const anyStep = fc.oneof(
     { weight: 3, arbitrary: fc.tuple(fc.constant('tap'), fc.nat(3)) },
+    { weight: 2, arbitrary: fc.tuple(fc.constant('undo'), fc.nat(3)) },
     fc.tuple(fc.constant('outage'), anyFate),
     fc.tuple(fc.constant('faults'), fc.array(anyFate, { maxLength: 4 })),
     fc.tuple(fc.constant('pass'), anyDelay),
@@ -219,6 +223,13 @@ test('over random taps, outages and restarts, just the tapped visits close, at t
     const staying = () => members.filter(({ tappedAt }) => !tappedAt).map((m) => m.firstName);
     const actions = {
       tap: async (place) => (members[place].tappedAt ??= await tap(members[place])),
+      async undo(place) {
+        const { visitId: id, firstName, tappedAt: at } = members[place];
+        if (at) await finish(client.undoSignOut({ id, firstName, lastInitial: 'M', at }));
+        members[place].tappedAt = null;
+        // No finger taps a name twice in one millisecond.
+        await pass(1);
+      },
       outage: (fate) => tablet.network.fail(fateOf(fate)),
       faults: (fates) => tablet.network.plan('', ...fates.map(fateOf)),
       pass,

@@ -75,11 +75,21 @@ test('a keychain that cannot be read at launch is tried again', async () => {
 test('signing in again is not undone by a call that was made under the old session', async () => {
   tablet.beforeDisk = (_operation, key) => key in tablet.keychain && sleep(SECOND);
   await club.ask('POST', '/auth/signout', client.currentSession());
-  const hasSession = signInAs(client, club);
+  const signingIn = signInAs(client, club);
   await pass(100);
-  await finish(Promise.allSettled([hasSession, client.refreshClub()]));
+  await finish(Promise.allSettled([signingIn, client.refreshClub()]));
   await pass(5 * SECOND);
   expect(client.side()).toBe('operator');
+});
+
+test('a second tab with an ended session does not wipe the one that was signed in since', async () => {
+  const [name] = Object.keys(tablet.keychain);
+  const [old, { token, refreshToken }] = [client.currentSession(), club.session];
+  await club.ask('POST', '/auth/signout', old);
+  tablet.keychain[name] = JSON.stringify({ ...old, token, refreshToken });
+  await finish(Promise.allSettled([client.refreshClub()]));
+  expect(JSON.parse(tablet.keychain[name])).toMatchObject({ refreshToken });
+  await expectGreeting();
 });
 
 describe('once the server has ended the session', () => {

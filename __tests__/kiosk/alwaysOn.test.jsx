@@ -1,26 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import fc from 'fast-check';
-import { AppState, BackHandler } from 'react-native';
+import { BackHandler } from 'react-native';
 import { enterNumber, holdClubName } from '../../test-utils/kioskSteps';
 import { launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
 import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
 import { PIN } from '../../test-utils/sampleClub';
 import { newStandIn } from '../../test-utils/standIn';
 import { anyDamage, damaged } from '../../test-utils/storeDamage';
-import { listenersOf } from '../../test-utils/systemEvents';
+import { listenersOf, playAppState } from '../../test-utils/systemEvents';
 import { newTablet } from '../../test-utils/tablet';
 import { SECOND } from '../../test-utils/virtualTime';
 import FORMAT_1 from '../fixtures/tablet-format-1.json';
 
-let club, tablet, appState, backButton;
+let club, tablet, appBecomes, backButton;
 beforeEach(async () => {
-  appState = listenersOf(AppState);
+  appBecomes = playAppState();
   backButton = listenersOf(BackHandler);
   ({ club, tablet } = await launchKiosk(newStandIn()));
 });
-
-const becomes = (state) => act(async () => [...appState].forEach((listener) => listener(state)));
 
 /** Android asks the newest listener first, and leaves the app if none takes the press. */
 const pressSystemBack = () =>
@@ -87,9 +85,9 @@ test('the screen is held awake across kiosk screens, and behind the PIN until si
 
 test('coming back from the background shows welcome, awake again', async () => {
   await typeFourDigits();
-  await becomes('background');
+  await appBecomes('background');
   activateKeepAwakeAsync.mockClear();
-  await becomes('active');
+  await appBecomes('active');
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   await expectFreshStart();
 });

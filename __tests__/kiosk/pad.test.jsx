@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
-import { launchKiosk, press, wait } from '../../test-utils/launchApp';
-import { expectText } from '../../test-utils/onScreen';
+import { digitsOf } from '../../test-utils/kioskSteps';
+import { button, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
+import { expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
 import { newStandIn } from '../../test-utils/standIn';
+import { fingerOn, placeControl, touch } from '../../test-utils/touches';
+import { SECOND } from '../../test-utils/virtualTime';
 
 const NUMBER = '2015550123';
-const KEY = { width: 150, height: 130 };
 
 let club;
 beforeEach(async () => {
@@ -13,38 +14,46 @@ beforeEach(async () => {
   await press('Sign In');
 });
 
-/** The place of a digit's key, in keys from the top left. */
-const placeOf = (digit) => {
-  const index = '123456789+0'.indexOf(digit);
-  return { column: index % 3, row: Math.floor(index / 3) };
-};
+/** Lays the keys out in a line, and gives the place of each. */
+function layOutKeys() {
+  const keys = [...'0123456789', 'Submit'].map((name, place) => [name, { x: 150 * place, y: 400 }]);
+  keys.forEach((key) => placeControl(...key));
+  return Object.fromEntries(keys);
+}
 
-test('overlapping fingers lose and double no digit', async () => {
-  const keyOf = (digit) => screen.getByLabelText(digit);
-  [...'0123456789'].forEach((digit) =>
-    fireEvent(keyOf(digit), 'layout', { nativeEvent: { layout: KEY } }),
-  );
-  const row = screen.root.findAll(
-    ({ props }) =>
-      StyleSheet.flatten(props.style)?.flexDirection === 'row' &&
-      props.children?.length === 3 &&
-      props.children[0]?.props?.value === '1',
-  )[0];
-  const { gap } = StyleSheet.flatten(row.props.style);
-
-  for (const [order, digit] of [...NUMBER].entries()) {
-    // Android gives each finger to the key under the first, measured from there. iOS does not.
-    const target = Platform.OS === 'android' ? NUMBER[0] : digit;
-    const [from, to] = [target, digit].map(placeOf);
-    const corner = order % 2 ? 0.99 : 0.01;
-    const nativeEvent = {
-      locationX: (to.column - from.column) * (KEY.width + gap) + corner * KEY.width,
-      locationY: (to.row - from.row) * (KEY.height + gap) + corner * KEY.height,
-    };
-    fireEvent(keyOf(target), 'touchStart', { nativeEvent });
+test('overlapping fingers lose and double no digit, and the last need not lift for Submit', async () => {
+  await club.addMember({ phoneE164: `+1${NUMBER}` });
+  const places = layOutKeys();
+  for (const digit of NUMBER) {
+    fingerOn(button(digit), places[digit]);
     await wait(50);
   }
   expectText('(201) 555-0123');
+  touch(button('Submit'), places.Submit);
+  await wait();
+  expectText('Welcome, Ana');
+});
+
+test('a thumb that rests beside the keys stops none of them', () => {
+  const places = layOutKeys();
+  fingerOn(screen.getByText('Enter your mobile number'));
+  for (const digit of '2015') touch(button(digit), places[digit]);
+  expectText('(201) 5');
+});
+
+test('Clear and a held Delete digit empty the number, and a stray + can be deleted', async () => {
+  await typeOnPad('2015+');
+  touch(button('Delete digit'));
+  expectText('(201) 5');
+  touch(button('Clear'));
+  await typeOnPad('3035');
+  expectText('(303) 5');
+
+  const lift = fingerOn(button('Delete digit'));
+  await wait(700);
+  lift();
+  await typeOnPad('77');
+  expectText('77');
 });
 
 test('a screen reader can press the keys', () => {
@@ -56,9 +65,11 @@ test('a screen reader can press the keys', () => {
   expectText('(201) 5');
 });
 
+const hiddenField = () => screen.queryByTestId('hardware-keys', { includeHiddenElements: true });
+
 test('a hardware keyboard types, deletes and submits through a hidden field', async () => {
   await club.addMember({ phoneE164: `+1${NUMBER}` });
-  const field = screen.getByTestId('hardware-keys', { includeHiddenElements: true });
+  const field = hiddenField();
   expect(field.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
 
   let text = field.props.defaultValue;
@@ -70,4 +81,16 @@ test('a hardware keyboard types, deletes and submits through a hidden field', as
   fireEvent(field, 'submitEditing');
   await wait();
   expectText('Welcome, Ana');
+});
+
+test.each([
+  ['Enter', 'submitEditing'],
+  ['Escape', 'keyPress'],
+])('%s dismisses a result once it has been seen', async (key, event) => {
+  await typeOnPad(digitsOf(await club.addMember()));
+  await press('Submit');
+  expect(hiddenField()).toBeNull();
+  await wait(SECOND);
+  fireEvent(hiddenField(), event, { nativeEvent: { key } });
+  expectWelcomeScreen();
 });

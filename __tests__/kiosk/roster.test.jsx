@@ -1,5 +1,4 @@
-import { screen } from '@testing-library/react-native';
-import { enterNumber } from '../../test-utils/kioskSteps';
+import { enterNumber, tiles } from '../../test-utils/kioskSteps';
 import { launchApp, launchKiosk, press, wait } from '../../test-utils/launchApp';
 import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
 import { realServerForEachTest } from '../../test-utils/realServer';
@@ -15,7 +14,6 @@ beforeEach(async () => {
   await press('Tap anywhere to finish');
 });
 
-const tiles = () => screen.queryAllByText(/^\w+ \w\.$/).map(({ props }) => props.children);
 const statusOf = async (member) => (await club.visitsOf(member))[0].status;
 
 test('one tap says goodbye, closes the visit and takes the name off the list', async () => {

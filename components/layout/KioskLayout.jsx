@@ -4,12 +4,16 @@ import { STATUS_PILLS_HEIGHT } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/useTheme';
 
 const useStyles = themedStyles(({ scale, landscape }) => ({
-  room: { flex: 1, justifyContent: 'center', marginBottom: STATUS_PILLS_HEIGHT },
+  room: {
+    flex: 1,
+    justifyContent: 'center',
+    marginTop: scale(32),
+    marginBottom: STATUS_PILLS_HEIGHT,
+  },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: scale(32),
-    paddingTop: scale(32),
     paddingHorizontal: scale(landscape ? 72 : 48),
   },
 }));

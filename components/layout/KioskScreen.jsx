@@ -2,11 +2,18 @@ import { useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { TOUCH_RULES } from '../../domain/touchRules.js';
-import { msUntilAllReady } from '../../services/fingers';
+import { fingerDown, fingerUp, msUntilAllReady } from '../../services/fingers';
+import { touchHandlers } from '../../utils/touchHandlers';
 
 const styles = StyleSheet.create({
   // With no touch action, a browser neither zooms nor takes a sliding finger for a scroll.
   screen: { flex: 1, overflow: 'hidden', userSelect: 'none', touchAction: 'none' },
+});
+
+// On Android, while a thumb rests beside the controls, every other finger is reported here.
+const STRAY_FINGERS = touchHandlers({
+  onDown: (finger) => fingerDown(null, finger),
+  onUp: fingerUp,
 });
 
 /**
@@ -25,7 +32,7 @@ export function KioskScreen({ children }) {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <SafeAreaView aria-disabled={!isReady} style={styles.screen}>
+    <SafeAreaView aria-disabled={!isReady} style={styles.screen} {...STRAY_FINGERS}>
       {children}
     </SafeAreaView>
   );

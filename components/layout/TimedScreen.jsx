@@ -19,8 +19,13 @@ const SHRINK = css.keyframes({
 
 const useStyles = themedStyles(({ scale, palette }) => ({
   screen: { flex: 1 },
-  corner: { position: 'absolute', top: GAP.medium, left: GAP.medium, maxWidth: '60%' },
-  belowCorner: { marginTop: scale(48) },
+  corner: {
+    zIndex: 1,
+    alignItems: 'flex-start',
+    paddingTop: GAP.medium,
+    paddingHorizontal: GAP.medium,
+  },
+  belowCorner: { marginTop: 0 },
   result: { gap: scale(28) },
   finish: { alignSelf: 'center', padding: scale(16) },
   timerBar: {
@@ -65,6 +70,7 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) 
       whilePressed={false}
     >
       {backdrop}
+      {corner && <View style={styles.corner}>{corner}</View>}
       <KioskLayout style={corner && styles.belowCorner}>
         <View role="alert" style={styles.result}>
           {children}
@@ -75,7 +81,7 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) 
           </AppText>
         </KioskPressable>
       </KioskLayout>
-      {corner && <View style={styles.corner}>{corner}</View>}
+
       {!prefersReducedMotion && <Animated.View style={[styles.timerBar, countdown]} />}
       <ResultKeys onDone={onDone} />
     </KioskPressable>

@@ -9,13 +9,18 @@ import { statusPillsHeightOf } from '../layout/StatusPills';
 import { HardwareKeys } from './HardwareKeys';
 import { keyGapOf, Keypad } from './Keypad';
 
-/** The width of the keys, and of the prompt beside or above them. */
-export const padColumnOf = ({ scale, landscape, width }) =>
-  landscape ? Math.min(width * 0.44, scale(540)) : Math.min(width - 2 * GAP.large, scale(680));
+/** With very large system text the words take smaller roles and more width, so that the keys keep their room. */
+const hasLargeText = ({ textScale }) => textScale > 1.5;
 
-/** With very large system text the words take smaller roles, so that the keys keep their room. */
-const rolesOf = ({ textScale }) =>
-  textScale > 1.5
+/** The width of the keys, and of the prompt beside or above them. */
+export function padColumnOf(theme) {
+  const { scale, landscape, width } = theme;
+  if (landscape) return Math.min(width * 0.44, scale(540));
+  return Math.min(width - 2 * GAP.large, hasLargeText(theme) ? width : scale(680));
+}
+
+const rolesOf = (theme) =>
+  hasLargeText(theme)
     ? { title: 'label', notice: 'smallDetail' }
     : { title: 'heading', notice: 'label' };
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { shortName } from '../../domain/names.js';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppAvatar } from '../common/AppAvatar';
@@ -51,7 +51,8 @@ export const NameTile = memo(function NameTile({ visit, columns, disabled, onPre
     <View style={[styles.cell, disabled && styles.disabled]}>
       <KioskPressable
         effect="signsOut"
-        aria-label={shortName(visit)}
+        // A browser joins the two texts into a name by itself.
+        aria-label={Platform.OS === 'web' ? undefined : shortName(visit)}
         onPress={() => onPress(visit)}
         style={styles.tile}
       >

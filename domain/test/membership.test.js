@@ -52,10 +52,24 @@ test('a streak stops at the first week that missed the goal, and at 52', () => {
 
 test('a renewal adds to the visits and restarts the expiry from today', () => {
   assert.deepEqual(
-    renewedBalance({ visitsRemaining: 3 }, { visits: 10, validityDays: 30 }, today),
+    renewedBalance(
+      { visitsRemaining: 3, expiresOn: null },
+      { visits: 10, validityDays: 30 },
+      today,
+    ),
     {
       visitsRemaining: 13,
       expiresOn: '2027-02-05',
     },
   );
+});
+
+test('a later expiry is kept only by a member whose visits are still usable', () => {
+  const expiryAfter = (visitsRemaining) =>
+    renewedBalance(
+      { visitsRemaining, expiresOn: '2027-06-01' },
+      { visits: 10, validityDays: 30 },
+      today,
+    ).expiresOn;
+  assert.deepEqual([expiryAfter(1), expiryAfter(0)], ['2027-06-01', '2027-02-05']);
 });

@@ -48,16 +48,23 @@ export async function operatorApi(server, phoneE164 = OPERATOR_PHONE) {
   return { session, get, post, put, delete: remove };
 }
 
-/** Records a visit at noon on each of `dates`, earliest first, by moving the server's clock. */
-export async function addPastVisits(server, api, phoneE164, dates) {
+/** Runs `task` with the server's clock at a time of day on the club's clock, like `2027-01-04T12:00`. */
+async function backThen(server, api, localTime, task) {
   const { timeZone } = await api.get('/club');
   const present = server.now();
+  await server.setClock(fromZonedTime(localTime, timeZone));
+  const result = await task();
+  await server.setClock(present);
+  return result;
+}
+
+/** Records a visit at noon on each of `dates`, earliest first. */
+export async function addPastVisits(server, api, phoneE164, dates) {
+  const checkIn = () => api.post('/kiosk/checkin', { phoneE164, attemptId: randomUUID() });
   for (const date of dates) {
-    await server.setClock(fromZonedTime(`${date}T12:00`, timeZone));
-    const { outcome } = await api.post('/kiosk/checkin', { phoneE164, attemptId: randomUUID() });
+    const { outcome } = await backThen(server, api, `${date}T12:00`, checkIn);
     if (outcome !== 'ok') throw new Error(`The visit on ${date} was answered ${outcome}`);
   }
-  await server.setClock(present);
 }
 
 /**
@@ -71,12 +78,16 @@ export async function seedClub(server, { club, members = [], operator = OPERATOR
   for (const { visits = [], checkedIn = false, visitsRemaining = 5, ...fields } of members) {
     const toSpend = visits.length + Number(checkedIn);
     const { expiresOn = null } = fields;
-    const { id, phoneE164 } = await api.post('/members', {
-      ...fields,
-      expiresOn: null,
-      visitsRemaining: visitsRemaining + toSpend,
-    });
-    if (visits.length) await addPastVisits(server, api, phoneE164, visits);
+    const join = () =>
+      api.post('/members', {
+        ...fields,
+        expiresOn: null,
+        visitsRemaining: visitsRemaining + toSpend,
+      });
+    const { id, phoneE164 } = await (visits.length
+      ? backThen(server, api, `${visits[0]}T11:55`, join)
+      : join());
+    await addPastVisits(server, api, phoneE164, visits);
     if (checkedIn) await api.post('/kiosk/checkin', { phoneE164 });
     saved.members.push(await api.put(`/members/${id}`, { expiresOn }));
   }

@@ -12,6 +12,12 @@ export const see = (page, words, options) => text(page, words).first().waitFor(o
 export const seeWelcome = (page, options) => button(page, 'Sign In').waitFor(options);
 
 /** Taps each character on the pad that is showing, for a number or a PIN. */
-export async function typeNumber(page, digits) {
-  for (const digit of digits) await tap(page, digit);
+export const typeNumber = (page, digits) => tapEach(page, ...digits);
+
+/** Waits until a kiosk screen that has just appeared takes every touch. */
+export const untilReady = (page) =>
+  page.locator('div[aria-disabled=true]').waitFor({ state: 'detached' });
+
+export async function tapEach(page, ...names) {
+  for (const name of names) await tap(page, name);
 }

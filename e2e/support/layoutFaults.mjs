@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Lists text that leaves the screen or its control, or that lies on other text.
- * What a scrolling box has moved out of view is not a fault, nor a name cut with an ellipsis.
+ * What a scrolling list has moved out of view is not a fault, nor a name cut with an ellipsis.
  */
 export function layoutFaults() {
   const scrollerOf = (node) =>
@@ -35,6 +35,8 @@ export function layoutFaults() {
     if (holder.scrollWidth > holder.clientWidth + 1) faults.push(`"${name}" is wider than its box`);
     if (beyond(box, screen, ACROSS) || (!scroller && beyond(box, screen, DOWN)))
       faults.push(`"${name}" leaves the screen`);
+    if (holder.matches('h1') && scroller?.scrollHeight > scroller?.clientHeight + 1)
+      faults.push(`the screen of "${name}" scrolls`);
     if (control && [ACROSS, DOWN].some((axis) => beyond(box, controlBox, axis)))
       faults.push(`"${name}" leaves its button`);
 

@@ -2,9 +2,12 @@
 import { after } from 'node:test';
 import { launchBrowser } from '../../scripts/lib/browser.mjs';
 import { seedClub } from './club.mjs';
+import { see } from './controls.mjs';
+import { withClock } from './gestures.mjs';
+import { WEDNESDAY } from './people.mjs';
 import { startServer } from './server.mjs';
 import { signInOperator, startKiosk } from './steps.mjs';
-import { newTablet } from './tablet.mjs';
+import { newTablet, PHONE } from './tablet.mjs';
 
 /** Loopback under a name that the browser does not trust, as a server on the club's Wi-Fi is. */
 export const PLAIN_HTTP_HOST = 'kiosk.test';
@@ -48,3 +51,16 @@ export async function openKiosk(t, options) {
   await startKiosk(opened.page);
   return opened;
 }
+
+/** A kiosk, and beside it the operator's `phone`, showing Home. */
+export async function openKioskAndPhone(t, options) {
+  const kiosk = await openKiosk(t, options);
+  const phone = await openTablet(t, kiosk.server.url, PHONE);
+  await signInOperator(phone, kiosk.server);
+  await see(phone, 'Visits today');
+  return { ...kiosk, phone };
+}
+
+/** A kiosk on the made-up Wednesday, whose clock a test can move with `page.clock`. */
+export const openWithClock = (t, options) =>
+  openKiosk(t, { now: WEDNESDAY, tablet: withClock(WEDNESDAY), ...options });

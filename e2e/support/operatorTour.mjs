@@ -1,6 +1,6 @@
 // A walk through the operator's screens on a busy day, for the access tests and the pictures in the docs.
 import { randomUUID } from 'node:crypto';
-import { see, tap } from './controls.mjs';
+import { see, tapEach } from './controls.mjs';
 import { ana, bea, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
 
 /** What `openOperator` needs for the tour, on a tablet with these options. */
@@ -29,7 +29,7 @@ export async function tourOperator({ page, api, members: [anaMember, , sam, luz]
   async function stop(name, words, ...leaveBy) {
     await see(page, words);
     await look(name);
-    for (const control of leaveBy) await tap(page, control);
+    await tapEach(page, ...leaveBy);
   }
 
   await see(page, '(201) 555-0188 is not on file');

@@ -2,6 +2,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { signedHeaders, WEBHOOK_SECRET } from '../../server/test/support/client.js';
 import { CLUB } from './club.mjs';
+import { field, tap } from './controls.mjs';
 
 export const PAYMENT_ENV = { TEST_CARDS: 'true', PAYMENT_WEBHOOK_SECRET: WEBHOOK_SECRET };
 
@@ -22,4 +23,9 @@ export function paymentEvent(server, type, renewalId) {
   };
   return async () =>
     (await fetch(`${server.url}/payments/events`, { method: 'POST', headers, body })).status;
+}
+
+export async function payByTestCard(phone) {
+  await field(phone, 'Card number').fill('4242 4242 4242 4242');
+  await tap(phone, 'Pay');
 }

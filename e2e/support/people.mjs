@@ -24,3 +24,20 @@ export async function accountOf(api, { id }) {
   const { visits } = await api.get(`/members/${id}/visits`);
   return { left: visitsRemaining, visits: visits.map(({ status }) => status) };
 }
+
+/** Members who are checked in, from names like "Ada Lee". */
+export const present = (names) =>
+  names.map((name, at) => person(20 + at, ...name.split(' '), { checkedIn: true }));
+
+/** The first names of those who have signed out today, sorted. */
+export async function whoHasLeft(api) {
+  const { visits } = await api.get('/visits/today');
+  return visits
+    .filter(({ status }) => status === 'closed')
+    .map(({ firstName }) => firstName)
+    .sort();
+}
+
+/** This many members who are checked in: Ada Lee, Bda Lee and so on. */
+export const crowd = (count) =>
+  present([...'ABCDEFGHIJKL'.slice(0, count)].map((letter) => `${letter}da Lee`));

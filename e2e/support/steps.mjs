@@ -10,13 +10,28 @@ export async function checkIn(page, digits) {
   await tap(page, 'Submit');
 }
 
-/** From the sign-in screen to Verify, with the code that the server sent. */
-export async function signInOperator(page, server, phoneE164 = OPERATOR_PHONE) {
+export async function askForCode(page, phoneE164 = OPERATOR_PHONE) {
   await field(page, 'Mobile number').fill(phoneE164);
   await tap(page, 'Send code');
   await field(page, 'Security code').waitFor();
+}
+
+export async function enterCode(page, server, phoneE164 = OPERATOR_PHONE) {
   await field(page, 'Security code').fill(await server.codeFor(phoneE164));
   await tap(page, 'Verify');
+}
+
+/** From the sign-in screen to Verify, with the code that the server sent. */
+export async function signInOperator(page, server, phoneE164) {
+  await askForCode(page, phoneE164);
+  await enterCode(page, server, phoneE164);
+}
+
+export async function choosePin(page, pin) {
+  for (const title of ['Choose a PIN', 'Repeat the PIN']) {
+    await see(page, title);
+    await typeNumber(page, pin);
+  }
 }
 
 /** From Operator home to welcome, choosing the PIN if the club has none yet. */
@@ -26,11 +41,7 @@ export async function startKiosk(page, pin = PIN) {
   await warnsPhone.or(asksForPin).or(button(page, 'Sign In')).waitFor();
   if (await warnsPhone.isVisible()) await warnsPhone.tap();
   await asksForPin.or(button(page, 'Sign In')).waitFor();
-  if (await asksForPin.isVisible()) {
-    await typeNumber(page, pin);
-    await see(page, 'Repeat the PIN');
-    await typeNumber(page, pin);
-  }
+  if (await asksForPin.isVisible()) await choosePin(page, pin);
   await seeWelcome(page);
 }
 
@@ -48,3 +59,12 @@ export async function leaveKiosk(page) {
   await typeNumber(page, PIN);
   await button(page, 'Start kiosk').waitFor();
 }
+
+/** Sends the page to the background, and brings it back. */
+export const switchAwayAndBack = (page) =>
+  page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });

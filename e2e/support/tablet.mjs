@@ -1,5 +1,7 @@
 import { CLUB } from './club.mjs';
 
+export const PHONE = { size: [360, 700] };
+
 /**
  * A touch tablet with storage of its own. Options besides `size` are Playwright's: `colorScheme`,
  * `locale`, `timezoneId`, `reducedMotion`, `serviceWorkers` and so on.
@@ -16,3 +18,7 @@ export async function newTablet(browser, { size = [1180, 820], ...options } = {}
   context.setDefaultTimeout(20_000);
   return context.newPage();
 }
+
+/** The next call to `url` reaches the server, but its reply is lost. Service workers must be blocked. */
+export const loseNextReply = (page, url) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -1,7 +1,7 @@
 // A walk through every kiosk screen, for the layout tests and the pictures in the docs.
 import { CLUB } from './club.mjs';
-import { button, see, tap } from './controls.mjs';
-import { digitsOf, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
+import { button, see, tap, untilReady } from './controls.mjs';
+import { digitsOf, MONDAY, person, present, TUESDAY, WEDNESDAY } from './people.mjs';
 import { openPinPrompt } from './steps.mjs';
 
 const TEXTS = Object.fromEntries(
@@ -63,7 +63,7 @@ export const tourClub = (tablet) => ({
     ...Object.values(ODD_NAMES).map((name, at) =>
       person(10 + at, name, '', { visitsRemaining: 9999, weeklyGoal: 1 }),
     ),
-    ...PRESENT.map((name, at) => person(20 + at, ...name.split(' '), { checkedIn: true })),
+    ...present(PRESENT),
   ],
 });
 
@@ -83,6 +83,7 @@ export async function tourKiosk({ page, server, api }, language, look) {
   }
   async function stop(name, words, leaveBy) {
     await see(page, words);
+    await untilReady(page);
     await look(name);
     if (leaveBy) await tap(page, leaveBy);
   }

@@ -15,7 +15,7 @@ export const es = {
   pad: {
     title: 'Escribe tu número de celular',
     deleteDigit: 'Borrar dígito',
-    clear: 'Borrar todo',
+    clear: 'Limpiar',
     submit: 'Enviar',
   },
   leave: {

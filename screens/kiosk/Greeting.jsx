@@ -26,6 +26,7 @@ const useStyles = themedStyles(({ scale, landscape, palette }) => {
       boxShadow: `0 0 20px 12px ${palette.page}`,
     },
     notMe: {
+      maxWidth: '100%',
       minHeight: Math.max(scale(56), MIN_TOUCH_SIZE),
       justifyContent: 'center',
       paddingHorizontal: scale(24),
@@ -54,7 +55,7 @@ export function Greeting({ flow }) {
       corner={
         flow.member.attemptId && (
           <KioskPressable effect="takesBack" onPress={flow.takeBack} style={styles.notMe}>
-            <AppText as="smallDetail" soft numberOfLines={1}>
+            <AppText as="smallDetail" soft numberOfLines={2}>
               {t('greeting.notMe', { name: shortName(flow.member) })}
             </AppText>
           </KioskPressable>

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { PALETTES } from '../../constants/tokens.js';
 import { MINUTE } from '../time.js';
 import { expectStatus, PACKAGE, sendPayment } from './support/client.js';
@@ -20,10 +21,11 @@ function pageTest(title, options, body) {
 }
 
 pageTest('by default the page says to pay at the desk and takes no card', {}, async (world) => {
-  const { club, member, page, payWith } = world;
+  const { club, member, renewal, page, payWith } = world;
+  assert.equal(renewal.payAtDesk, true);
   const html = await page();
   assert.match(html, /10-visit pass[^]*\$45\.00[^]*pay at the desk/);
-  assert.doesNotMatch(html, /<form|Zelda|Martins/);
+  assert.doesNotMatch(html, /<form|<script|Zelda|Martins/);
   assert.ok((await payWith('4242424242424242')).status >= 400);
   assert.deepEqual(await club.account(member), [0, 0]);
 });
@@ -80,6 +82,7 @@ const PROCESSOR = {
 pageTest("the hand-over fills in the processor's address", { env: PROCESSOR }, async (world) => {
   const { server, club, renewal, page } = world;
   assert.match(renewal.checkoutUrl, /^https:\/\/kiosk\.example\/checkout\/[\w-]{24}$/);
+  assert.equal(renewal.payAtDesk, false);
   const [, href] = /href="([^"]+)">Continue to payment/.exec(await page());
   const tap = async () => (await server.get(href)).headers.get('location');
   const url = new URL(await tap());
@@ -99,12 +102,15 @@ pageTest("the hand-over fills in the processor's address", { env: PROCESSOR }, a
 const HOSTILE = '</title><script>alert("x")</script>$&';
 
 pageTest(
-  'names stay text, and the page can run no script',
-  { fields: { name: HOSTILE, package: { ...PACKAGE, name: HOSTILE } } },
+  'names and instructions stay text, and the page can run no script but its own',
+  { fields: { name: HOSTILE, payInstructions: HOSTILE, package: { ...PACKAGE, name: HOSTILE } } },
   async ({ server, link }) => {
     const { body, headers } = await server.get(link);
-    assert.doesNotMatch(body, /<script/);
-    assert.equal(body.split('&#60;script&#62;alert(&#34;x&#34;)&#60;/script&#62;$&#38;').length, 4);
+    const [, script, ...others] = body.split('<script>');
+    const hash = createHash('sha256').update(script.split('</script>')[0]).digest('base64');
+    assert.deepEqual(others, []);
+    assert.ok(headers.get('content-security-policy').includes(`script-src 'sha256-${hash}';`));
+    assert.equal(body.split('&#60;script&#62;alert(&#34;x&#34;)&#60;/script&#62;$&#38;').length, 5);
     assert.match(headers.get('content-security-policy'), /^default-src 'none'/);
     assert.equal(headers.get('referrer-policy'), 'no-referrer');
     assert.equal(headers.get('cache-control'), 'no-store');

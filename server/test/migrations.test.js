@@ -138,6 +138,19 @@ onEachEngine('of a member’s two pending links, the upgrade keeps the newer', a
   assert.equal((await club.read(`/renewals/${known.payers[1].renewalId}`)).status, 'pending');
 });
 
+onEachEngine(
+  'an attempt that format 1 stored in capitals can still be withdrawn',
+  async (t, store) => {
+    await loadFixture(store);
+    await using(store, MIGRATIONS.slice(0, 1), (db) =>
+      sql`update attempts set "id" = upper("id")`.execute(db),
+    );
+    const { club, known } = await openFixture(t, store, 1);
+    await club.withdraw(known.attemptId.toUpperCase());
+    assert.deepEqual(await club.account(known.visitor), [4, 1]);
+  },
+);
+
 onEachEngine('a migration that fails leaves the database as it was', async (t, store) => {
   await loadFixture(store);
   const before = await using(store, MIGRATIONS, everythingIn);

@@ -29,7 +29,13 @@ export async function everyRoute(t, store) {
   const { refreshToken } = club;
   const person = { firstName: 'Bea', lastName: 'Torres', phoneE164: newNumber(), weeklyGoal: 2 };
   const balance = { visitsRemaining: 0, expiresOn: '2027-03-01' };
-  const settings = { region: 'US', defaultWeeklyGoal: 4, idleTimeoutSec: 20, kioskPin: '1234' };
+  const settings = {
+    region: 'US',
+    defaultWeeklyGoal: 4,
+    idleTimeoutSec: 20,
+    kioskPin: '1234',
+    payInstructions: 'Zelle',
+  };
   const payment = {
     renewalId: renewal.id,
     amountMinor: PACKAGE.priceMinor,
