@@ -20,12 +20,15 @@ export const noonOf = (date) => parseISO(`${date}T12:00`);
 /** The date that a Date has in the device's own zone. */
 export const dateOf = (day) => lightFormat(day, 'yyyy-MM-dd');
 
+/** A zone's offset at `instant`, like -06:00. The functions here take one in place of a zone too. */
+export const utcOffsetAt = (instant, timeZone) => formatInTimeZone(instant, timeZone, 'xxx');
+
 /**
  * A Date whose UTC fields read as the club's wall clock. Only the offset is taken from date-fns-tz,
  * since its other fields pass through the device's zone and slip an hour when that one changes.
  */
 export function clubWallClock(instant, timeZone) {
-  const offset = formatInTimeZone(instant, timeZone, 'xxx');
+  const offset = utcOffsetAt(instant, timeZone);
   return new Date(2 * instant - Date.parse(new Date(instant).toISOString().replace('Z', offset)));
 }
 

@@ -8,6 +8,7 @@ export const LIMITS = {
   codeDigits: 6,
   codeTries: 5,
   codeMinutes: 10,
+  pairingMinutes: 10,
   visitsRemaining: { min: 0, max: 9999 },
   weeklyGoal: { min: 1, max: 7, default: 3 },
   idleTimeoutSec: { min: 15, max: 120, default: 30 },

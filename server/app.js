@@ -5,6 +5,8 @@ import { authRoutes } from './auth/routes.js';
 import { smsSender } from './auth/sms.js';
 import { clubRoutes } from './clubs/routes.js';
 import { openDatabase } from './db/open.js';
+import { pairingRoutes } from './devices/pairing-routes.js';
+import { deviceRoutes } from './devices/routes.js';
 import { acceptJsonBodies } from './http/bodies.js';
 import { sendError } from './http/error-handler.js';
 import { VALIDATION } from './http/fields.js';
@@ -14,6 +16,7 @@ import { LOG_OPTIONS } from './http/logging.js';
 import { errorRecord } from './http/records.js';
 import { secureResponses } from './http/security.js';
 import { serveWebApp } from './http/web-app.js';
+import { lanUrls } from './lan.js';
 import { memberRoutes } from './members/routes.js';
 import { checkoutRoutes } from './renewals/checkout-routes.js';
 import { paymentEventRoute } from './renewals/event-route.js';
@@ -27,6 +30,8 @@ import { visitRoutes } from './visits/routes.js';
 const ROUTES = [
   healthRoute,
   authRoutes,
+  pairingRoutes,
+  deviceRoutes,
   clubRoutes,
   memberRoutes,
   visitRoutes,
@@ -69,7 +74,10 @@ export async function buildApp(config, options = {}) {
   });
   app.addHook('onClose', database.close);
   app.decorate('database', database);
-  app.decorate('publicUrl', () => config.publicUrl ?? listeningUrl(app));
+  app.decorate(
+    'publicUrl',
+    () => config.publicUrl ?? ((config.lan && lanUrls(app)[0]) || listeningUrl(app)),
+  );
   app.addSchema(errorRecord);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new HttpError('not_found'), request, reply));

@@ -123,10 +123,11 @@ function payments({ PAYMENT_URL: url, PAYMENT_WEBHOOK_SECRET: secret, TEST_CARDS
 }
 
 /** Turns environment variables into the server's configuration, or names the one that is wrong. */
-export function readConfig(env) {
+export function readConfig(env, { lan = false } = {}) {
   const settings = readSettings(env);
   return {
-    host: settings.HOST,
+    lan,
+    host: lan ? '0.0.0.0' : settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY ?? false,

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { forgetOldCodes } from './auth/codes.js';
-import { forgetExpiredTokens } from './auth/devices.js';
+import { forgetExpiredTokens } from './auth/sessions.js';
 import { keepDailyCopies } from './db/backup.js';
 import { expireOldRenewals } from './renewals/renewals.js';
 import { forgetOldRequests } from './requests/requests.js';

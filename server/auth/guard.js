@@ -1,7 +1,8 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { markSeen } from '../devices/devices.js';
 import { HttpError } from '../http/http-error.js';
 import { MINUTE } from '../time.js';
-import { findCaller } from './devices.js';
+import { findCaller } from './sessions.js';
 
 const LEAST_PER_ADDRESS = 1200;
 
@@ -13,9 +14,10 @@ export const addressOf = (request) => normalizeIP(request.ip ?? '', 64);
  * until it says otherwise.
  */
 const ACCESS_LEVELS = {
-  public: { needsToken: false, needsClub: false },
-  token: { needsToken: true, needsClub: false },
+  public: {},
+  owner: { needsToken: true, needsOwner: true },
   club: { needsToken: true, needsClub: true },
+  clubOwner: { needsToken: true, needsClub: true, needsOwner: true },
 };
 
 function requirementsOf({ url, config: { access = 'club' } = {} }) {
@@ -41,7 +43,7 @@ export async function guardRoutes(app, { database, config }) {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { needsToken, needsClub } = requirementsOf(request.routeOptions);
+    const { needsToken, needsClub, needsOwner } = requirementsOf(request.routeOptions);
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
     if (token && needsToken) request.caller = await findCaller(database.db, token);
 
@@ -52,5 +54,7 @@ export async function guardRoutes(app, { database, config }) {
     }
     if (needsToken && !request.caller) throw new HttpError('unauthorized');
     if (needsClub && !request.caller.club) throw new HttpError('no_club');
+    if (needsOwner && request.caller.role !== 'owner') throw new HttpError('forbidden');
+    if (needsToken) await markSeen(database, request.caller);
   });
 }

@@ -1,15 +1,32 @@
 import { LIMITS } from '../../domain/limits.js';
 import { digits, object, orNull, phoneField, plainText, storedPhone } from '../http/fields.js';
 import { HttpError } from '../http/http-error.js';
-import { clubRecord, noContent, operatorRecord, record, responses, text } from '../http/records.js';
+import {
+  clubRecord,
+  noContent,
+  oneOf,
+  operatorRecord,
+  record,
+  responses,
+  text,
+} from '../http/records.js';
 import { codeMessage, issueCode, markUnsent } from './codes.js';
-import { refreshDevice, signInDevice, signOutDevice } from './devices.js';
 import { addressOf } from './guard.js';
+import { refreshDevice, signInDevice, signOutDevice } from './sessions.js';
 
 const config = { access: 'public' };
 const refreshBody = object({ refreshToken: plainText(200) }, ['refreshToken']);
 
-export async function authRoutes(app, { database, sendSms }) {
+export async function authRoutes(app, { database, sendSms, config: { sms } }) {
+  app.get('/auth/options', {
+    config,
+    schema: {
+      summary: 'Ask where security codes go',
+      response: responses({ 200: record({ codesGoTo: oneOf('sms', 'terminal') }) }),
+    },
+    handler: async () => ({ codesGoTo: sms ? 'sms' : 'terminal' }),
+  });
+
   app.post('/auth/code', {
     config,
     schema: {

@@ -1,3 +1,4 @@
+import { utcOffsetAt } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
 import { regionOfPhone } from '../../domain/phone.js';
@@ -16,6 +17,7 @@ export async function findClub(db, id) {
     .executeTakeFirstOrThrow();
   return {
     ...row,
+    utcOffset: utcOffsetAt(Date.now(), row.timeZone),
     package: {
       name: row.packageName,
       visits: row.packageVisits,

@@ -35,12 +35,12 @@ export async function clubRoutes(app, { database }) {
   });
 
   app.put('/club', {
-    config: { access: 'token' },
+    config: { access: 'owner' },
     schema: {
       summary: 'Set up or change the club',
       description: 'The first call needs name, timeZone and package.',
       body: clubFields,
-      response: responses({ 200: clubRecord }),
+      response: responses({ 200: clubRecord }, 'forbidden'),
     },
     handler: ({ caller, body }) => database.write((trx) => saveClub(trx, caller.operatorId, body)),
   });

@@ -1,10 +1,12 @@
+import { exitOn, sqliteProblem } from '../requirements.js';
+import { SetupError } from '../setup-error.js';
 import { MIGRATIONS } from './migrate.js';
 
 /**
  * Opens the configured database at the newest format. Resolves to:
  * - `db`: Kysely, for reads;
  * - `write(work)`: runs `work(trx)` in a transaction and resolves once that is on disk;
- * - `takeTurn(trx, name)`: keeps other transactions that give the same name waiting;
+ * - `advisoryLock(trx, name)`: keeps other transactions that give the same name waiting;
  * - `dropErased()`: removes from the files what has been erased from the tables;
  * - `close()`.
  */
@@ -13,4 +15,16 @@ export async function openDatabase(config, migrations = MIGRATIONS) {
     ? (await import('./postgres.js')).openPostgres
     : (await import('./sqlite.js')).openSqlite;
   return open(config, migrations);
+}
+
+/** Resolves to `opener(config)`, or throws a line that says why the database cannot be opened. */
+export async function openOrExplain(opener, config) {
+  if (!config.databaseUrl) exitOn(sqliteProblem());
+  try {
+    return await opener(config);
+  } catch (error) {
+    if (error instanceof SetupError) throw error;
+    const place = config.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${config.dataDir})`;
+    throw new SetupError(`Cannot open the database ${place}: ${error.message || error.code}`);
+  }
 }

@@ -76,6 +76,8 @@ export const choiceField = (values) => ({
   description: `one of ${values.join(', ')}`,
 });
 
+export const booleanField = { type: 'boolean', description: 'true or false' };
+
 /** A yes or no in a query string, where every value is text. */
 export const flagField = choiceField(['true', 'false']);
 

@@ -5,6 +5,7 @@ import { HTTP_ERRORS } from './http-error.js';
 
 export const text = { type: 'string' };
 export const count = { type: 'integer' };
+export const flag = { type: 'boolean' };
 export const date = { type: 'string', description: "YYYY-MM-DD in the club's zone" };
 export const instant = { type: 'string', description: 'ISO 8601 in UTC' };
 export const oneOf = (...values) => ({ type: 'string', enum: values });
@@ -32,6 +33,10 @@ export const clubRecord = record({
   id: text,
   name: text,
   timeZone: text,
+  utcOffset: {
+    ...text,
+    description: "The zone's offset now, for a device that does not know the zone",
+  },
   region: text,
   defaultWeeklyGoal: count,
   idleTimeoutSec: count,
@@ -117,7 +122,7 @@ export const checkInAnswer = object(
     lastInitial: text,
     localDate: date,
     weekDates: listOf(date),
-    goalReached: { type: 'boolean' },
+    goalReached: flag,
     streakWeeks: count,
   },
   ['outcome'],
@@ -131,6 +136,7 @@ export const errorRecord = {
       message: text,
       fields: { type: 'object', additionalProperties: text },
       member: memberRecord,
+      removed: flag,
     },
     ['error', 'message'],
   ),

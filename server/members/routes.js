@@ -141,10 +141,11 @@ export async function memberRoutes(app, { database }) {
   });
 
   app.delete('/members/:id', {
+    config: { access: 'clubOwner' },
     schema: {
       summary: 'Delete a member and their open visit',
       params: byId,
-      response: responses({ 204: noContent }, 'not_found'),
+      response: responses({ 204: noContent }, 'forbidden', 'not_found'),
     },
     async handler({ caller, params }, reply) {
       await database.write((trx) => deleteMember(trx, caller.club, params.id));

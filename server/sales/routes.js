@@ -1,6 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { DESK_METHODS } from '../../domain/money.js';
 import {
+  booleanField,
   byId,
   choiceField,
   flagField,
@@ -19,7 +20,7 @@ const saleFields = object(
     visits: wholeNumber(LIMITS.packageVisits),
     validityDays: wholeNumber(LIMITS.validityDays),
     amountMinor: wholeNumber(LIMITS.priceMinor),
-    checkIn: { type: 'boolean', description: 'true or false' },
+    checkIn: booleanField,
     requestId: idField,
   },
   ['id', 'method'],
@@ -35,6 +36,7 @@ export async function saleRoutes(app, { database }) {
         { 201: record({ sale: saleRecord, member: memberRecord }) },
         'not_found',
         'id_reused',
+        'request_ended',
       ),
     },
     async handler({ caller, params, body }, reply) {

@@ -43,3 +43,27 @@ onEachEngine('only the sign-in, health and payment routes need no token', async 
     if (route.name !== 'PUT /club') expectError(await call(newcomer, route), 404, 'no_club');
   }
 });
+
+const OWNER_ONLY = /^(PUT \/club|DELETE \/members\/:id|\w+ \/devices)/;
+
+onEachEngine(
+  'staff may call every route but the owner’s, and the owner every one',
+  async (t, store) => {
+    const { server, club, tablet, routes } = await everyRoute(t, store);
+    const guarded = routes.filter(({ isPublic }) => !isPublic);
+    const before = await everythingIn(server.db);
+    for (const route of guarded.filter(({ name }) => OWNER_ONLY.test(name))) {
+      expectError(await call(tablet, route), 403, 'forbidden');
+    }
+    assert.equal(await everythingIn(server.db), before);
+
+    for (const [device, allowed] of [
+      [tablet, guarded.filter(({ name }) => !OWNER_ONLY.test(name))],
+      [club, guarded],
+    ]) {
+      for (const route of allowed) {
+        assert.match(String((await call(device, route)).status), /^(20\d|404|409)$/, route.name);
+      }
+    }
+  },
+);

@@ -1,4 +1,4 @@
 // The server that `npm run dev` restarts on each change. Its data folder outlives the restarts.
 import { serveDemo } from '../demo.js';
 
-await serveDemo(process.env, process.argv[2]);
+await serveDemo(process.env, { dataDir: process.argv[2] });

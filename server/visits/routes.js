@@ -22,10 +22,9 @@ import {
   text,
   visitRecord,
 } from '../http/records.js';
-import { digest } from '../ids.js';
 import { closeVisit, reopenVisit } from './sign-out.js';
 import { addStaffVisit, undoVisit } from './staff-visits.js';
-import { clubDay, roster } from './visits.js';
+import { clubDay, roster, rosterTag } from './visits.js';
 
 const names = { firstName: orNull(text), lastName: orNull(text) };
 
@@ -43,12 +42,12 @@ export async function visitRoutes(app, { database }) {
       }),
     },
     async handler({ caller, headers }, reply) {
-      const json = reply.serialize(await roster(database.db, caller.club));
-      const tag = digest(json);
+      const list = await roster(database.db, caller.club);
+      const tag = rosterTag(list);
       reply.header('etag', `"${tag}"`);
       // A proxy that compresses may weaken the tag or add to it.
       if (headers['if-none-match']?.includes(tag)) return reply.code(304).send();
-      return reply.type('application/json').send(json);
+      return list;
     },
   });
 
@@ -83,6 +82,7 @@ export async function visitRoutes(app, { database }) {
         'not_found',
         'needs_renewal',
         'id_reused',
+        'request_ended',
       ),
     },
     async handler({ caller, params, body }, reply) {

@@ -3,6 +3,7 @@ import { initialOf, sortRoster } from '../../domain/names.js';
 import { takenBackOn } from '../balances/history.js';
 import { statement } from '../db/statement.js';
 import { readPage } from '../http/paging.js';
+import { digest } from '../ids.js';
 import { takingsOn } from '../sales/sales.js';
 import { clubToday } from '../time.js';
 import { datesOfDay, datesOfToday, OPEN, withStatusOn } from './midnight.js';
@@ -49,6 +50,9 @@ export async function roster(db, club) {
     visits: sortRoster(visits),
   };
 }
+
+/** Changes whenever the list does. */
+export const rosterTag = (list) => digest(JSON.stringify(list));
 
 /** Both counts come from the one list, so they cannot disagree with it. */
 export async function clubDay(db, club, date = clubToday(club)) {

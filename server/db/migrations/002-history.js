@@ -118,6 +118,24 @@ const addRequests = (text) => [
   sql`create index requests_open on requests ("clubId", "memberId") where "endedAt" is null`,
 ];
 
+const addPairing = (text) => [
+  sql`alter table devices add column "name" ${text} not null default ''`,
+  sql`alter table devices add column "role" ${text} not null default 'owner' check ("role" in ('owner', 'staff'))`,
+  sql`alter table devices add column "lastSeenAt" ${text}`,
+  sql`alter table devices add column "removedAt" ${text}`,
+  // What the device last said of itself, as JSON.
+  sql`alter table devices add column "report" ${text} not null default '{}'`,
+  sql`create index devices_by_operator on devices ("operatorId")`,
+  sql`create table invites (
+    "codeHash" ${text} not null primary key,
+    "operatorId" ${text} not null references operators ("id"),
+    "invitedBy" ${text} not null,
+    "name" ${text} not null,
+    "kiosk" integer not null,
+    "expiresAt" ${text} not null
+  )`,
+];
+
 /**
  * Format 1's credited payments become sales, so that their days show their takings. Those that are
  * due a refund become requests, since until now only the server's log told of them.
@@ -148,6 +166,7 @@ export async function addHistoryTables(trx, text) {
     allowOnePendingLink,
     addDoorColumns,
     addRequests,
+    addPairing,
   ].flatMap((part) => part(text));
   for (const step of steps) await step.execute(trx);
   await convertPayments(trx);

@@ -128,6 +128,9 @@ export function deviceOf(server, session) {
         204,
       ),
     requests: async () => (await read('/requests')).requests,
+    devices: async () => (await read('/devices')).devices,
+    invite: async (fields) =>
+      expectStatus(await api.post('/devices/invites', { name: 'Door tablet', ...fields }), 201),
     remove: async (path) => expectStatus(await api.delete(path), 204),
     edit: async ({ id }, fields) => expectStatus(await api.put(`/members/${id}`, fields), 200),
     visitsOf: async ({ id }) => (await read(`/members/${id}/visits?limit=200`)).visits,
@@ -151,4 +154,10 @@ export async function openClub(server, fields) {
   const device = await signIn(server);
   const club = expectStatus(await device.put('/club', { ...CLUB, ...fields }), 200);
   return { ...device, club };
+}
+
+/** A staff device that the `owner`'s device has invited. */
+export async function pairDevice(server, owner, fields) {
+  const { code } = await owner.invite(fields);
+  return deviceOf(server, expectStatus(await clientOf(server).post('/auth/pair', { code }), 200));
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { CLUB, newNumber, openClub, PACKAGE } from './client.js';
+import { CLUB, newNumber, openClub, PACKAGE, pairDevice } from './client.js';
 import { holdClock, startServer } from './in-process.js';
 
 /**
@@ -25,6 +25,9 @@ export async function everyRoute(t, store) {
   const [{ id: requestId }] = await club.requests();
   const { sale } = await club.sell(await club.addMember({ firstName: 'Private' }));
 
+  const tablet = await pairDevice(server, club, { name: 'Private' });
+  const { id: deviceId } = (await club.devices()).at(-1);
+
   const { id, phoneE164 } = member;
   const { refreshToken } = club;
   const person = { firstName: 'Bea', lastName: 'Torres', phoneE164: newNumber(), weeklyGoal: 2 };
@@ -48,6 +51,15 @@ export async function everyRoute(t, store) {
     'POST /auth/verify': { body: { phoneE164, code: '123456' } },
     'POST /auth/refresh': { body: { refreshToken } },
     'POST /auth/signout': { body: { refreshToken } },
+    'GET /auth/options': {},
+    'POST /auth/pair': { body: { code: '0000-0000', clubId: club.club.id } },
+    'POST /devices/invites': { body: { name: 'Door tablet', kiosk: true } },
+    'POST /heartbeat': {
+      body: { kiosk: true, appVersion: '1', unsent: 1, batteryPercent: 50, pluggedIn: true },
+    },
+    'GET /devices': {},
+    'PUT /devices/:id': { id: deviceId, body: { name: 'Back door' } },
+    'DELETE /devices/:id': { id: deviceId },
     'GET /club': {},
     'PUT /club': { body: { ...CLUB, ...settings } },
     'GET /members': { query: { search: 'Private', limit: 5, cursor: '' } },
@@ -102,5 +114,5 @@ export async function everyRoute(t, store) {
     const pathWith = (value = call.id) => pattern.replace(/:\w+/, () => value);
     return { ...call, name, method, pathWith, isPublic: declared.get(name) === 'public' };
   });
-  return { server, club, member, renewal, visitId, routes };
+  return { server, club, tablet, member, renewal, visitId, routes };
 }

@@ -1,5 +1,6 @@
 import { findClub } from '../clubs/clubs.js';
-import { statement } from '../db/statement.js';
+import { locking, statement } from '../db/statement.js';
+import { updateDevice } from '../devices/devices.js';
 import { HttpError } from '../http/http-error.js';
 import { digest, newId, newSecret } from '../ids.js';
 import { DAY, HOUR, timestamp } from '../time.js';
@@ -30,25 +31,31 @@ async function issueToken(trx, deviceId) {
   return token;
 }
 
+/** Adds a device for `fields.operatorId`, and resolves to its two tokens. */
+export async function startSession(trx, fields) {
+  const id = newId();
+  const refreshToken = newSecret();
+  await trx
+    .insertInto('devices')
+    .values({
+      id,
+      ...fields,
+      refreshHash: digest(refreshToken),
+      lastSeenAt: timestamp(),
+      expiresAt: timestamp(REFRESH_LIFE),
+    })
+    .execute();
+  return { token: await issueToken(trx, id), refreshToken };
+}
+
 /** Trades a security code for a new device's pair of tokens. */
 export async function signInDevice(database, phoneE164, code) {
   const { errorName, ...session } = await database.write(async (trx) => {
     const errorName = await spendCode(trx, database, phoneE164, code);
     if (errorName) return { errorName };
     const operator = await ensureOperator(trx, phoneE164);
-    const id = newId();
-    const refreshToken = newSecret();
-    await trx
-      .insertInto('devices')
-      .values({
-        id,
-        operatorId: operator.id,
-        refreshHash: digest(refreshToken),
-        expiresAt: timestamp(REFRESH_LIFE),
-      })
-      .execute();
     const club = operator.clubId && (await findClub(trx, operator.clubId));
-    return { token: await issueToken(trx, id), refreshToken, operator, club };
+    return { ...(await startSession(trx, { operatorId: operator.id })), operator, club };
   });
   if (errorName) throw new HttpError(errorName);
   return session;
@@ -60,21 +67,27 @@ export async function signInDevice(database, phoneE164, code) {
  */
 export function refreshDevice(database, refreshToken) {
   return database.write(async (trx) => {
-    const device = await trx
-      .updateTable('devices')
-      .set({ expiresAt: timestamp(REFRESH_LIFE) })
+    const device = await locking(trx, trx.selectFrom('devices'))
+      .selectAll()
       .where('refreshHash', '=', digest(refreshToken))
-      .where('expiresAt', '>', timestamp())
-      .returning('id')
       .executeTakeFirst();
-    if (!device) throw new HttpError('session_expired');
+    if (device?.removedAt) throw new HttpError('session_expired', undefined, { removed: true });
+    if (!device || device.expiresAt <= timestamp()) throw new HttpError('session_expired');
+    // A clock that is behind must not shorten the session.
+    const expiresAt = timestamp(REFRESH_LIFE);
+    if (expiresAt > device.expiresAt) await updateDevice(trx, device.id, { expiresAt });
     return issueToken(trx, device.id);
   });
 }
 
+/** A removed device keeps its row, so that it is always told that it was removed. */
 export const signOutDevice = (database, refreshToken) =>
   database.write((trx) =>
-    trx.deleteFrom('devices').where('refreshHash', '=', digest(refreshToken)).execute(),
+    trx
+      .deleteFrom('devices')
+      .where('refreshHash', '=', digest(refreshToken))
+      .where('removedAt', 'is', null)
+      .execute(),
   );
 
 const selectCaller = statement((db, $) =>
@@ -84,6 +97,7 @@ const selectCaller = statement((db, $) =>
     .innerJoin('operators', 'operators.id', 'devices.operatorId')
     .leftJoin('clubs', 'clubs.id', 'operators.clubId')
     .select(['tokens.deviceId', 'devices.operatorId', 'operators.clubId'])
+    .select(['devices.role', 'devices.lastSeenAt'])
     .select(['clubs.timeZone', 'clubs.region', 'clubs.defaultWeeklyGoal'])
     .where('tokens.tokenHash', '=', $.tokenHash)
     .where('tokens.expiresAt', '>', $.now),
@@ -93,12 +107,11 @@ const selectCaller = statement((db, $) =>
 export async function findCaller(db, token) {
   const [row] = await selectCaller(db, { tokenHash: digest(token), now: timestamp() });
   if (!row) return null;
-  const { deviceId, operatorId, clubId, timeZone, region, defaultWeeklyGoal } = row;
+  const { clubId, timeZone, region, defaultWeeklyGoal, ...device } = row;
   const club = clubId && { id: clubId, timeZone, region, defaultWeeklyGoal };
-  return { deviceId, operatorId, club };
+  return { ...device, club };
 }
 
-export async function forgetExpiredTokens(trx) {
-  await trx.deleteFrom('tokens').where('expiresAt', '<', timestamp()).execute();
-  await trx.deleteFrom('devices').where('expiresAt', '<', timestamp()).execute();
-}
+/** Expired devices are kept. If it is the server's clock that is wrong, they work again once it is right. */
+export const forgetExpiredTokens = (trx) =>
+  trx.deleteFrom('tokens').where('expiresAt', '<', timestamp()).execute();
