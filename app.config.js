@@ -1,22 +1,22 @@
 const { version } = require('./package.json');
 
-const {
-  API_URL = 'http://localhost:3000',
-  APP_ID = 'org.clubkiosk.app',
-  BUGSNAG_API_KEY,
-  KIOSK_HOME_APP,
-} = process.env;
+const { APP_SCHEME } = require('./domain/pairing.js');
+const { readServerUrl } = require('./domain/serverUrl.js');
 
-if (!/^https?:\/\/[^/\s]+\/?$/.test(API_URL)) {
-  throw new Error('API_URL must be the address of your server, like https://kiosk.example.com');
+const { API_URL, APP_ID = 'org.clubkiosk.app', BUGSNAG_API_KEY, KIOSK_HOME_APP } = process.env;
+
+const apiUrl = API_URL && readServerUrl(API_URL).url;
+if (API_URL && !apiUrl) {
+  throw new Error(
+    'API_URL must be an HTTPS address like https://kiosk.example.com, or a local one like http://192.168.1.20:3000',
+  );
 }
-const apiUrl = API_URL.replace(/\/$/, '');
-const isPlainHttp = apiUrl.startsWith('http:');
 
 module.exports = {
   name: 'Club Kiosk',
   slug: 'club-kiosk',
   version,
+  scheme: APP_SCHEME,
   platforms: ['ios', 'android', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -26,7 +26,10 @@ module.exports = {
     supportsTablet: true,
     // Split View would put another app beside the kiosk.
     requireFullScreen: true,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: isPlainHttp } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "The kiosk talks to the club's own server.",
+    },
   },
   android: {
     package: APP_ID,
@@ -59,7 +62,15 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: { ios: ['en', 'es', 'pt'] } }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: isPlainHttp } }],
+    [
+      'expo-build-properties',
+      {
+        // Android cannot allow plain HTTP by range of addresses, so the app itself keeps it to local ones.
+        android: { usesCleartextTraffic: true },
+        // An app that is built with the iOS 27 SDK does not launch without this.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['./plugins/withLockTask', { homeApp: KIOSK_HOME_APP === 'true' }],
     './plugins/withCleanPackageJson',
   ],

@@ -8,12 +8,14 @@ export const TIMING = {
 
   // The tablet notices a dead server within one probe interval plus one probe timeout.
   probeTimeout: 6000,
-  probeIntervalOnline: 8000,
+  probeIntervalOnline: 10_500,
   probeIntervalOffline: 3000,
-  syncInterval: 30_000,
+  sessionRetry: 30_000,
   rosterInterval: 2500,
   renewalInterval: 3000,
   deskInterval: 2500,
+  /** A question about a pairing link goes by itself, so that it cannot block a kiosk. */
+  pairingQuestion: 60_000,
 
   greeting: 8000,
   goodbye: 3000,

@@ -62,7 +62,7 @@ test('the banner follows the server, the pad warns first, and Submit still tries
   await server.start();
   await see(page, 'Kiosk is offline', { state: 'detached' });
 
-  await page.route('**/health', (route) => route.abort());
+  await page.route('**/heartbeat', (route) => route.abort());
   await tap(page, 'Sign In');
   await see(page, 'Offline – please ask staff');
   await typeNumber(page, ANA);

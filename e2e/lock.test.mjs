@@ -138,7 +138,7 @@ test('the prompt says when the session has ended, and an old tab does not wipe t
     tablet: { serviceWorkers: 'block' },
   });
   const oldTab = await page.context().newPage();
-  await oldTab.route(/\/(club|visits)/, (route) => route.abort());
+  await oldTab.route(/\/(heartbeat|visits)/, (route) => route.abort());
   await oldTab.goto(server.url);
   await seeWelcome(oldTab);
   const { refreshToken } = await page.evaluate(() =>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Kiosk } from '../screens/kiosk/Kiosk';
+import { LAZY_SCREENS } from './lazyScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,7 +15,7 @@ const LOCKED = {
 export function KioskNavigator() {
   return (
     <Stack.Navigator screenOptions={LOCKED}>
-      <Stack.Screen name="Kiosk" component={Kiosk} />
+      <Stack.Screen name="Kiosk">{() => <Kiosk lazyScreens={LAZY_SCREENS} />}</Stack.Screen>
     </Stack.Navigator>
   );
 }

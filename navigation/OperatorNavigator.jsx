@@ -6,11 +6,15 @@ import { Toasts } from '../components/operator/Toasts';
 import { KEYS } from '../hooks/operator/queryKeys';
 import { useRequestAlerts } from '../hooks/operator/useRequests';
 import { selectClub } from '../redux/slices/club';
+import { selectIsOwner } from '../redux/slices/connection';
+import { AddDevice } from '../screens/operator/AddDevice';
 import { ChoosePin } from '../screens/operator/ChoosePin';
 import { ClubSettings } from '../screens/operator/ClubSettings';
+import { DeviceList } from '../screens/operator/DeviceList';
 import { MemberEdit } from '../screens/operator/MemberEdit';
 import { MemberList } from '../screens/operator/MemberList';
 import { OperatorHome } from '../screens/operator/OperatorHome';
+import { StaffSettings } from '../screens/operator/StaffSettings';
 import { interceptBack } from '../services/device/backGuard';
 
 const Stack = createNativeStackNavigator();
@@ -29,7 +33,9 @@ function StackLayout({ navigation, children }) {
 }
 
 export function OperatorNavigator() {
-  const hasClub = useSelector((state) => selectClub(state) !== null);
+  const clubId = useSelector(selectClub)?.id;
+  const hasClub = clubId !== undefined;
+  const isOwner = useSelector(selectIsOwner);
   const needsNewPin = useSelector((state) => state.lock.needsNewPin);
   useRequestAlerts(hasClub);
   return (
@@ -39,14 +45,17 @@ export function OperatorNavigator() {
       layout={(props) => <StackLayout {...props} />}
     >
       {hasClub ? (
-        <>
+        // Pairing can change the club or the role under an open screen. A new key goes back to Home.
+        <Stack.Group navigationKey={`${clubId} ${isOwner}`}>
           <Stack.Screen name="Home" component={OperatorHome} />
           <Stack.Screen name="Members" component={MemberList} />
           <Stack.Screen name="Member" component={MemberEdit} />
-          <Stack.Screen name="Settings" component={ClubSettings} />
+          <Stack.Screen name="Settings" component={isOwner ? ClubSettings : StaffSettings} />
+          <Stack.Screen name="Devices" component={DeviceList} />
+          <Stack.Screen name="AddDevice" component={AddDevice} />
           <Stack.Screen name="ChoosePin" component={ChoosePin} />
-          <Stack.Screen name="ReplacePin" component={ChoosePin} />
-        </>
+          <Stack.Screen name="ReplacePin" component={ChoosePin} initialParams={{ next: 'Home' }} />
+        </Stack.Group>
       ) : (
         <Stack.Screen name="ClubSetup" component={ClubSettings} />
       )}

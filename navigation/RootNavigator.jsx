@@ -1,20 +1,22 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
-import { lazyScreen } from '../components/common/lazyScreen';
+import { View } from 'react-native';
 import { DoubleTapGuard } from '../components/layout/DoubleTapGuard';
 import { IdlePill, StatusPills } from '../components/layout/StatusPills';
 import { TIMING } from '../constants/timing';
+import { usePairingLink } from '../hooks/usePairingLink';
 import { useSide } from '../hooks/useSide';
 import { useTheme } from '../hooks/useTheme';
 import { useTimeout } from '../hooks/useTimeout';
 import { lockKiosk } from '../services/kioskLock';
 import { KioskNavigator } from './KioskNavigator';
+import { LAZY_SCREENS, preloadScreens } from './lazyScreens';
 
 const NAVIGATORS = {
   kiosk: KioskNavigator,
-  operator: lazyScreen(() => import('./OperatorNavigator'), 'OperatorNavigator'),
-  signIn: lazyScreen(() => import('./SignInNavigator'), 'SignInNavigator'),
+  operator: LAZY_SCREENS.OperatorNavigator,
+  signIn: LAZY_SCREENS.SignInNavigator,
 };
 
 const DOCUMENT_TITLE = { enabled: false };
@@ -41,8 +43,10 @@ export function RootNavigator() {
   const theme = useMemo(() => navigationTheme(dark, palette), [dark, palette]);
   const Navigator = NAVIGATORS[side];
 
-  // Fetched ahead, since the PIN must open it with no network.
-  useTimeout(TIMING.preloadDelay, NAVIGATORS.operator.preload);
+  const pairing = usePairingLink();
+
+  // Fetched ahead, since the PIN must open the operator's side with no network.
+  useTimeout(TIMING.preloadDelay, preloadScreens);
 
   return (
     <>
@@ -62,6 +66,11 @@ export function RootNavigator() {
         </StatusPills>
       )}
       {side === 'operator' && <DoubleTapGuard />}
+      {pairing && (
+        <View style={{ position: 'absolute' }}>
+          <LAZY_SCREENS.PairingDialog key={pairing.link.code} {...pairing} />
+        </View>
+      )}
       <StatusBar style="auto" hidden={side === 'kiosk'} />
     </>
   );

@@ -1,14 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
 import { useOperatorTexts } from '../hooks/operator/useOperatorTexts';
+import { selectServerUrl } from '../redux/slices/connection';
 import { OperatorSignIn } from '../screens/operator/OperatorSignIn';
+import { ServerAddress } from '../screens/operator/ServerAddress';
+import { PairingCode } from './laterScreens';
 
 const Stack = createNativeStackNavigator();
 
 export function SignInNavigator() {
   const t = useOperatorTexts();
+  const hasServer = useSelector(selectServerUrl) !== null;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, title: t('signIn.title') }}>
+    <Stack.Navigator
+      initialRouteName={hasServer ? 'OperatorSignIn' : 'ServerAddress'}
+      screenOptions={{ headerShown: false, title: t('signIn.title') }}
+    >
       <Stack.Screen name="OperatorSignIn" component={OperatorSignIn} />
+      <Stack.Screen name="PairingCode" component={PairingCode} />
+      <Stack.Screen name="ServerAddress" component={ServerAddress} />
     </Stack.Navigator>
   );
 }

@@ -1,16 +1,22 @@
 import { LIMITS } from '../domain/limits.js';
 import { selectClub } from '../redux/slices/club';
-import { kioskUnlocked, operatorModeChosen } from '../redux/slices/lock';
+import {
+  kioskLocked,
+  kioskUnlocked,
+  operatorModeChosen,
+  selectIsKiosk,
+} from '../redux/slices/lock';
 import { persistor, store } from '../redux/store';
 import { ApiError } from './api/ApiError';
-import { postCode, postCodeRequest, postSignOut } from './api/authCalls';
+import { postCode, postCodeRequest, postPairingCode, postSignOut } from './api/authCalls';
+import { getHealth } from './api/healthCalls';
 import { ignoreApiError } from './background';
 import { serverNow } from './clock';
 import { secretsOf, showClub } from './clubSettings';
 import { drainOutbox, dueEntries } from './offline/delivery';
 import { currentSession, forgetSession, updateSession } from './session';
 
-const isKiosk = () => store.getState().lock.mode === 'kiosk';
+const isKiosk = () => selectIsKiosk(store.getState());
 
 const notThisClub = () => new ApiError('refused', { reply: { error: 'not_this_club' } });
 
@@ -18,7 +24,7 @@ const notThisClub = () => new ApiError('refused', { reply: { error: 'not_this_cl
  * Asks the server to end a session, and carries on if the server cannot be told. That is safe: the
  * caller erases the only copy of the token.
  */
-const revoke = (refreshToken) => refreshToken && postSignOut(refreshToken).catch(ignoreApiError);
+const revoke = (session) => session.refreshToken && postSignOut(session).catch(ignoreApiError);
 
 let awaitedCode = null;
 
@@ -39,15 +45,24 @@ export async function sendSecurityCode(phoneE164) {
   awaitedCode = { phoneE164, until: serverNow() + LIMITS.codeMinutes * 60_000 };
 }
 
+const knownClubId = () => selectClub(store.getState())?.id ?? currentSession().clubId ?? undefined;
+
 /**
  * Whether this operator may unlock the kiosk. The number that signed it in decides. If the keychain
  * has lost that number, the operator must own the club that the kiosk last showed.
  */
 function ownsThisKiosk(operator, club) {
-  const { operatorPhone, clubId } = currentSession();
+  const { operatorPhone } = currentSession();
   if (operatorPhone) return operatorPhone === operator.phoneE164;
-  const knownId = selectClub(store.getState())?.id ?? clubId;
-  return !knownId || knownId === club?.id;
+  return !knownClubId() || knownClubId() === club?.id;
+}
+
+/** Ends this device's session, and keeps the new one in its place. */
+async function replaceSession({ club, ...session }) {
+  revoke(currentSession());
+  showClub(club);
+  await persistor.flush();
+  await updateSession({ ...session, ...secretsOf(club) });
 }
 
 /**
@@ -55,23 +70,51 @@ function ownsThisKiosk(operator, club) {
  * screen, since a late reply must not open their side to the next member.
  */
 export async function signInWithCode(phoneE164, code, { signal, needsNewPin } = {}) {
-  const { token, refreshToken, operator, club } = await postCode(phoneE164, code);
-  forgetAwaitedCode();
-  if (signal?.aborted || (isKiosk() && !ownsThisKiosk(operator, club))) {
-    revoke(refreshToken);
-    throw signal?.aborted ? new ApiError('cancelled') : notThisClub();
-  }
-  revoke(currentSession().refreshToken);
-  if (!isKiosk()) store.dispatch(operatorModeChosen());
-  showClub(club);
-  await persistor.flush();
-  await updateSession({
+  const { serverUrl } = currentSession();
+  const { token, refreshToken, operator, club } = await postCode(serverUrl, { phoneE164, code });
+  const session = {
+    serverUrl,
     token,
     refreshToken,
+    club,
+    role: 'owner',
     operatorPhone: operator.phoneE164,
-    ...secretsOf(club),
-  });
+  };
+  forgetAwaitedCode();
+  if (signal?.aborted || (isKiosk() && !ownsThisKiosk(operator, club))) {
+    revoke(session);
+    throw signal?.aborted ? new ApiError('cancelled') : notThisClub();
+  }
+  if (!isKiosk()) store.dispatch(operatorModeChosen());
+  await replaceSession(session);
   if (!isKiosk() || !signal?.aborted) store.dispatch(kioskUnlocked({ needsNewPin }));
+}
+
+/**
+ * Makes this a staff device, of the server at `linkedUrl` if a link named one. A kiosk keeps to its
+ * own server and club, or anyone could take it over with a code of their own.
+ */
+export async function pairWithCode(code, { linkedUrl, signal } = {}) {
+  const serverUrl = (!isKiosk() && linkedUrl) || currentSession().serverUrl || linkedUrl;
+  const clubId = isKiosk() ? knownClubId() : undefined;
+  const { token, refreshToken, club, kiosk } = await postPairingCode(serverUrl, { code, clubId });
+  const session = { serverUrl, token, refreshToken, club, role: 'staff', operatorPhone: null };
+  if (signal?.aborted) {
+    revoke(session);
+    throw new ApiError('cancelled');
+  }
+  // In this order a kiosk never shows the operator's side, even after a power cut.
+  if (kiosk) store.dispatch(kioskLocked());
+  await replaceSession(session);
+  if (!kiosk) store.dispatch(operatorModeChosen());
+  await persistor.flush();
+}
+
+/** Points a signed-out app at another server, once that has answered. */
+export async function chooseServer(url) {
+  await getHealth(url);
+  forgetAwaitedCode();
+  await forgetSession(url);
 }
 
 /** Sends what it can of the outbox, and resolves to the number of entries that are left. */
@@ -85,7 +128,7 @@ export async function countUnsent() {
  * club signs in here again.
  */
 export async function signOutOfDevice() {
-  revoke(currentSession().refreshToken);
+  revoke(currentSession());
   await forgetSession();
   store.dispatch(operatorModeChosen());
   showClub(null);

@@ -19,10 +19,15 @@ export const secretsOf = (club) => ({
   pinHash: club?.kioskPinHash ?? null,
 });
 
+/** Keeps a club from a reply, unless the device has since left the session of `refreshToken`. */
+export async function adoptClub(refreshToken, club, otherSecrets) {
+  if (await amendSession(refreshToken, { ...secretsOf(club), ...otherSecrets })) showClub(club);
+}
+
 async function adoptFrom(call) {
   const { refreshToken } = currentSession();
   const club = await call();
-  if (await amendSession(refreshToken, secretsOf(club))) showClub(club);
+  await adoptClub(refreshToken, club);
   return club;
 }
 

@@ -1,5 +1,5 @@
 import { pinMatches, pinWaitMs } from '../domain/pin.js';
-import { kioskLocked, kioskUnlocked, pinRefused } from '../redux/slices/lock';
+import { kioskLocked, kioskUnlocked, pinRefused, selectIsKiosk } from '../redux/slices/lock';
 import { persistor, readStoredMode, store } from '../redux/store';
 import { serverNow } from './clock';
 import { refreshClub } from './clubSettings';
@@ -13,7 +13,7 @@ export function lockKiosk() {
   return persistor.flush();
 }
 
-export const relockIfKiosk = () => store.getState().lock.mode === 'kiosk' && lockKiosk();
+export const relockIfKiosk = () => selectIsKiosk(store.getState()) && lockKiosk();
 
 /**
  * Another browser tab may have started the kiosk. If so, this tab locks too, so that it does not
@@ -21,7 +21,7 @@ export const relockIfKiosk = () => store.getState().lock.mode === 'kiosk' && loc
  */
 export async function followStoredMode() {
   const mode = await readStoredMode().catch(() => null);
-  if (mode === 'kiosk' && store.getState().lock.mode !== 'kiosk') await lockKiosk();
+  if (mode === 'kiosk' && !selectIsKiosk(store.getState())) await lockKiosk();
 }
 
 /**

@@ -1,5 +1,5 @@
 import { dayEndsAt } from '../domain/calendar.js';
-import { selectClub } from '../redux/slices/club';
+import { selectClub, selectTimeZone } from '../redux/slices/club';
 import { memberArrived, membersLeft, rosterReceived } from '../redux/slices/roster';
 import { persistor, store } from '../redux/store';
 import { singleFlight } from '../utils/concurrency';
@@ -37,7 +37,7 @@ export function addToRoster({ visitId: id, firstName, lastInitial, localDate: da
   const endsAt =
     date === state.roster.date || !club
       ? state.roster.endsAt
-      : +dayEndsAt(serverNow(), club.timeZone);
+      : +dayEndsAt(serverNow(), selectTimeZone(state));
   store.dispatch(memberArrived({ visit: { id, firstName, lastInitial }, date, endsAt }));
 }
 

@@ -5,12 +5,14 @@ import { serialQueue } from '../utils/concurrency';
 import { readJson } from '../utils/readJson';
 import { reportCrash } from './device/crashReports';
 import { readSecret, writeSecret } from './device/secrets';
+import { CAN_CHOOSE_SERVER, DEFAULT_SERVER_URL } from './device/serverAddress';
 
 /**
- * The keychain holds these as one record, so a token is never paired with another club's id. The
- * last three outlive the tokens: they say who may unlock a kiosk whose session has ended.
+ * The keychain holds these as one record, so a token is never paired with another server's address
+ * or another club's id. The last three outlive the tokens: they say who may unlock a kiosk whose
+ * session has ended. A `refreshToken` with no `token` has been refused, and is still being tried.
  */
-const FIELDS = ['token', 'refreshToken', 'clubId', 'operatorPhone', 'pinHash'];
+const FIELDS = ['serverUrl', 'token', 'refreshToken', 'role', 'clubId', 'operatorPhone', 'pinHash'];
 const SECRET_NAME = 'session';
 
 const keychainQueue = serialQueue();
@@ -18,15 +20,25 @@ let session = validFields(null);
 let nextRead;
 
 function validFields(record) {
-  return Object.fromEntries(
+  const fields = Object.fromEntries(
     FIELDS.map((name) => [name, typeof record?.[name] === 'string' ? record[name] : null]),
   );
+  return { ...fields, serverUrl: (CAN_CHOOSE_SERVER && fields.serverUrl) || DEFAULT_SERVER_URL };
 }
 
 function adopt(record) {
   session = validFields(record);
-  store.dispatch(sessionChanged(Boolean(session.token && session.refreshToken)));
+  const { token, refreshToken, role, serverUrl } = session;
+  store.dispatch(
+    sessionChanged({
+      hasSession: Boolean(token && refreshToken),
+      isOwner: role !== 'staff',
+      serverUrl,
+    }),
+  );
 }
+
+const save = (record) => writeSecret(SECRET_NAME, JSON.stringify(record));
 
 const load = async () => readJson(await readSecret(SECRET_NAME));
 
@@ -39,13 +51,15 @@ export const currentSession = () => session;
 export const restoreSession = () =>
   keychainQueue(async () => {
     try {
-      adopt(await load());
+      const stored = await load();
+      adopt(stored);
+      // A format 1 session does not name its server. It is tied to this build's, so that a later
+      // build with another default cannot send its tokens there.
+      if (session.refreshToken && !stored.serverUrl) await save(session).catch(reportCrash);
     } catch {
       nextRead = setTimeout(restoreSession, TIMING.keychainRetry);
     }
   });
-
-const save = (record) => writeSecret(SECRET_NAME, JSON.stringify(record));
 
 export const updateSession = (changes) =>
   keychainQueue(async () => {
@@ -75,4 +89,6 @@ export const amendSession = (refreshToken, changes) =>
     return true;
   });
 
-export const forgetSession = () => updateSession(validFields(null));
+/** Erases all but the server's address, which only this and a new session can change. */
+export const forgetSession = (serverUrl = session.serverUrl) =>
+  updateSession(validFields({ serverUrl }));

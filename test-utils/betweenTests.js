@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { entries } from './fakeKeychain';
 import { setConnected } from './fakeNetInfo';
@@ -13,6 +14,7 @@ beforeEach(async () => {
   setConnected(true);
   await AsyncStorage.clear();
   jest.clearAllMocks();
+  Linking.getInitialURL.mockResolvedValue(null);
 });
 
 afterAll(() => jest.useRealTimers());

@@ -37,6 +37,10 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock('expo-battery', () => ({
+  ...jest.requireActual('expo-battery/build/Battery.types'),
+  getPowerStateAsync: jest.fn(async () => ({ batteryLevel: -1, batteryState: 0 })),
+}));
 jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),

@@ -4,10 +4,11 @@ import { networkTo } from './network';
 import { openSampleClub } from './sampleClub';
 import { finish, never, startClock } from './virtualTime';
 
-function requestOf({ method, url, params = {}, headers, data, signal }) {
+function requestOf({ method, baseURL, url, params = {}, headers, data, signal }) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
   return {
     method: method.toUpperCase(),
+    baseURL,
     url: String(query) ? `${url}?${query}` : url,
     headers: Object.fromEntries(Object.entries(headers).map(([k, v]) => [k.toLowerCase(), v])),
     data: data ? JSON.parse(data) : undefined,

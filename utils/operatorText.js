@@ -1,4 +1,5 @@
 import { shiftDate } from '../domain/calendar.js';
+import { LIMITS } from '../domain/limits.js';
 import { hasExpired } from '../domain/membership.js';
 import { formatPrice } from '../domain/money.js';
 import { clubTimeText, dateText, isSameYear } from './dateText';
@@ -56,3 +57,13 @@ export function failureText(t, { kind, code, message }) {
   if (code in TEXT_FOR_CODE) return t(TEXT_FOR_CODE[code]);
   return kind === 'refused' || code === 'sms_failed' ? message : t('failure.trouble');
 }
+
+const TEXT_FOR_PAIRING = {
+  code_incorrect: 'pairing.incorrect',
+  not_this_club: 'pairing.notThisClub',
+};
+
+export const pairingFailureText = (t, failure) =>
+  failure.code in TEXT_FOR_PAIRING
+    ? t(TEXT_FOR_PAIRING[failure.code], { minutes: LIMITS.pairingMinutes })
+    : failureText(t, failure);

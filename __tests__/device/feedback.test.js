@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { keyHaptic, outcomeHaptic, playChime } from '../../services/device/feedback';
 
 test('a key and each outcome have their own feel', async () => {
@@ -11,12 +12,12 @@ test('a key and each outcome have their own feel', async () => {
   expect(notificationAsync.mock.calls).toEqual([['success'], ['warning']]);
 });
 
-test('the chime respects silent mode, and replays from the start on one player', async () => {
+test('the chime respects an iPad’s mute but not Android’s Do Not Disturb, and replays on one player', async () => {
   await playChime();
   await playChime();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ playsInSilentMode: false }),
+    expect.objectContaining({ playsInSilentMode: { ios: false, android: true }[Platform.OS] }),
   );
   expect(createAudioPlayer).toHaveBeenCalledTimes(1);
   const player = createAudioPlayer.mock.results[0].value;

@@ -2,22 +2,23 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import fc from 'fast-check';
 import { BackHandler } from 'react-native';
-import { enterNumber, holdClubName } from '../../test-utils/kioskSteps';
+import { enterNumber, holdClubName, tiles } from '../../test-utils/kioskSteps';
 import { launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
 import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
+import { realServerForEachTest } from '../../test-utils/realServer';
 import { PIN } from '../../test-utils/sampleClub';
-import { newStandIn } from '../../test-utils/standIn';
 import { anyDamage, damaged } from '../../test-utils/storeDamage';
 import { listenersOf, playAppState } from '../../test-utils/systemEvents';
 import { newTablet } from '../../test-utils/tablet';
-import { SECOND } from '../../test-utils/virtualTime';
+import { MINUTE, SECOND } from '../../test-utils/virtualTime';
 import FORMAT_1 from '../fixtures/tablet-format-1.json';
 
+const server = realServerForEachTest();
 let club, tablet, appBecomes, backButton;
 beforeEach(async () => {
   appBecomes = playAppState();
   backButton = listenersOf(BackHandler);
-  ({ club, tablet } = await launchKiosk(newStandIn()));
+  ({ club, tablet } = await launchKiosk(server));
 });
 
 /** Android asks the newest listener first, and leaves the app if none takes the press. */
@@ -62,17 +63,40 @@ test.each([
   expectWelcomeScreen();
 });
 
-test('settings from another device arrive within a minute, and a dimmed screen answers', async () => {
+test('idle, it makes at most 6 calls a minute, yet a new setting or name is there in 11 s', async () => {
+  await wait(SECOND);
+  const before = tablet.network.sent().length;
+  await wait(2 * MINUTE);
+  expect(tablet.network.sent().length - before).toBeLessThanOrEqual(12);
+
   await club.ask('PUT', '/club', { name: 'Harbour Club' });
-  await wait(60 * SECOND);
-  ['Harbour Club', /Wednesday, January 6 · 9:01/].forEach(expectText);
+  await club.checkIn(await club.addMember());
+  await wait(11 * SECOND);
+  tablet.network.fail();
+  ['Harbour Club', /Wednesday, January 6 · 9:02/].forEach(expectText);
   expect(screen.getByTestId('dimmer')).toHaveStyle({ pointerEvents: 'none' });
-  await press('Sign In');
-  expectText('Enter your mobile number');
+  await press('Sign Out');
+  expect(tiles()).toEqual(['Ana M.']);
+});
+
+test('a zone that this tablet does not know still gives the club’s time, also after a restart', async () => {
+  tablet.network.fail(async (deliver) => {
+    const reply = await deliver();
+    if (reply.data?.club) reply.data.club.timeZone = 'America/Newer_Than_The_Tablet';
+    return reply;
+  });
+  await wait(11 * SECOND);
+  await enterNumber(await club.addMember());
+  expectText('Welcome, Ana');
+  tablet.network.fail();
+  await launchApp(tablet);
+  expect(tablet.storage['club-kiosk.club']).toContain('Newer_Than');
+  ['Sunrise Nutrition', /Wednesday, January 6 · 9:00/].forEach(expectText);
 });
 
 test('the screen is held awake across kiosk screens, and behind the PIN until signing out', async () => {
   const [[tag]] = activateKeepAwakeAsync.mock.calls;
+  deactivateKeepAwake.mockClear();
   await enterNumber(await club.addMember());
   await press('Tap anywhere to finish');
   await holdClubName();
@@ -88,6 +112,7 @@ test('coming back from the background shows welcome, awake again', async () => {
   await appBecomes('background');
   activateKeepAwakeAsync.mockClear();
   await appBecomes('active');
+  await wait();
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   await expectFreshStart();
 });

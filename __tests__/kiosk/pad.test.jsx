@@ -70,7 +70,11 @@ const hiddenField = () => screen.queryByTestId('hardware-keys', { includeHiddenE
 test('a hardware keyboard types, deletes and submits through a hidden field', async () => {
   await club.addMember({ phoneE164: `+1${NUMBER}` });
   const field = hiddenField();
-  expect(field.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
+  expect(field.props).toMatchObject({
+    autoFocus: true,
+    showSoftInputOnFocus: false,
+    disableKeyboardShortcuts: true,
+  });
 
   let text = field.props.defaultValue;
   for (const key of '\b20155509\b1-23') {

@@ -9,7 +9,7 @@ import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { useMarkPaid } from '../../hooks/operator/useRequestActions';
 import { useStaffVisit } from '../../hooks/operator/useStaffVisit';
 import { themedStyles } from '../../hooks/useTheme';
-import { selectClub } from '../../redux/slices/club';
+import { selectClub, selectTimeZone } from '../../redux/slices/club';
 import { deleteRequest } from '../../services/api/requestCalls';
 import { dayText, timeText } from '../../utils/operatorText';
 import { requestText } from '../../utils/requestText';
@@ -53,7 +53,7 @@ export function RequestCard({ request, offerSale }) {
   const t = useOperatorTexts();
   const styles = useStyles();
   const navigation = useNavigation();
-  const club = useSelector(selectClub);
+  const club = { ...useSelector(selectClub), timeZone: useSelector(selectTimeZone) };
   const today = useClubToday();
   const { id: requestId, kind, at, date, member, saleId, phoneE164 } = request;
   const { dialog, open } = useDialog();

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useChange } from '../../hooks/operator/useChange';
 import { useDialog } from '../../hooks/operator/useDialog';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
-import { selectClub } from '../../redux/slices/club';
+import { selectTimeZone } from '../../redux/slices/club';
 import { postVisitClose, postVisitReopen } from '../../services/api/visitCalls';
 import { showDone } from '../../services/toasts';
 import { fullName, timeText, visitRow } from '../../utils/operatorText';
@@ -14,7 +14,7 @@ import { Row, RowAction } from '../operator/Row';
 export function VisitRow({ visit, first }) {
   const t = useOperatorTexts();
   const navigation = useNavigation();
-  const { timeZone } = useSelector(selectClub);
+  const timeZone = useSelector(selectTimeZone);
   const { dialog, open } = useDialog();
   const name = fullName(t, visit);
   const reopening = useChange(() => postVisitReopen(visit.id));

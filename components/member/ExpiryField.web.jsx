@@ -4,7 +4,14 @@ import { readDate } from '../../utils/forms/rules';
 import { IconButton } from '../common/IconButton';
 import { Field } from '../operator/Field';
 
-const HIDDEN = { position: 'absolute', right: 0, bottom: 0, width: 1, visibility: 'hidden' };
+const HIDDEN = {
+  position: 'absolute',
+  right: 0,
+  bottom: 0,
+  width: 1,
+  opacity: 0,
+  pointerEvents: 'none',
+};
 
 /**
  * The date is typed as text, because a browser's date input reports a half-typed date as empty,
@@ -14,6 +21,11 @@ export function ExpiryField(field) {
   const t = useOperatorTexts();
   const calendar = useRef(null);
   const date = readDate(field.value);
+  function openCalendar() {
+    // On an iPad `showPicker` does nothing, and it is the focus that opens the calendar.
+    calendar.current.focus();
+    calendar.current.showPicker();
+  }
   return (
     <Field
       {...field}
@@ -24,11 +36,13 @@ export function ExpiryField(field) {
             <IconButton
               icon="calendar-outline"
               label={t('member.calendar')}
-              onPress={() => calendar.current.showPicker()}
+              onPress={openCalendar}
             />
             <input
               ref={calendar}
               type="date"
+              aria-hidden
+              tabIndex={-1}
               value={date ?? ''}
               onChange={(event) => field.onChange(event.target.value)}
               style={HIDDEN}

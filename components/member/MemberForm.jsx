@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useClubToday } from '../../hooks/operator/useClubToday';
 import { useDialog } from '../../hooks/operator/useDialog';
 import { useMemberForm } from '../../hooks/operator/useMemberForm';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
+import { selectIsOwner } from '../../redux/slices/connection';
 import { expiryHint } from '../../utils/forms/memberForm';
 import { Button } from '../common/Button';
 import { Field } from '../operator/Field';
@@ -18,6 +20,7 @@ export function MemberForm({ member, request, children, ...page }) {
   const t = useOperatorTexts();
   const { form, clubGoal, discardDialog, leave } = useMemberForm(member, request);
   const { dialog, open } = useDialog();
+  const isOwner = useSelector(selectIsOwner);
   const today = useClubToday();
   const field = (name) => ({ label: t(`member.${name}`), ...form.field(name) });
   return (
@@ -41,7 +44,7 @@ export function MemberForm({ member, request, children, ...page }) {
           />
         </SideBySide>
       </Section>
-      {member && (
+      {member && isOwner && (
         <Button
           variant="danger"
           icon="trash-outline"

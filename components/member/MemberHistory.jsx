@@ -4,7 +4,7 @@ import { useClubToday } from '../../hooks/operator/useClubToday';
 import { useDialog } from '../../hooks/operator/useDialog';
 import { useHistory, useVisitsBeforeHistory } from '../../hooks/operator/useMemberRecord';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
-import { selectClub } from '../../redux/slices/club';
+import { selectTimeZone } from '../../redux/slices/club';
 import { historyDays } from '../../utils/historyText';
 import { dayText, longDate, visitRow } from '../../utils/operatorText';
 import { AppText } from '../common/AppText';
@@ -28,7 +28,7 @@ function Group({ title, children }) {
 /** Visits from before the server kept histories. They have no entry, but can be undone. */
 function VisitsBeforeHistory({ memberId, undoAction }) {
   const t = useOperatorTexts();
-  const { timeZone } = useSelector(selectClub);
+  const timeZone = useSelector(selectTimeZone);
   const visits = useVisitsBeforeHistory(memberId);
   if (visits.rows.length === 0) return null;
   return (
@@ -53,7 +53,7 @@ function VisitsBeforeHistory({ memberId, undoAction }) {
 /** Every change to a member's balance, by day. A visit or a sale that stands can be undone. */
 export function MemberHistory({ member }) {
   const t = useOperatorTexts();
-  const { timeZone } = useSelector(selectClub);
+  const timeZone = useSelector(selectTimeZone);
   const today = useClubToday();
   const history = useHistory(member.id);
   const { dialog, open } = useDialog();

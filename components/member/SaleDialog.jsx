@@ -4,15 +4,14 @@ import { DESK_METHODS } from '../../domain/money.js';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { useSaleForm } from '../../hooks/operator/useSaleForm';
 import { fullName } from '../../utils/operatorText';
-import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Checkbox } from '../operator/Checkbox';
+import { ChoiceButtons } from '../operator/ChoiceButtons';
 import { ConfirmDialog } from '../operator/ConfirmDialog';
 import { Field } from '../operator/Field';
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
-  method: { flexGrow: 1, paddingHorizontal: GAP.small },
   narrow: { flexGrow: 1, flexBasis: 64 },
   wide: { flexGrow: 1, flexBasis: 106 },
 });
@@ -42,18 +41,13 @@ export function SaleDialog(props) {
         <Field {...field('validityDays')} inputMode="numeric" style={styles.wide} />
         <Field {...field('price')} inputMode="decimal" style={styles.wide} />
       </View>
-      <View role="group" aria-label={t('sale.paidBy')} style={styles.line}>
-        {DESK_METHODS.map((each) => (
-          <Button
-            key={each}
-            variant="plain"
-            chosen={each === method}
-            label={t(`sale.methods.${each}`)}
-            onPress={() => setMethod(each)}
-            style={styles.method}
-          />
-        ))}
-      </View>
+      <ChoiceButtons
+        label={t('sale.paidBy')}
+        values={DESK_METHODS}
+        value={method}
+        nameOf={(each) => t(`sale.methods.${each}`)}
+        onChange={setMethod}
+      />
       {visitChoice && <Checkbox {...visitChoice} />}
       {result && <Callout quiet tone="brand" icon="information-circle" text={result} />}
     </ConfirmDialog>

@@ -31,6 +31,7 @@ export function HardwareKeys({ onKey, onEnter, onEscape }) {
       autoComplete="off"
       autoCorrect={false}
       caretHidden
+      disableKeyboardShortcuts
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       defaultValue={SPARE_TEXT}

@@ -1,5 +1,6 @@
 // A walk through the operator's screens on a busy day, for the access tests and the pictures in the docs.
 import { randomUUID } from 'node:crypto';
+import { PIN } from './club.mjs';
 import { see, tapEach } from './controls.mjs';
 import { ana, bea, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
 
@@ -7,6 +8,7 @@ import { ana, bea, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
 export const operatorTourClub = (tablet) => ({
   now: WEDNESDAY,
   tablet,
+  club: { kioskPin: PIN },
   members: [
     ana({ visits: [MONDAY, TUESDAY], visitsRemaining: 0 }),
     bea({ checkedIn: true }),
@@ -39,5 +41,7 @@ export async function tourOperator({ page, api, members: [anaMember, , sam, luz]
   await stop('sale', /^After this sale/, 'Cancel', 'Record an earlier visit');
   await stop('earlier-day', 'Record a visit on', 'Cancel', /^Undo: .*Sale/);
   await stop('undo-sale', 'Undo sale', 'Cancel', 'Back', 'Back', 'Settings');
-  await stop('settings', 'New PIN', 'Back');
+  await stop('settings', 'New PIN', 'Devices');
+  await stop('devices', 'This device', 'Add a device');
+  await stop('add-device', /^Or open/, 'Back', 'Back', 'Back');
 }

@@ -8,7 +8,7 @@ export const PAYMENT_ENV = { TEST_CARDS: 'true', PAYMENT_WEBHOOK_SECRET: WEBHOOK
 
 /** Reads the link from a picture of the whole screen, as a phone's camera would. */
 export async function scanQrCode(page) {
-  await page.getByRole('img', { name: 'QR code' }).waitFor();
+  await page.getByRole('img', { name: 'QR code' }).scrollIntoViewIfNeeded();
   const { data, width, height } = PNG.sync.read(await page.screenshot());
   return jsQR(new Uint8ClampedArray(data), width, height, { inversionAttempts: 'dontInvert' }).data;
 }

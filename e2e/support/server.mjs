@@ -15,7 +15,7 @@ export async function startServer({ now, env = {}, webDir = WEB_DIR } = {}) {
   if (!existsSync(path.join(webDir, 'index.html'))) {
     throw new Error(`There is no web build in ${webDir}. Run \`npm run build\`, or set WEB_DIR.`);
   }
-  const port = await freePort();
+  const port = env.PORT ?? (await freePort());
   const dataDir = await mkdtemp(path.join(tmpdir(), 'club-kiosk-e2e-'));
   const texts = [];
   let clockOffset = now ? new Date(now) - Date.now() : 0;

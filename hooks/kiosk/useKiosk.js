@@ -1,33 +1,18 @@
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { TIMING } from '../../constants/timing';
 import { LIMITS } from '../../domain/limits.js';
 import { LANGUAGES } from '../../locales/translators';
 import { selectClub } from '../../redux/slices/club';
-import { selectHasSession, selectOnline } from '../../redux/slices/connection';
-import { startPolling } from '../../services/background';
-import { refreshClub } from '../../services/clubSettings';
+import { selectHasSession } from '../../redux/slices/connection';
 import { interceptBack } from '../../services/device/backGuard';
 import { hideSystemBars } from '../../services/device/systemBars';
-import { refreshRoster } from '../../services/roster';
 import { useAppState } from '../useAppState';
 import { useKioskFlow } from './useKioskFlow';
 
 function tabletLanguage() {
   const preferred = getLocales().map(({ languageCode }) => languageCode);
   return preferred.find((language) => LANGUAGES.includes(language)) ?? 'en';
-}
-
-const refreshAll = () => Promise.all([refreshClub(), refreshRoster()]);
-
-/** Keeps the settings and the list fresh, at once when the server comes back. */
-function useBackgroundSync(hasSession) {
-  const online = useSelector(selectOnline);
-  useEffect(() => {
-    if (!hasSession || !online) return undefined;
-    return startPolling(refreshAll, () => TIMING.syncInterval).stop;
-  }, [hasSession, online]);
 }
 
 /** All that holds for as long as the kiosk is showing, whichever its screen. */
@@ -41,7 +26,6 @@ export function useKiosk() {
   useEffect(() => hideSystemBars(), []);
   useEffect(() => interceptBack(goBack), [goBack]);
   useAppState('background', goHome);
-  useBackgroundSync(hasSession);
 
   const needsStaff =
     !hasSession && ['welcome', 'pad', 'roster', 'renewal', 'pin'].includes(flow.screen);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
-import { selectClub } from '../../redux/slices/club';
+import { selectClub, selectTimeZone } from '../../redux/slices/club';
 import { serverNow } from '../../services/clock';
 import { applyWaitingUpdate } from '../../services/device/appUpdate';
 import { clubTimeText } from '../../utils/dateText';
@@ -15,6 +15,7 @@ const MINUTE_MS = 60_000;
 export function useWelcome() {
   const t = useTexts();
   const club = useSelector(selectClub);
+  const timeZone = useSelector(selectTimeZone);
   const minute = useClockValue(() => Math.floor(serverNow() / MINUTE_MS));
   const resting = useIdleCountdown({ timeoutMs: TIMING.screenSaverDelay }) === 0;
 
@@ -22,7 +23,7 @@ export function useWelcome() {
     if (resting) applyWaitingUpdate();
   }, [resting, minute]);
 
-  const write = (style) => clubTimeText(style, minute * MINUTE_MS, club.timeZone, t.locale);
+  const write = (style) => clubTimeText(style, minute * MINUTE_MS, timeZone, t.locale);
   const clock = club && `${write('day')} · ${write('time')}`;
   return {
     clubName: club?.name ?? t('welcome.unnamedClub'),

@@ -2,8 +2,10 @@
 export const KEYS = {
   all: ['operator'],
   wakeLock: ['operator', 'wakeLock'],
+  invite: (kiosk) => ['operator', 'invite', kiosk],
   fromServer: ['operator', 'server'],
   day: (date = 'today') => ['operator', 'server', 'day', date],
+  devices: ['operator', 'server', 'devices'],
   requests: ['operator', 'server', 'requests'],
   list: (search) => ['operator', 'server', 'members', search],
   member: (id, part) => ['operator', 'server', 'member', id, part],

@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { regionOfPhone } from '../../domain/phone.js';
 import { selectClub } from '../../redux/slices/club';
-import { countUnsent, signOutOfDevice } from '../../services/account';
 import { ignoreApiError } from '../../services/background';
 import { refreshClub, saveClub } from '../../services/clubSettings';
 import { deviceCurrency, deviceTimeZone } from '../../services/device/deviceLocale';
@@ -41,17 +39,8 @@ export function useClubForm() {
   const [opened] = useState(useSelector(selectClub));
   const [texts] = useState(() => (opened ? clubTexts(opened) : startingTexts()));
 
-  const form = useValidatedForm({ texts, schema: clubSchema(t), send });
+  const form = useValidatedForm({ texts, schema: clubSchema(t, texts.timeZone), send });
   const guard = useUnsavedGuard(form.dirty);
-  // It resolves to the number of unsent entries that kept it from signing out.
-  const signingOut = useMutation({
-    async mutationFn({ isConfirmed }) {
-      const unsent = isConfirmed ? 0 : await countUnsent();
-      if (unsent === 0) await signOutOfDevice();
-      return unsent;
-    },
-    onError: ignoreApiError,
-  });
 
   async function send(values) {
     if (!opened) return saveClub(clubFrom(values));
@@ -69,12 +58,6 @@ export function useClubForm() {
     isSetup: !opened,
     ownZones: [texts.timeZone, deviceTimeZone()],
     discardDialog: guard.dialog,
-    signOut: () => guard.guarded(() => signingOut.mutate({ isConfirmed: false })),
-    unsentWarning: signingOut.data > 0 && {
-      count: signingOut.data,
-      onConfirm: () => signingOut.mutate({ isConfirmed: true }),
-      onCancel: signingOut.reset,
-    },
-    signingOut: signingOut.isPending,
+    guarded: guard.guarded,
   };
 }

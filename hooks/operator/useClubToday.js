@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { clubDate } from '../../domain/calendar.js';
-import { selectClub } from '../../redux/slices/club';
+import { selectTimeZone } from '../../redux/slices/club';
 import { serverNow } from '../../services/clock';
 import { useClockValue } from '../useClockValue';
 
 export function useClubToday() {
-  const { timeZone } = useSelector(selectClub);
+  const timeZone = useSelector(selectTimeZone);
   return useClockValue(() => clubDate(serverNow(), timeZone));
 }

@@ -4,13 +4,14 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { shiftDate } from '../../domain/calendar.js';
 import { selectClub } from '../../redux/slices/club';
-import { selectOnline } from '../../redux/slices/connection';
+import { selectIsOwner, selectOnline } from '../../redux/slices/connection';
 import { getClubDay } from '../../services/api/visitCalls';
 import { ignoreApiError } from '../../services/background';
 import { refreshClub } from '../../services/clubSettings';
 import { wakeLockProblem } from '../../services/device/wakeLock';
 import { hasPin, lockKiosk } from '../../services/kioskLock';
 import { drainOutbox } from '../../services/offline/delivery';
+import { showFailure } from '../../services/toasts';
 import { KEYS } from './queryKeys';
 import { useClubToday } from './useClubToday';
 import { useLiveQuery } from './useLiveQuery';
@@ -34,6 +35,7 @@ export function useOperatorHome() {
   const navigation = useNavigation();
   const isShowing = useIsFocused();
   const club = useSelector(selectClub);
+  const isOwner = useSelector(selectIsOwner);
   const online = useSelector(selectOnline);
 
   // Undefined stands for today, so that a screen left open follows midnight.
@@ -60,7 +62,8 @@ export function useOperatorHome() {
       // Another device may have chosen or changed the PIN.
       if (online) await refreshClub().catch(ignoreApiError);
       if (hasPin()) await lockKiosk();
-      else navigation.navigate('ChoosePin');
+      else if (isOwner) navigation.navigate('ChoosePin');
+      else showFailure(t('pin.ownerMustChoose'));
     },
     onError: ignoreApiError,
   });

@@ -1,14 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { formatStoredPhone } from '../../domain/phone.js';
 import { selectClub } from '../../redux/slices/club';
+import { selectServerUrl } from '../../redux/slices/connection';
 import {
   forgetAwaitedCode,
   numberAwaitingCode,
   sendSecurityCode,
   signInWithCode,
 } from '../../services/account';
+import { getSignInOptions } from '../../services/api/authCalls';
 import { deviceRegion } from '../../services/device/deviceLocale';
 import { codeSchema, numberSchema } from '../../utils/forms/signInForm';
 import { failureText } from '../../utils/operatorText';
@@ -32,6 +34,12 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
   const [phoneE164, setPhoneE164] = useState(numberAwaitingCode);
   const [wasResumed] = useState(phoneE164 !== null);
   const [message, setMessage] = useState(null);
+
+  const options = useQuery({
+    queryKey: ['sign-in options', useSelector(selectServerUrl), phoneE164 !== null],
+    queryFn: ({ signal }) => getSignInOptions(signal),
+    placeholderData: keepPreviousData,
+  });
 
   function startAgain() {
     forgetAwaitedCode();
@@ -82,6 +90,7 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
 
   return {
     hasRegion: region !== null,
+    codesGoTo: options.data?.codesGoTo ?? 'unknown',
     // Whoever comes back to a kiosk's sign-in may not be the operator, so the number is masked.
     sentTo:
       phoneE164 &&

@@ -67,8 +67,13 @@ export const en = {
     wrong: 'Wrong PIN',
     wait: 'Try again in %{time}',
     forgot: 'Forgot PIN',
+    askOwner: 'The owner can set a new PIN in Settings, on their own phone',
     progress: '%{count} of %{total} digits entered',
   },
-  staffNeeded: { title: 'Kiosk signed out – staff needed', staffSignIn: 'Staff sign-in' },
+  staffNeeded: {
+    title: 'Kiosk signed out – staff needed',
+    usePairingCode: 'Use a pairing code',
+    staffSignIn: 'Staff sign-in',
+  },
   relock: { warning: 'Back to the kiosk in %{count} s. Touch the screen to stay.' },
 };

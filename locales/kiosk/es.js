@@ -68,10 +68,12 @@ export const es = {
     wrong: 'PIN incorrecto',
     wait: 'Intenta de nuevo en %{time}',
     forgot: 'Olvidé el PIN',
+    askOwner: 'El dueño puede crear un PIN nuevo en Ajustes, desde su celular',
     progress: '%{count} de %{total} dígitos escritos',
   },
   staffNeeded: {
     title: 'Sesión del kiosco cerrada – avisa al personal',
+    usePairingCode: 'Usar un código de enlace',
     staffSignIn: 'Acceso del personal',
   },
   relock: { warning: 'Vuelve al kiosco en %{count} s. Toca la pantalla para seguir aquí.' },

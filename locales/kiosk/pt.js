@@ -68,8 +68,13 @@ export const pt = {
     wrong: 'PIN incorreto',
     wait: 'Tente de novo em %{time}',
     forgot: 'Esqueci o PIN',
+    askOwner: 'O dono pode criar um novo PIN em Configurações, no próprio celular',
     progress: '%{count} de %{total} dígitos digitados',
   },
-  staffNeeded: { title: 'Quiosque desconectado – chame a equipe', staffSignIn: 'Acesso da equipe' },
+  staffNeeded: {
+    title: 'Quiosque desconectado – chame a equipe',
+    usePairingCode: 'Usar um código de pareamento',
+    staffSignIn: 'Acesso da equipe',
+  },
   relock: { warning: 'Volta ao quiosque em %{count} s. Toque na tela para continuar aqui.' },
 };

@@ -1,6 +1,7 @@
 export const en = {
   save: 'Save',
   cancel: 'Cancel',
+  close: 'Close',
   retry: 'Try again',
   search: 'Search',
   clearSearch: 'Clear search',
@@ -27,6 +28,11 @@ export const en = {
     wholeNumber: 'Enter a whole number from %{min} to %{max}',
     phone: 'Enter a full mobile number',
     code: 'Enter the %{digits} digits from the text message',
+    pairingCode: 'Enter the %{length} letters and digits of the pairing code',
+    server: {
+      unreadable: 'Enter an address such as 192.168.1.20:3000 or kiosk.example.com',
+      insecure: "Plain HTTP is taken only for an address on the club's own network. Use https://.",
+    },
     pin: 'Enter exactly %{digits} digits',
     timeZone: 'This device does not know that time zone. Choose a nearby city.',
     date: 'Enter a real date as YYYY-MM-DD, or leave it empty',
@@ -40,12 +46,21 @@ export const en = {
   },
   signIn: {
     title: 'Operator sign-in',
-    intro: 'We text a security code to your mobile.',
+    intro: {
+      sms: 'We text a security code to your mobile.',
+      terminal: "This server sends no texts. Your security code will be in the server's terminal.",
+      unknown: 'Sign in with your mobile number and a security code.',
+    },
     phone: 'Mobile number',
     anyCountry: 'For another country, start with + and its code.',
     noCountry: 'Start with + and your country code.',
     send: 'Send code',
-    sent: 'Enter the code that we sent to %{phone}.',
+    sent: {
+      sms: 'Enter the code that we sent to %{phone}.',
+      terminal:
+        "The code for %{phone} is in the server's terminal, the window where you started it.",
+      unknown: 'Enter the security code for %{phone}.',
+    },
     code: 'Security code',
     verify: 'Verify',
     resend: 'Resend code',
@@ -54,6 +69,70 @@ export const en = {
     offline: 'Connect to the internet to sign in',
     codeIncorrect: 'Code incorrect',
     notThisClub: "This is not the number of this club's operator",
+  },
+  pairing: {
+    open: 'Use a pairing code',
+    title: 'Pair this device',
+    intro: 'The owner gets a code in Settings, under Devices.',
+    code: 'Pairing code',
+    pair: 'Pair',
+    question:
+      'This device is signed in already. Pairing signs it out, and makes it a staff device of the club at %{address} that made this code.',
+    failed: 'This device was not paired',
+    incorrect:
+      'Code incorrect. A code works once, for %{minutes} minutes. Ask the owner for a new one.',
+    notThisClub: 'This kiosk takes only the codes of its own club',
+  },
+  server: {
+    title: "Your club's server",
+    intro: "Scan the owner's pairing code with this device's camera, or type the server's address.",
+    address: 'Server address',
+    connect: 'Connect',
+    change: 'Change server',
+    noAnswer:
+      'No Club Kiosk server answered there. Check the address, and that this device is on the same network.',
+  },
+  devices: {
+    title: 'Devices',
+    add: 'Add a device',
+    name: 'Device name',
+    unnamed: "Owner's device",
+    unnamedKiosk: 'Kiosk',
+    current: 'This device',
+    roles: { owner: 'Owner', staff: 'Staff' },
+    inKioskMode: 'in kiosk mode',
+    seenNow: 'seen just now',
+    neverSeen: 'not seen since the upgrade',
+    lastSeen: {
+      minutes: 'last seen %{count} minutes ago',
+      hours: { one: 'last seen 1 hour ago', other: 'last seen %{count} hours ago' },
+      days: { one: 'last seen 1 day ago', other: 'last seen %{count} days ago' },
+    },
+    battery: 'battery %{percent}%',
+    unplugged: 'off its charger',
+    unsent: { one: '1 unsent item', other: '%{count} unsent items' },
+    version: 'version %{version}',
+    warning: '%{name}: %{problem}',
+    rename: 'Rename',
+    remove: 'Remove',
+    removeTitle: 'Remove %{name}?',
+    removeText:
+      'It is signed out at once, and erases the names and numbers that it holds when it next reaches the server. If it was lost, change the PIN too.',
+    confirmRemove: 'Remove device',
+  },
+  invite: {
+    kind: 'Kind of device',
+    doorTablet: 'Door tablet',
+    staffPhone: 'Staff phone',
+    scanAsKiosk: "Scan this with the tablet's camera. It opens as a locked kiosk.",
+    scanAsPhone: "Scan this with the phone's camera. It opens on Home.",
+    orType:
+      'Or open %{address} there and tap Use a pairing code. It works once, for %{minutes} minutes.',
+    forApp: 'Open it in the installed app, not the browser',
+    unreachable: 'Other devices cannot reach this server yet. Start it with: npm start -- --lan',
+    expired: 'This code has expired',
+    newCode: 'New code',
+    paired: '%{name} is paired',
   },
   club: {
     setupTitle: 'Club setup',
@@ -80,6 +159,7 @@ export const en = {
     idleHint: 'The kiosk returns to welcome after this pause, from %{min} to %{max}.',
     kioskPin: 'New PIN',
     pinHint: '%{digits} digits, needed to leave the kiosk. Leave it empty to change nothing.',
+    staffOnly: "This is a staff device. The owner changes the club's settings from their own.",
     signOut: 'Sign out of this device',
     unsentTitle: 'Not everything has been sent',
     unsentText: {
@@ -113,10 +193,10 @@ export const en = {
     noVisits: 'No visits yet today. Start the kiosk to let members sign in.',
     formerMember: 'Deleted member',
     mayDim: {
-      insecure:
-        "The screen may go to sleep, because this address is not HTTPS. Open the kiosk over HTTPS, or turn off auto-lock in the tablet's settings.",
-      unsupported:
-        "The screen may go to sleep, because this browser cannot keep it on. Update the browser, or turn off auto-lock in the tablet's settings.",
+      needsTouch:
+        "After a restart this browser keeps the kiosk's screen on only once it has been touched. To be safe, turn off auto-lock in the tablet's settings.",
+      oldHomeScreenApp:
+        'The screen may go to sleep, because a Home Screen app can keep it on only from iPadOS 18.4. Update the iPad, or set its Auto-Lock to Never.',
       refused:
         "The screen may go to sleep, because the browser refused to keep it on. Turn off battery saver, or turn off auto-lock in the tablet's settings.",
     },
@@ -134,6 +214,7 @@ export const en = {
     repeat: 'Repeat the PIN',
     mismatch: 'The two PINs differ. Start again.',
     offline: 'Connect to the internet to save the PIN',
+    ownerMustChoose: 'The owner must choose a PIN first, in Settings.',
   },
   members: {
     title: 'Members',

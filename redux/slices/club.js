@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { isTimeZone } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { isCurrency } from '../../domain/money.js';
@@ -18,6 +18,15 @@ export const { clubReceived } = clubSlice.actions;
 
 export const selectClub = (state) => state.club.settings;
 
+/**
+ * The zone to show the club's times in. A tablet whose own zone data is older than the club's zone
+ * uses the offset that the server last gave.
+ */
+export const selectTimeZone = createSelector([selectClub], (club) => {
+  if (isTimeZone(club?.timeZone)) return club.timeZone;
+  return /^[+-][01]\d:[0-5]\d$/.test(club?.utcOffset) ? club.utcOffset : 'UTC';
+});
+
 const isWithin = (value, { min, max }) => Number.isInteger(value) && value >= min && value <= max;
 
 const isPackage = ({ visits, validityDays, priceMinor, currency }) =>
@@ -31,7 +40,6 @@ export const storedClub = {
     [club?.id, club?.name, club?.timeZone, club?.region, club?.package?.name].every(
       (text) => typeof text === 'string',
     ) &&
-    isTimeZone(club.timeZone) &&
     isRegion(club.region) &&
     isWithin(club.idleTimeoutSec, LIMITS.idleTimeoutSec) &&
     isPackage(club.package),

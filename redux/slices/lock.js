@@ -31,12 +31,15 @@ export const lockSlice = createSlice({
   },
   // Without this, a session that came back would open the operator's side to whoever is at the kiosk.
   extraReducers: (builder) =>
-    builder.addCase(sessionChanged, (lock, { payload: hasSession }) =>
+    builder.addCase(sessionChanged, (lock, { payload: { hasSession } }) =>
       hasSession ? lock : { ...lock, unlocked: false },
     ),
 });
 
 export const { operatorModeChosen, kioskLocked, kioskUnlocked, pinRefused } = lockSlice.actions;
+
+/** Whether this device is a kiosk, even if its PIN has opened the operator's side for now. */
+export const selectIsKiosk = (state) => state.lock.mode === 'kiosk';
 
 export const storedLock = {
   mode: (mode) => mode === 'operator' || mode === 'kiosk',

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { lazyScreen } from '../../components/common/lazyScreen';
 import { KioskScreen } from '../../components/layout/KioskScreen';
 import { IdlePill, StatusPills } from '../../components/layout/StatusPills';
 import { TIMING } from '../../constants/timing';
 import { useKiosk } from '../../hooks/kiosk/useKiosk';
 import { LanguageContext } from '../../hooks/useTexts';
-import { useTimeout } from '../../hooks/useTimeout';
 import { AlreadyCheckedIn } from './AlreadyCheckedIn';
+import { AskOwner } from './AskOwner';
 import { Goodbye } from './Goodbye';
 import { Greeting } from './Greeting';
 import { NumberEntry } from './NumberEntry';
@@ -16,13 +15,11 @@ import { Roster } from './Roster';
 import { StaffNeeded } from './StaffNeeded';
 import { Welcome } from './Welcome';
 
-const Renewal = lazyScreen(() => import('./Renewal'), 'Renewal');
-const OperatorSignIn = lazyScreen(() => import('../operator/OperatorSignIn'), 'OperatorSignIn');
-
-function StaffSignIn({ flow }) {
+function StaffSignIn({ flow, lazyScreens: { OperatorSignIn, PairingCode } }) {
+  const SignIn = flow.screen === 'pairing' ? PairingCode : OperatorSignIn;
   return (
     <LanguageContext value="en">
-      <OperatorSignIn onBack={flow.goHome} pinWasForgotten={flow.screen === 'forgotPin'} />
+      <SignIn onBack={flow.goHome} pinWasForgotten={flow.screen === 'forgotPin'} />
     </LanguageContext>
   );
 }
@@ -32,13 +29,15 @@ const SCREENS = {
   pad: NumberEntry,
   greeting: Greeting,
   already: AlreadyCheckedIn,
-  renewal: Renewal,
+  renewal: ({ flow, lazyScreens: { Renewal } }) => <Renewal flow={flow} />,
   roster: Roster,
   goodbye: Goodbye,
   thanks: NumberLeft,
   pin: PinPrompt,
   forgotPin: StaffSignIn,
+  askOwner: AskOwner,
   staffSignIn: StaffSignIn,
+  pairing: StaffSignIn,
   staffNeeded: StaffNeeded,
 };
 
@@ -51,21 +50,15 @@ const WITHOUT_COUNTDOWN = ['welcome', 'greeting', 'already', 'goodbye', 'thanks'
 const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden', userSelect: 'none' } });
 
 /** The kiosk's one route. Only one screen is ever mounted, so none keeps the last member's data. */
-export function Kiosk() {
+export function Kiosk({ lazyScreens }) {
   const { flow, screen, language, idleTimeoutMs } = useKiosk();
   const Screen = SCREENS[screen];
-
-  // Fetched ahead, since they may be needed when there is no network.
-  useTimeout(TIMING.preloadDelay, () => {
-    Renewal.preload();
-    OperatorSignIn.preload();
-  });
 
   return (
     <LanguageContext value={language}>
       <View lang={language} accessibilityLanguage={language} style={styles.fill}>
         <KioskScreen key={flow.screenKey}>
-          <Screen flow={flow} />
+          <Screen flow={flow} lazyScreens={lazyScreens} />
         </KioskScreen>
         <StatusPills>
           {(flow.screen !== 'welcome' || flow.language) && (

@@ -1,10 +1,13 @@
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { PinPad } from '../../components/pad/PinPad';
 import { usePinPrompt } from '../../hooks/kiosk/usePinPrompt';
 import { useTexts } from '../../hooks/useTexts';
+import { selectIsOwner } from '../../redux/slices/connection';
 
 export function PinPrompt({ flow }) {
   const t = useTexts();
+  const isOwner = useSelector(selectIsOwner);
   const { tryPin, notice, mustWait } = usePinPrompt();
   return (
     <PinPad
@@ -18,7 +21,7 @@ export function PinPrompt({ flow }) {
           pill
           variant="bare"
           label={t('pin.forgot')}
-          onPress={() => flow.open('forgotPin')}
+          onPress={() => flow.open(isOwner ? 'forgotPin' : 'askOwner')}
         />
       }
     />

@@ -8,6 +8,12 @@ export function StaffNeeded({ flow }) {
   return (
     <EmptyMessage icon="lock-closed" as="heading" heading={1} text={t('staffNeeded.title')}>
       <Button pill label={t('staffNeeded.staffSignIn')} onPress={() => flow.open('staffSignIn')} />
+      <Button
+        pill
+        variant="plain"
+        label={t('staffNeeded.usePairingCode')}
+        onPress={() => flow.open('pairing')}
+      />
     </EmptyMessage>
   );
 }

@@ -12,19 +12,22 @@ const styles = StyleSheet.create({
   spinner: { position: 'absolute', bottom: STATUS_PILLS_HEIGHT / 4, alignSelf: 'center' },
 });
 
-/** A club's first PIN leads on to the kiosk. One that replaces a forgotten PIN leads to Home. */
+/**
+ * A club's first PIN leads on to the kiosk, or to the route's `next` screen. One that replaces a
+ * forgotten PIN has no screen behind it, so Back leads on too.
+ */
 export function ChoosePin({ navigation, route }) {
   const t = useOperatorTexts();
-  const isReplacing = route.name === 'ReplacePin';
-  const goHome = () => (isReplacing ? navigation.replace('Home') : navigation.goBack());
-  const { isRepeat, notice, saving, takePin } = usePinChoice(isReplacing ? goHome : lockKiosk);
+  const next = route.params?.next;
+  const goOn = () => (next ? navigation.replace(next) : lockKiosk());
+  const { isRepeat, notice, saving, takePin } = usePinChoice(goOn);
   return (
     <SafeAreaView style={styles.screen}>
       <PinPad
         title={t(isRepeat ? 'pin.repeat' : 'pin.choose')}
         notice={notice}
         onComplete={takePin}
-        onBack={goHome}
+        onBack={navigation.canGoBack() ? navigation.goBack : goOn}
       />
       {saving && <Spinner style={styles.spinner} />}
     </SafeAreaView>

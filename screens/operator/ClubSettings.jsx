@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { SignOutButton } from '../../components/devices/SignOutButton';
 import { ChoiceField } from '../../components/operator/ChoiceField';
-import { ConfirmDialog } from '../../components/operator/ConfirmDialog';
 import { Field } from '../../components/operator/Field';
 import { FormPage } from '../../components/operator/FormPage';
 import { Section, SideBySide } from '../../components/operator/Section';
+import { GAP } from '../../constants/tokens';
 import { LIMITS } from '../../domain/limits.js';
 import { useClubForm } from '../../hooks/operator/useClubForm';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
@@ -17,13 +18,14 @@ import {
 } from '../../utils/forms/choices';
 import { priceHint } from '../../utils/forms/clubForm';
 
-const styles = StyleSheet.create({ signOut: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.base },
+});
 
 /** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */
 export function ClubSettings({ navigation }) {
   const t = useOperatorTexts();
-  const { form, isSetup, ownZones, discardDialog, signOut, signingOut, unsentWarning } =
-    useClubForm();
+  const { form, isSetup, ownZones, discardDialog, guarded } = useClubForm();
   const field = (name) => ({ label: t(`club.${name}`), ...form.field(name) });
   return (
     <FormPage
@@ -32,6 +34,16 @@ export function ClubSettings({ navigation }) {
       form={form}
       discardDialog={discardDialog}
     >
+      {!isSetup && (
+        <View style={styles.links}>
+          <Button
+            variant="plain"
+            icon="tablet-landscape-outline"
+            label={t('devices.title')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+        </View>
+      )}
       <Section title={t('club.about')}>
         <SideBySide>
           <Field {...field('name')} autoCapitalize="words" />
@@ -93,22 +105,7 @@ export function ClubSettings({ navigation }) {
           </SideBySide>
         </Section>
       )}
-      <Button
-        variant="plain"
-        icon="log-out-outline"
-        label={t('club.signOut')}
-        busy={signingOut}
-        onPress={signOut}
-        style={styles.signOut}
-      />
-      {unsentWarning && (
-        <ConfirmDialog
-          title={t('club.unsentTitle')}
-          text={t('club.unsentText', { count: unsentWarning.count })}
-          confirm={t('club.signOutAnyway')}
-          {...unsentWarning}
-        />
-      )}
+      <SignOutButton guarded={guarded} />
     </FormPage>
   );
 }

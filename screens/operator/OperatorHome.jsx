@@ -3,6 +3,7 @@ import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
 import { EmptyMessage } from '../../components/common/EmptyMessage';
 import { DayHeader } from '../../components/home/DayHeader';
+import { DeviceWarnings } from '../../components/home/DeviceWarnings';
 import { RequestList } from '../../components/home/RequestList';
 import { StatPanel } from '../../components/home/StatPanel';
 import { VisitRow } from '../../components/home/VisitRow';
@@ -86,7 +87,8 @@ export function OperatorHome() {
           <Button key={action.icon} {...action} style={styles.action} />
         ))}
       </View>
-      {home.mayDim && <Callout as="plain" text={t(`home.mayDim.${home.mayDim}`)} />}
+      {home.mayDim && !isPhone && <Callout as="plain" text={t(`home.mayDim.${home.mayDim}`)} />}
+      <DeviceWarnings />
       <RequestList />
       <DayHeader {...home.day} />
     </View>

@@ -8,6 +8,7 @@ import { expo } from '../lib/expo.mjs';
 import { inRoot, ROOT } from '../lib/project.mjs';
 
 const UNSET = { API_URL: undefined, BUGSNAG_API_KEY: undefined, KIOSK_HOME_APP: undefined };
+const OPENS_LINKS = ['DEFAULT', 'BROWSABLE'];
 const nameOf = ({ $ }) => $['android:name'].split('.').pop();
 
 /** What a native build would be made from, with these settings. */
@@ -37,7 +38,7 @@ describe('a build for an HTTPS server', async () => {
 
   test('is marked for lock-task mode, and is not a home app', () => {
     assert.equal(build.activity.$['android:lockTaskMode'], 'if_whitelisted');
-    assert.deepEqual(build.categories, [['LAUNCHER']]);
+    assert.deepEqual(build.categories, [['LAUNCHER'], OPENS_LINKS]);
   });
 
   test('asks Android only for the network, vibration and sound', () => {
@@ -55,11 +56,11 @@ describe('a build for an HTTPS server', async () => {
     assert.equal(build.application.service, undefined);
   });
 
-  test('asks iOS for no permission and no background mode', () => {
+  test('asks iOS only for the local network, and for no background mode', () => {
     const keys = Object.keys(build.infoPlist);
     assert.deepEqual(
       keys.filter((key) => /UsageDescription|BackgroundModes/.test(key)),
-      [],
+      ['NSLocalNetworkUsageDescription'],
     );
   });
 
@@ -70,29 +71,31 @@ describe('a build for an HTTPS server', async () => {
     assert.equal(build.activity.$['android:screenOrientation'], 'unspecified');
   });
 
-  test('has its server, no crash reports, no plain HTTP and no cloud backup', () => {
+  test('has its server, no crash reports and no cloud backup, and can be given a local server', () => {
     assert.deepEqual(build.extra, { apiUrl: 'https://kiosk.example.com', bugsnag: {} });
-    assert.equal(build.application.$['android:usesCleartextTraffic'], 'false');
-    assert.equal(build.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+    assert.equal(build.application.$['android:usesCleartextTraffic'], 'true');
+    assert.deepEqual(build.infoPlist.NSAppTransportSecurity, {
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+    assert.ok(build.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes.includes('clubkiosk'));
     assert.equal(build.application.$['android:allowBackup'], 'false');
   });
 });
 
-test('settings make it the home app, allow a plain HTTP server and turn on Bugsnag', async () => {
+test('settings make it the home app and turn on Bugsnag, and it needs no server', async () => {
   const build = await introspect({
-    API_URL: 'http://192.168.1.20:3000',
     BUGSNAG_API_KEY: 'key',
     KIOSK_HOME_APP: 'true',
   });
 
-  assert.deepEqual(build.categories, [['LAUNCHER'], ['HOME', 'DEFAULT']]);
-  assert.equal(build.application.$['android:usesCleartextTraffic'], 'true');
-  assert.equal(build.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, true);
-  assert.equal(build.extra.bugsnag.apiKey, 'key');
+  assert.deepEqual(build.categories, [['LAUNCHER'], ['HOME', 'DEFAULT'], OPENS_LINKS]);
+  assert.deepEqual(build.extra, { bugsnag: { apiKey: 'key' } });
 });
 
-test('a server address that is not one stops the build, and names the setting', async () => {
-  await assert.rejects(expo(['config'], { API_URL: 'kiosk.example.com' }), /API_URL must be/);
+test('an unreadable or unsafe server address stops the build, and names the setting', async () => {
+  for (const API_URL of ['my club', 'http://kiosk.example.com'])
+    await assert.rejects(expo(['config'], { API_URL }), /API_URL must be/);
 });
 
 test('`expo prebuild` writes the native projects and changes no tracked file', async () => {
@@ -103,5 +106,9 @@ test('`expo prebuild` writes the native projects and changes no tracked file', a
   await expo(['prebuild', copy, '--no-install']);
 
   assert.ok(existsSync(path.join(copy, 'android/app/build.gradle')));
+  assert.match(
+    readFileSync(path.join(copy, 'ios/ClubKiosk/Info.plist'), 'utf8'),
+    /UIApplicationSceneManifest/,
+  );
   assert.equal(git('status', '--porcelain', '--', ':!node_modules'), '');
 });

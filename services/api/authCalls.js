@@ -10,8 +10,15 @@ const post = (url, data, options) =>
 export const postCodeRequest = (phoneE164) =>
   post('/auth/code', { phoneE164 }, { mayRetry: ({ code }) => code !== 'sms_failed' });
 
-/** A security code works only once, so a retry would be refused. This call is never retried. */
-export const postCode = (phoneE164, code) =>
-  post('/auth/verify', { phoneE164, code }, { expectField: 'refreshToken', mayRetry: () => false });
+export const getSignInOptions = (signal) =>
+  callServer({ url: '/auth/options', anonymous: true, expectField: 'codesGoTo', signal });
 
-export const postSignOut = (refreshToken) => post('/auth/signout', { refreshToken });
+/** A code works only once, so a retry would be refused. */
+const ONE_TRY = { expectField: 'refreshToken', mayRetry: () => false };
+
+export const postCode = (baseURL, data) => post('/auth/verify', data, { baseURL, ...ONE_TRY });
+
+export const postPairingCode = (baseURL, data) => post('/auth/pair', data, { baseURL, ...ONE_TRY });
+
+export const postSignOut = ({ serverUrl: baseURL, refreshToken }) =>
+  post('/auth/signout', { refreshToken }, { baseURL });

@@ -2,6 +2,7 @@ import { TIMING } from '../../constants/timing';
 import { reachabilityFound } from '../../redux/slices/connection';
 import { store } from '../../redux/store';
 import { singleFlight } from '../../utils/concurrency';
+import { eraseRemovedDevice } from '../removal';
 import { amendSession, currentSession } from '../session';
 import { ApiError } from './ApiError';
 import { sendRequest } from './http';
@@ -13,17 +14,18 @@ let successes = 0;
  * Gets a new access token. Calls that find the token expired at the same time share one refresh,
  * and it goes on even if they are cancelled.
  */
-const renewToken = singleFlight(async () => {
-  const { refreshToken } = currentSession();
+export const renewToken = singleFlight(async () => {
+  const { refreshToken, serverUrl: baseURL } = currentSession();
   try {
-    const request = { method: 'POST', url: '/auth/refresh', data: { refreshToken } };
+    const request = { method: 'POST', baseURL, url: '/auth/refresh', data: { refreshToken } };
     // A 5xx here is retried by the call that needed the token.
     const rules = { expectField: 'token', anonymous: true, mayRetry: () => false };
     const { token } = await callServer({ ...request, ...rules });
     await amendSession(refreshToken, { token });
   } catch (failure) {
     if (failure.status !== 401 || failure.code !== 'session_expired') throw failure;
-    await amendSession(refreshToken, { token: null, refreshToken: null });
+    const isCurrent = await amendSession(refreshToken, { token: null });
+    if (isCurrent && failure.reply.removed) await eraseRemovedDevice(refreshToken);
   }
 });
 
@@ -33,6 +35,7 @@ async function sendWithToken(request, clubId) {
     if (!session.token || session.clubId !== clubId) throw new ApiError('noSession');
     return sendRequest({
       ...request,
+      baseURL: session.serverUrl,
       headers: { ...request.headers, Authorization: `Bearer ${session.token}` },
     });
   };
@@ -60,9 +63,11 @@ export async function requestFromServer({
   ...request
 }) {
   const successesBefore = successes;
+  const { baseURL = currentSession().serverUrl } = request;
   try {
     const response = await withTimeout(timeoutMs, callerSignal, (signal) => {
-      const send = () => (anonymous ? sendRequest : sendWithToken)({ ...request, signal }, clubId);
+      const send = () =>
+        (anonymous ? sendRequest : sendWithToken)({ ...request, baseURL, signal }, clubId);
       return send().catch((failure) =>
         failure.kind === 'server' && mayRetry(failure) ? send() : Promise.reject(failure),
       );

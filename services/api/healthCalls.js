@@ -1,8 +1,9 @@
 import { TIMING } from '../../constants/timing';
 import { callServer } from './client';
 
-export const getHealth = () =>
+export const getHealth = (baseURL) =>
   callServer({
+    baseURL,
     url: '/health',
     expectField: 'now',
     anonymous: true,

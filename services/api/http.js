@@ -1,10 +1,9 @@
 import axios from 'axios';
-import { SERVER_URL } from '../device/serverAddress';
 import { ApiError } from './ApiError';
 
 const PORTAL_STATUS = 511;
 
-export const http = axios.create({ baseURL: SERVER_URL, validateStatus: null });
+export const http = axios.create({ validateStatus: null });
 
 function checkResponse(response, expectField) {
   const { status, data } = response;

@@ -1,5 +1,7 @@
 import { onPageEvents } from './pageEvents';
 
+const GUARD = { kioskGuard: true };
+
 const isOnGuardEntry = () => history.state?.kioskGuard === true;
 
 /**
@@ -9,9 +11,11 @@ const isOnGuardEntry = () => history.state?.kioskGuard === true;
  * new entry instead would fail the second time: Chrome's Back skips entries made without a touch.
  */
 export function interceptBack(onBack) {
-  if (!isOnGuardEntry()) history.pushState({ kioskGuard: true }, '');
+  if (!isOnGuardEntry()) history.pushState(GUARD, '');
   return onPageEvents(['popstate'], () => {
     if (isOnGuardEntry()) return;
+    // Opening a link that differs only after the # is reported in the same way, and is no Back.
+    if (location.hash) return history.replaceState(GUARD, '');
     history.forward();
     onBack();
   });

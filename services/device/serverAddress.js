@@ -1,3 +1,6 @@
 import Constants from 'expo-constants';
 
-export const SERVER_URL = Constants.expoConfig.extra.apiUrl;
+/** The server that the app uses until it is given another. A build may have none. */
+export const DEFAULT_SERVER_URL = Constants.expoConfig.extra.apiUrl || null;
+
+export const CAN_CHOOSE_SERVER = true;

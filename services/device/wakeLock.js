@@ -1,19 +1,33 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { newId } from './ids';
+import { serialQueue } from '../../utils/concurrency';
 import { tryQuietly } from './tryQuietly';
+
+const TAG = 'kiosk';
+
+const inTurn = serialQueue();
+const release = () => inTurn(() => tryQuietly(() => deactivateKeepAwake(TAG)));
+
+/**
+ * Android keeps the screen on by a flag on the activity, which the system may replace. The library
+ * sets that flag only when no tag is held, and its tags outlive the activity. So there is one tag,
+ * and it is released before each request.
+ */
+function request() {
+  release();
+  inTurn(() => tryQuietly(() => activateKeepAwakeAsync(TAG)));
+}
 
 /** Keeps the screen lit until the returned function is called. */
 export function holdScreenAwake() {
-  const tag = newId();
-  const ask = () => tryQuietly(() => activateKeepAwakeAsync(tag));
-  ask();
-  // Android stores keep-awake on the activity, and may replace that while the app is in the
-  // background. So it is requested again on each return.
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && ask());
+  request();
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && request(),
+  );
   return () => {
     subscription.remove();
-    tryQuietly(() => deactivateKeepAwake(tag));
+    release();
   };
 }
 

@@ -61,3 +61,6 @@ export const abandonAttempts = () =>
   rewrite((entries) =>
     entries.map((entry) => (entry.kind === 'attempt' ? { ...entry, kind: 'withdrawal' } : entry)),
   );
+
+export const eraseLeftNumbers = () =>
+  rewrite((entries) => entries.filter(({ kind }) => kind !== 'leftNumber'));

@@ -6,10 +6,15 @@ import { readPrice } from '../../domain/typedPrice.js';
 import { termsFields, termsTexts } from './packageForm';
 import { changedFields, cleanInput, countWithin, requiredName } from './rules';
 
-export const clubSchema = (t) =>
+/** The zone that the club has already is taken even if this device does not know it. */
+export const clubSchema = (t, presentZone) =>
   object({
     name: requiredName(t),
-    timeZone: string().test('known', t('invalid.timeZone'), isTimeZone),
+    timeZone: string().test(
+      'known',
+      t('invalid.timeZone'),
+      (zone) => zone === presentZone || isTimeZone(zone),
+    ),
     region: string().required(t('invalid.required')),
     defaultWeeklyGoal: countWithin(t, LIMITS.weeklyGoal),
     packageName: requiredName(t),
