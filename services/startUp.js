@@ -22,6 +22,7 @@ export async function restoreDevice() {
   setCrashClub(club?.id);
   // If the stored mode was damaged, this device may have been a kiosk. Locking it is the safe
   // guess.
-  const hasBeenUsed = club || Object.values(currentSession()).some(Boolean);
+  const { serverUrl, ...secrets } = currentSession();
+  const hasBeenUsed = club || Object.values(secrets).some(Boolean);
   if (store.getState().lock.mode === null && hasBeenUsed) lockKiosk();
 }

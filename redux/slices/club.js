@@ -23,7 +23,7 @@ export const selectClub = (state) => state.club.settings;
  * uses the offset that the server last gave.
  */
 export const selectTimeZone = createSelector([selectClub], (club) => {
-  if (isTimeZone(club?.timeZone)) return club.timeZone;
+  if (club && isTimeZone(club.timeZone)) return club.timeZone;
   return /^[+-][01]\d:[0-5]\d$/.test(club?.utcOffset) ? club.utcOffset : 'UTC';
 });
 
