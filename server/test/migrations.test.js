@@ -9,7 +9,7 @@ import { readConfig } from '../config.js';
 import { backupFolder, databaseFile } from '../db/data-folder.js';
 import { MIGRATIONS } from '../db/migrate.js';
 import { openDatabase } from '../db/open.js';
-import { deviceOf, expectStatus, sendPayment } from './support/client.js';
+import { deviceOf, expectError, expectStatus, sendPayment } from './support/client.js';
 import { onEachEngine, SQLITE } from './support/engines.js';
 import { everythingIn, holdClock, startServer } from './support/in-process.js';
 
@@ -148,6 +148,31 @@ onEachEngine(
     const { club, known } = await openFixture(t, store, 1);
     await club.withdraw(known.attemptId.toUpperCase());
     assert.deepEqual(await club.account(known.visitor), [4, 1]);
+  },
+);
+
+onEachEngine(
+  'a format 2 database opens, with its devices, codes, sales and links',
+  async (t, store) => {
+    await loadFixture(store, 2);
+    const { server, club, known } = await openFixture(t, store, 2);
+    const tablet = deviceOf(server, { token: known.staffToken });
+    expectError(await tablet.get('/devices'), 403, 'forbidden');
+    const refusal = await server.post('/auth/refresh', { refreshToken: known.removedRefreshToken });
+    assert.equal(expectError(refusal, 401, 'session_expired').removed, true);
+    expectStatus(await server.post('/auth/pair', { code: known.pairingCode }), 200);
+
+    await tablet.withdraw(known.attemptId);
+    await tablet.sell({ id: known.buyerId }, { id: known.saleId, checkIn: true });
+    expectStatus(await sendPayment(server, known.renewalId), 204);
+    const accounts = [known.visitorId, known.buyerId, known.payerId].map((id) =>
+      club.account({ id }),
+    );
+    assert.deepEqual(await Promise.all(accounts), [
+      [4, 1],
+      [9, 1],
+      [9, 1],
+    ]);
   },
 );
 
