@@ -1,52 +1,18 @@
 import assert from 'node:assert/strict';
-import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
-import { readConfig } from '../config.js';
 import { backupFolder, databaseFile } from '../db/data-folder.js';
 import { MIGRATIONS } from '../db/migrate.js';
-import { openDatabase } from '../db/open.js';
 import { deviceOf, expectError, expectStatus, sendPayment } from './support/client.js';
 import { onEachEngine, SQLITE } from './support/engines.js';
+import { fixtureFile, loadFixture, using } from './support/fixtures.js';
 import { everythingIn, holdClock, startServer } from './support/in-process.js';
 
-// Each was made by the release that began its format, with made-up members. Never regenerate one:
-// every later release must open it.
-const fixtureFile = (format, ending) =>
-  new URL(`fixtures/format-${format}.${ending}`, import.meta.url);
-
-async function using(store, migrations, work = () => {}) {
-  const { db, close } = await openDatabase(readConfig(store), migrations);
-  try {
-    return await work(db);
-  } finally {
-    await close();
-  }
-}
-
 const addTable = (trx) => sql`create table later (a integer)`.execute(trx);
-
-/** On PostgreSQL, the fixture's rows go into the tables of its format. */
-async function loadFixture(store, format = 1) {
-  const file = fixtureFile(format, 'sqlite');
-  if (store.DATA_DIR) return copyFileSync(file, databaseFile(store.DATA_DIR));
-  const fixture = new Database(readFileSync(file));
-  const tables = fixture
-    .prepare("select name from sqlite_master where type = 'table'")
-    .pluck()
-    .all();
-  return using(store, MIGRATIONS.slice(0, format), async (db) => {
-    for (const table of tables.filter((name) => name !== 'formats')) {
-      await db
-        .insertInto(table)
-        .values(fixture.prepare(`select * from ${table}`).all())
-        .execute();
-    }
-  });
-}
 
 /** `actual` without the fields that later releases have added to `known`. */
 function knownPart(actual, known) {
