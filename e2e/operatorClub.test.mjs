@@ -147,6 +147,6 @@ test('over plain HTTP, home says why the screen may sleep, and the kiosk still s
   await seedClub(server);
   const page = await openTablet(t, server.url.replace('127.0.0.1', PLAIN_HTTP_HOST));
   await signInOperator(page, server);
-  await see(page, /because this address is not HTTPS/);
+  await see(page, /only once it has been touched/);
   await startKiosk(page);
 });

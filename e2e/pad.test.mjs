@@ -118,7 +118,7 @@ test('every way of typing a number reaches the server as the stored one', async 
   );
   for (const [region, typed, stored] of PHONE_CASES) {
     await api.put('/club', { region });
-    await Promise.all([page.waitForResponse('**/club'), page.reload()]);
+    await Promise.all([page.waitForResponse('**/heartbeat'), page.reload()]);
     await tap(page, 'Sign In');
     await page.keyboard.type(typed.replace(/[^\d+]/g, ''));
     await page.keyboard.press('Enter');

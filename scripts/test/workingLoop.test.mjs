@@ -16,7 +16,7 @@ test('`npm run dev` shows an edited screen in place, and restarts an edited serv
   function edit(file, from, to) {
     const text = readFileSync(path.join(clone, file), 'utf8');
     assert.ok(text.includes(from));
-    writeFileSync(path.join(clone, file), text.replace(from, to));
+    writeFileSync(path.join(clone, file), text.replaceAll(from, to));
   }
 
   const [PORT, appPort] = [await freePort(), await freePort()];
