@@ -40,6 +40,8 @@ const zones = [
 const { MISSING_INTL, MISSING_INTL_METHODS } = require('./test-utils/hermesGaps');
 const message = 'Hermes, the engine on the tablets, lacks this.';
 
+const TEXT_PROPS = /^(aria-label|confirm|detail|hint|intro|label|notice|placeholder|text|title)$/;
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'coverage', 'ios', 'android']),
   expo,
@@ -64,6 +66,15 @@ module.exports = defineConfig([
       'import/no-nodejs-modules': ['error', { allow: [] }],
       // Texts belong in locales/.
       'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...[`JSXAttribute[name.name=${TEXT_PROPS}]`, `Property[key.name=${TEXT_PROPS}]`].map(
+          (holder) => ({
+            selector: `${holder} > Literal[value=/[A-Za-z]/]`,
+            message: 'Texts belong in locales/.',
+          }),
+        ),
+      ],
       'no-restricted-properties': [
         'error',
         ...MISSING_INTL.map((property) => ({ object: 'Intl', property, message })),
@@ -71,6 +82,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['{locales,constants}/**'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['*.config.js', '{server,domain/test}/**/*.js', `{${TOOLING}}/**/*.{js,jsx,mjs,cjs}`],
     languageOptions: { globals: globals.node },

@@ -2,6 +2,9 @@
 export const LIMITS = {
   nameLength: 100,
   payInstructionsLength: 500,
+  noticeLength: 140,
+  logoBytes: 300 * 1024,
+  logoSide: 4096, // a small file can unpack to more pixels than a tablet has memory for
   phoneTextLength: 64,
   phoneDigits: 19, // E.164's fifteen, after an exit code of up to four
   pinDigits: 4,

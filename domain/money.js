@@ -3,7 +3,7 @@ import iso4217 from 'currency-codes/data.js';
 /** Metals, funds and test codes belong to no country, which ISO 4217 marks with ZZ. */
 export const CURRENCIES = iso4217
   .filter(({ countries }) => !countries.some((country) => /^zz/i.test(country)))
-  .map(({ code, currency: name, digits }) => ({ code, name, digits }));
+  .map(({ code, digits }) => ({ code, digits }));
 
 /** The ways to pay at the desk. A paid checkout link's is `online`. */
 export const DESK_METHODS = ['cash', 'card', 'transfer', 'other'];

@@ -39,12 +39,12 @@ test('coming back from the background shows welcome', async (t) => {
   await seeWelcome(page, { timeout: 5000 });
 });
 
-test('left alone, welcome dims, drifts and takes new settings; the first tap still works', async (t) => {
+test('left alone, welcome rests, drifts and takes new settings; the first tap still works', async (t) => {
   const { page, api } = await openWithClock(t);
   const before = await centreOf(button(page, 'Sign In'));
   await api.put('/club', { name: 'Sunset Nutrition' });
   await page.clock.runFor(61_000);
-  await page.getByTestId('dimmer').waitFor();
+  await page.getByTestId('at-rest').waitFor();
   await see(page, 'Sunset Nutrition');
   const after = await centreOf(button(page, 'Sign In'));
   assert.notDeepEqual(after, before);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { axeFindings } from './support/accessibility.mjs';
 import { layoutFaults } from './support/layoutFaults.mjs';
 import { openKiosk } from './support/open.mjs';
-import { tourClub, tourKiosk } from './support/tour.mjs';
+import { LOOKS, tourClub, tourKiosk } from './support/tour.mjs';
 
 const SIZES = [
   [1180, 820],
@@ -18,9 +18,9 @@ async function settle(page) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
-for (const language of ['en', 'es', 'pt']) {
-  test(`nothing clips or overlaps in ${language}, at any size or with the type doubled`, async (t) => {
-    const kiosk = await openKiosk(t, tourClub({ reducedMotion: 'reduce' }));
+for (const [language, look] of Object.entries({ en: 'plain', es: 'crowded', pt: 'branded' })) {
+  test(`nothing clips or overlaps for a ${look} club in ${language}, at any size or with the type doubled`, async (t) => {
+    const kiosk = await openKiosk(t, tourClub({ reducedMotion: 'reduce' }, LOOKS[look]));
     const { page } = kiosk;
     const screen = await page.context().newCDPSession(page);
     async function become([width, height], typeScale) {
@@ -53,9 +53,12 @@ for (const language of ['en', 'es', 'pt']) {
   });
 }
 
-for (const colorScheme of ['light', 'dark']) {
+for (const [colorScheme, look] of Object.entries({ light: 'branded', dark: 'crowded' })) {
   test(`axe finds nothing on any ${colorScheme} kiosk screen, at a contrast of 7:1`, async (t) => {
-    const kiosk = await openKiosk(t, tourClub({ colorScheme, reducedMotion: 'reduce' }));
+    const kiosk = await openKiosk(
+      t,
+      tourClub({ colorScheme, reducedMotion: 'reduce' }, LOOKS[look]),
+    );
     const findings = [];
     await tourKiosk(kiosk, 'en', async (name) => {
       await settle(kiosk.page);

@@ -77,7 +77,9 @@ for (const [colorScheme, size] of [
       operatorTourClub({ colorScheme, size, reducedMotion: 'reduce' }),
     );
     const findings = [];
-    await tourOperator(desk, async (name) => findings.push(...(await faultsOn(desk.page, name))));
+    await tourOperator(desk, 'en', async (name) =>
+      findings.push(...(await faultsOn(desk.page, name))),
+    );
     assert.deepEqual(findings, []);
   });
 }

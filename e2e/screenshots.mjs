@@ -1,16 +1,22 @@
-// Takes a picture of every screen: npm run screenshots -- FOLDER [WIDTHxHEIGHT] [THEME] [LANGUAGE] [TYPE_SCALE]
+// Takes a picture of every screen: npm run screenshots -- FOLDER [WIDTHxHEIGHT] [THEME] [LANGUAGE] [TYPE_SCALE] [LOOK]
 import path from 'node:path';
 import { launchBrowser } from '../scripts/lib/browser.mjs';
 import { buildIfStale } from '../scripts/lib/project.mjs';
 import { seedClub } from './support/club.mjs';
 import { operatorTourClub, tourOperator } from './support/operatorTour.mjs';
 import { startServer } from './support/server.mjs';
-import { signInOperator, startKiosk } from './support/steps.mjs';
+import { signInOperator, startKiosk, switchLanguage } from './support/steps.mjs';
 import { newTablet } from './support/tablet.mjs';
-import { tourClub, tourKiosk } from './support/tour.mjs';
+import { LOOKS, tourClub, tourKiosk } from './support/tour.mjs';
 
-const [folder, size = '1180x820', colorScheme = 'light', language = 'en', typeScale = 1] =
-  process.argv.slice(2);
+const [
+  folder,
+  size = '1180x820',
+  colorScheme = 'light',
+  language = 'en',
+  typeScale = 1,
+  club = 'plain',
+] = process.argv.slice(2);
 buildIfStale();
 const browser = await launchBrowser([`--blink-settings=defaultFontSize=${16 * typeScale}`]);
 
@@ -33,8 +39,11 @@ async function photograph({ now, tablet, ...seed }, tour) {
 }
 
 try {
-  await photograph(operatorTourClub(), tourOperator);
-  await photograph(tourClub(), async (kiosk, look) => {
+  await photograph(operatorTourClub(undefined, LOOKS[club]), async (desk, look) => {
+    await switchLanguage(desk.page, language);
+    await tourOperator(desk, language, look);
+  });
+  await photograph(tourClub({}, LOOKS[club]), async (kiosk, look) => {
     await startKiosk(kiosk.page);
     await tourKiosk(kiosk, language, look);
   });

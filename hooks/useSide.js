@@ -4,7 +4,7 @@ import { selectSide } from '../redux/selectSide';
 import { selectHasSession } from '../redux/slices/connection';
 import { selectIsKiosk } from '../redux/slices/lock';
 import { holdScreenAwake } from '../services/device/wakeLock';
-import { followStoredMode, relockIfKiosk } from '../services/kioskLock';
+import { followStoredMode, relockOnLeaving } from '../services/kioskLock';
 import { watchReachability } from '../services/offline/reachability';
 import { restoreSession } from '../services/session';
 import { useAppState } from './useAppState';
@@ -21,7 +21,7 @@ export function useSide() {
   // The screen also stays awake on the operator's side. A tablet that fell asleep there would be
   // dark when it locked itself again.
   useEffect(() => (isKioskDevice ? holdScreenAwake() : undefined), [isKioskDevice]);
-  useAppState('background', relockIfKiosk);
+  useAppState('background', relockOnLeaving);
   // Another browser tab may have started the kiosk, or signed in again.
   useAppState('active', () => followStoredMode().then(restoreSession));
 

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { PALETTES, REFERENCE_SCREEN } from '../constants/tokens';
+import { palettesOf, REFERENCE_SCREEN } from '../constants/tokens';
 import { systemTextScale } from '../services/device/textScale';
 
 export const ThemeContext = createContext(null);
@@ -20,29 +20,45 @@ function usePrefersReducedMotion() {
   return prefersReducedMotion;
 }
 
-/** Gathers the system's theme, size, text scale and motion setting. Called once, at the root. */
-export function useSystemTheme() {
-  const dark = useColorScheme() === 'dark';
-  const { width, height, fontScale } = useWindowDimensions();
+function buildTheme({ accent, dark, width, height, ...preferences }) {
+  const screenRatio = Math.min(
+    Math.max(width, height) / REFERENCE_SCREEN.long,
+    Math.min(width, height) / REFERENCE_SCREEN.short,
+  );
+  const factor = clamp(screenRatio, 0.55, 1.3);
+  const palettes = palettesOf(accent);
+  const inPalette = (name) => ({
+    ...preferences,
+    dark: name !== 'light',
+    palette: palettes[name],
+    width,
+    height,
+    landscape: width > height,
+    /** A kiosk length, scaled from the screen that it was drawn for to this one. */
+    scale: (points) => Math.round(points * factor),
+  });
+  return {
+    ...inPalette(dark ? 'dark' : 'light'),
+    resting: inPalette('resting'),
+    filled: inPalette('filled'),
+  };
+}
+
+/**
+ * Makes a theme from a club's `accent` and `theme`, and the system's settings. `screen` stands in for
+ * this device's size, for a preview.
+ */
+export function useThemeOf({ accent, theme }, screen) {
+  const systemScheme = useColorScheme();
+  const dark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  const window = useWindowDimensions();
+  const { width, height } = screen ?? window;
+  const textScale = screen ? 1 : clamp(systemTextScale(window.fontScale), 1, 2);
   const prefersReducedMotion = usePrefersReducedMotion();
-  return useMemo(() => {
-    const screenRatio = Math.min(
-      Math.max(width, height) / REFERENCE_SCREEN.long,
-      Math.min(width, height) / REFERENCE_SCREEN.short,
-    );
-    const factor = clamp(screenRatio, 0.55, 1.3);
-    return {
-      dark,
-      palette: PALETTES[dark ? 'dark' : 'light'],
-      width,
-      height,
-      landscape: width > height,
-      prefersReducedMotion,
-      textScale: clamp(systemTextScale(fontScale), 1, 2),
-      /** A kiosk length, scaled from the screen that it was drawn for to this one. */
-      scale: (points) => Math.round(points * factor),
-    };
-  }, [dark, width, height, fontScale, prefersReducedMotion]);
+  return useMemo(
+    () => buildTheme({ accent, dark, width, height, textScale, prefersReducedMotion }),
+    [accent, dark, width, height, textScale, prefersReducedMotion],
+  );
 }
 
 export const useTheme = () => use(ThemeContext);

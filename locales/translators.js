@@ -1,21 +1,21 @@
 import { I18n } from 'i18n-js';
 
-/** Each language that the product speaks, with the tag that formats its dates and prices. */
-const LOCALES = { en: 'en-US', es: 'es-MX', pt: 'pt-BR' };
+export const LANGUAGES = ['en', 'es', 'pt'];
 
-export const LANGUAGES = Object.keys(LOCALES);
+/** The tag that formats dates and prices for a language in a club's country, such as en-GB. */
+export const localeOf = (language, region) => (region ? `${language}-${region}` : language);
 
 /**
- * Turns one area's texts, `{ en, es, … }`, into a `t(key, values)` for each of LANGUAGES.
- * `t.locale` is its tag for dates and prices. A language that the area lacks gets English.
+ * Turns one area's texts, `{ en, es, pt }`, into a function that gives the `t(key, values)` of a locale.
+ * That `t` also has its `locale` and its `language`.
  */
 export function translatorsFor(texts) {
   const i18n = new I18n(texts);
-  function translator(language) {
+  const made = {};
+  function translator(locale) {
+    const [language] = locale.split('-');
     const t = (key, values) => i18n.t(key, { ...values, locale: language });
-    return Object.assign(t, { locale: LOCALES[language] });
+    return Object.assign(t, { locale, language });
   }
-  return Object.fromEntries(
-    LANGUAGES.map((language) => [language, translator(language in texts ? language : 'en')]),
-  );
+  return (locale) => (made[locale] ??= translator(locale));
 }

@@ -11,6 +11,7 @@ import { AddDevice } from '../screens/operator/AddDevice';
 import { ChoosePin } from '../screens/operator/ChoosePin';
 import { ClubSettings } from '../screens/operator/ClubSettings';
 import { DeviceList } from '../screens/operator/DeviceList';
+import { KioskLook } from '../screens/operator/KioskLook';
 import { MemberEdit } from '../screens/operator/MemberEdit';
 import { MemberList } from '../screens/operator/MemberList';
 import { OperatorHome } from '../screens/operator/OperatorHome';
@@ -51,6 +52,7 @@ export function OperatorNavigator() {
           <Stack.Screen name="Members" component={MemberList} />
           <Stack.Screen name="Member" component={MemberEdit} />
           <Stack.Screen name="Settings" component={isOwner ? ClubSettings : StaffSettings} />
+          <Stack.Screen name="KioskLook" component={KioskLook} />
           <Stack.Screen name="Devices" component={DeviceList} />
           <Stack.Screen name="AddDevice" component={AddDevice} />
           <Stack.Screen name="ChoosePin" component={ChoosePin} />

@@ -54,10 +54,10 @@ export function RootNavigator() {
         <Navigator />
       </NavigationContainer>
       {side === 'operator' && (
-        <StatusPills>
+        <StatusPills forStaff>
           {isKioskDevice && (
             <IdlePill
-              textKey="relock.warning"
+              textKey="forStaff.relock"
               timeoutMs={TIMING.unlockedIdle}
               warningMs={TIMING.unlockedWarning}
               onIdle={lockKiosk}

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { useOperatorTexts } from '../hooks/operator/useOperatorTexts';
 import { selectServerUrl } from '../redux/slices/connection';
 import { OperatorSignIn } from '../screens/operator/OperatorSignIn';
+import { PairingCode } from '../screens/operator/PairingCode';
 import { ServerAddress } from '../screens/operator/ServerAddress';
-import { PairingCode } from './laterScreens';
 
 const Stack = createNativeStackNavigator();
 

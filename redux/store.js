@@ -4,6 +4,8 @@ import { getStoredState, persistReducer, persistStore } from 'redux-persist';
 import { clubSlice, storedClub } from './slices/club';
 import { connectionSlice, storedConnection } from './slices/connection';
 import { lockSlice, storedLock } from './slices/lock';
+import { logoSlice, storedLogo } from './slices/logo';
+import { preferencesSlice, storedPreferences } from './slices/preferences';
 import { rosterSlice, storedRoster } from './slices/roster';
 
 /** Raise this only with a `migrate` step, and a fixture of the format that it replaces. */
@@ -34,6 +36,8 @@ export const store = configureStore({
   reducer: {
     lock: persisted('lock', lockSlice, storedLock),
     club: persisted('club', clubSlice, storedClub),
+    logo: persisted('logo', logoSlice, storedLogo),
+    preferences: persisted('preferences', preferencesSlice, storedPreferences),
     connection: persisted('link', connectionSlice, storedConnection),
     roster: persisted('roster', rosterSlice, storedRoster),
   },

@@ -1,4 +1,4 @@
-// Draws the app's icons from the Ionicons leaf, and synthesises the chime.
+// Draws the app's icons from the Ionicons leaf, and synthesises the sounds.
 import { readFile, writeFile } from 'node:fs/promises';
 import { launchBrowser } from './lib/browser.mjs';
 import { inRoot } from './lib/project.mjs';
@@ -32,8 +32,14 @@ async function drawIcons() {
   await browser.close();
 }
 
-// A rising major arpeggio of soft bells: G5, C6, E6, G6.
-function chimeSamples(rate, seconds) {
+// Soft bells. Success rises, the goal rises further, and a refusal is low and falls.
+const SOUNDS = {
+  success: { notes: [783.99, 1174.66], gap: 0.1, seconds: 0.5 },
+  goal: { notes: [783.99, 1046.5, 1318.51, 1567.98], gap: 0.09, seconds: 1 },
+  refusal: { notes: [466.16, 369.99], gap: 0.2, seconds: 0.625 },
+};
+
+function samplesOf({ notes, gap, seconds }, rate) {
   const bell = (hertz, t) => {
     if (t < 0) return 0;
     const partial = (times, decay) =>
@@ -42,15 +48,15 @@ function chimeSamples(rate, seconds) {
   };
   return Int16Array.from({ length: rate * seconds }, (_, index) => {
     const t = index / rate;
-    const notes = [783.99, 1046.5, 1318.51, 1567.98].map((hz, turn) => bell(hz, t - turn * 0.09));
+    const bells = notes.map((hertz, turn) => bell(hertz, t - turn * gap));
     const fadeOut = Math.min(1, (seconds - t) / 0.15);
-    return 9000 * fadeOut * notes.reduce((sum, note) => sum + note);
+    return 9000 * fadeOut * bells.reduce((sum, each) => sum + each);
   });
 }
 
-async function writeChime() {
+async function writeSound(name) {
   const rate = 16_000;
-  const sound = Buffer.from(chimeSamples(rate, 1).buffer);
+  const sound = Buffer.from(samplesOf(SOUNDS[name], rate).buffer);
   const words = (...values) => Buffer.from(Uint32Array.from(values).buffer);
   const PCM_MONO = 0x0001_0001;
   const TWO_BYTES_16_BITS = 0x0010_0002;
@@ -59,8 +65,8 @@ async function writeChime() {
     [Buffer.from('fmt '), words(16, PCM_MONO, rate, rate * 2, TWO_BYTES_16_BITS)],
     [Buffer.from('data'), words(sound.length), sound],
   ];
-  await writeFile(inRoot('assets/sounds/chime.wav'), Buffer.concat(wav.flat()));
+  await writeFile(inRoot(`assets/sounds/${name}.wav`), Buffer.concat(wav.flat()));
 }
 
 await drawIcons();
-await writeChime();
+for (const name of Object.keys(SOUNDS)) await writeSound(name);

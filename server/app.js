@@ -3,6 +3,7 @@ import { LIMITS } from '../domain/limits.js';
 import { guardRoutes } from './auth/guard.js';
 import { authRoutes } from './auth/routes.js';
 import { smsSender } from './auth/sms.js';
+import { logoRoutes } from './clubs/logo-routes.js';
 import { clubRoutes } from './clubs/routes.js';
 import { openDatabase } from './db/open.js';
 import { pairingRoutes } from './devices/pairing-routes.js';
@@ -33,6 +34,7 @@ const ROUTES = [
   pairingRoutes,
   deviceRoutes,
   clubRoutes,
+  logoRoutes,
   memberRoutes,
   visitRoutes,
   checkInRoutes,

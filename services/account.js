@@ -38,10 +38,10 @@ export const numberAwaitingCode = () =>
 export const forgetAwaitedCode = () => void (awaitedCode = null);
 
 /** A kiosk sends a code to its own operator only; any other number is `not_this_club`. */
-export async function sendSecurityCode(phoneE164) {
+export async function sendSecurityCode(phoneE164, language) {
   const { operatorPhone } = currentSession();
   if (isKiosk() && operatorPhone && operatorPhone !== phoneE164) throw notThisClub();
-  await postCodeRequest(phoneE164);
+  await postCodeRequest(phoneE164, language);
   awaitedCode = { phoneE164, until: serverNow() + LIMITS.codeMinutes * 60_000 };
 }
 

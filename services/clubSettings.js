@@ -1,7 +1,10 @@
 import { clubReceived, selectClub } from '../redux/slices/club';
+import { logoReceived, selectLogo } from '../redux/slices/logo';
 import { rosterCleared } from '../redux/slices/roster';
 import { store } from '../redux/store';
-import { getClub, putClub } from './api/clubCalls';
+import { singleFlight } from '../utils/concurrency';
+import { getClub, getLogo, putClub } from './api/clubCalls';
+import { ignoreApiError } from './background';
 import { setCrashClub } from './device/crashReports';
 import { amendSession, currentSession } from './session';
 
@@ -19,9 +22,17 @@ export const secretsOf = (club) => ({
   pinHash: club?.kioskPinHash ?? null,
 });
 
+const fetchMissingLogo = singleFlight(async () => {
+  const state = store.getState();
+  if (selectClub(state)?.logoTag && !selectLogo(state))
+    store.dispatch(logoReceived(await getLogo()));
+});
+
 /** Keeps a club from a reply, unless the device has since left the session of `refreshToken`. */
 export async function adoptClub(refreshToken, club, otherSecrets) {
-  if (await amendSession(refreshToken, { ...secretsOf(club), ...otherSecrets })) showClub(club);
+  if (!(await amendSession(refreshToken, { ...secretsOf(club), ...otherSecrets }))) return;
+  showClub(club);
+  fetchMissingLogo().catch(ignoreApiError);
 }
 
 async function adoptFrom(call) {

@@ -15,6 +15,16 @@ export function lockKiosk() {
 
 export const relockIfKiosk = () => selectIsKiosk(store.getState()) && lockKiosk();
 
+let isPickerOpen = false;
+
+/** On Android the system's picker sends the app to the background, though the operator has not left. */
+export function withSystemPicker(pick) {
+  isPickerOpen = true;
+  return pick().finally(() => (isPickerOpen = false));
+}
+
+export const relockOnLeaving = () => !isPickerOpen && relockIfKiosk();
+
 /**
  * Another browser tab may have started the kiosk. If so, this tab locks too, so that it does not
  * leave the operator's screens open.

@@ -46,10 +46,13 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
 }));
-jest.mock('expo-audio', () => {
-  const player = { seekTo: jest.fn(async () => {}), play: jest.fn() };
-  return { createAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };
+jest.mock('expo-audio', () => require('./fakeAudio'));
+jest.mock('../constants/sounds', () => {
+  const names = Object.keys(jest.requireActual('../constants/sounds').SOUND_FILES);
+  return { SOUND_FILES: Object.fromEntries(names.map((name) => [name, name])) };
 });
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 
 // Android's date dialog. A test answers it through `open` of NativeModuleDatePicker.

@@ -21,7 +21,12 @@ const COMMANDS = {
   codeFor: (number) => server.codeFor(number),
   pay: async (id, type) => (await sendPayment(server, id, { type })).status,
   async answer({ method, url, data, headers }) {
-    const reply = await server.send(method, url, data, headers);
+    const reply = await server.send(
+      method,
+      url,
+      data?.type === 'Buffer' ? Buffer.from(data) : data,
+      headers,
+    );
     return { status: reply.status, headers: Object.fromEntries(reply.headers), data: reply.body };
   },
 };

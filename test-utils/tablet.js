@@ -4,6 +4,8 @@ import { networkTo } from './network';
 import { openSampleClub } from './sampleClub';
 import { finish, never, startClock } from './virtualTime';
 
+const bodyOf = (data) => (typeof data === 'string' ? JSON.parse(data) : Buffer.from(data));
+
 function requestOf({ method, baseURL, url, params = {}, headers, data, signal }) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null));
   return {
@@ -11,7 +13,7 @@ function requestOf({ method, baseURL, url, params = {}, headers, data, signal })
     baseURL,
     url: String(query) ? `${url}?${query}` : url,
     headers: Object.fromEntries(Object.entries(headers).map(([k, v]) => [k.toLowerCase(), v])),
-    data: data ? JSON.parse(data) : undefined,
+    data: data ? bodyOf(data) : undefined,
     signal,
   };
 }

@@ -49,13 +49,11 @@ export function visitRow(t, { status, source, signedInAt, signedOutAt }, timeZon
   };
 }
 
-const TEXT_FOR_CODE = { visits_spent: 'undoing.spent', request_ended: 'requests.ended' };
-
-/** Why a call failed. The server's other messages are written for people, and shown as they are. */
-export function failureText(t, { kind, code, message }) {
+/** Why a call failed. The server's own messages are in English, so none is shown. */
+export function failureText(t, { kind, code, reply }) {
   if (kind === 'unreachable') return t('failure.unreachable');
-  if (code in TEXT_FOR_CODE) return t(TEXT_FOR_CODE[code]);
-  return kind === 'refused' || code === 'sms_failed' ? message : t('failure.trouble');
+  if (code === 'rate_limited') return t(`failure.tooMany.${reply.wait ?? 'minute'}`);
+  return t(`failure.codes.${code}`, { defaultValue: t('failure.trouble') });
 }
 
 const TEXT_FOR_PAIRING = {

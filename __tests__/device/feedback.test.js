@@ -1,7 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
-import { keyHaptic, outcomeHaptic, playChime } from '../../services/device/feedback';
+import { keyHaptic, outcomeHaptic, outcomeSound } from '../../services/device/feedback';
+import { soundsPlayed } from '../../test-utils/fakeAudio';
 
 test('a key and each outcome have their own feel', async () => {
   await keyHaptic();
@@ -12,9 +13,9 @@ test('a key and each outcome have their own feel', async () => {
   expect(notificationAsync.mock.calls).toEqual([['success'], ['warning']]);
 });
 
-test('the chime respects an iPad’s mute but not Android’s Do Not Disturb, and replays on one player', async () => {
-  await playChime();
-  await playChime();
+test('a sound respects an iPad’s mute but not Android’s Do Not Disturb, and replays on one player', async () => {
+  await outcomeSound('goal');
+  await outcomeSound('goal');
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: { ios: false, android: true }[Platform.OS] }),
@@ -22,7 +23,7 @@ test('the chime respects an iPad’s mute but not Android’s Do Not Disturb, an
   expect(createAudioPlayer).toHaveBeenCalledTimes(1);
   const player = createAudioPlayer.mock.results[0].value;
   expect(player.seekTo.mock.calls).toEqual([[0], [0]]);
-  expect(player.play).toHaveBeenCalledTimes(2);
+  expect(soundsPlayed()).toEqual(['goal', 'goal']);
 });
 
 test('a tablet with no motor or no speaker carries on', async () => {
@@ -31,8 +32,12 @@ test('a tablet with no motor or no speaker carries on', async () => {
   };
   selectionAsync.mockImplementationOnce(broken);
   notificationAsync.mockRejectedValueOnce(new Error('Not available'));
-  createAudioPlayer().play.mockImplementationOnce(broken);
+  createAudioPlayer.mockImplementationOnce(broken);
 
-  const results = await Promise.all([keyHaptic(), outcomeHaptic('success'), playChime()]);
+  const results = await Promise.all([
+    keyHaptic(),
+    outcomeHaptic('success'),
+    outcomeSound('refusal'),
+  ]);
   expect(results).toEqual([false, false, false]);
 });

@@ -73,8 +73,8 @@ test('idle, it makes at most 6 calls a minute, yet a new setting or name is ther
   await club.checkIn(await club.addMember());
   await wait(11 * SECOND);
   tablet.network.fail();
-  ['Harbour Club', /Wednesday, January 6 · 9:02/].forEach(expectText);
-  expect(screen.getByTestId('dimmer')).toHaveStyle({ pointerEvents: 'none' });
+  ['Harbour Club', 'Wednesday, January 6', /9:02/].forEach(expectText);
+  expect(screen.getByTestId('at-rest')).toHaveStyle({ backgroundColor: '#000000' });
   await press('Sign Out');
   expect(tiles()).toEqual(['Ana M.']);
 });

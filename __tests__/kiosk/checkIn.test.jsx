@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createAudioPlayer } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { KIOSK_TEXTS } from '../../locales/kiosk';
+import { kioskTexts } from '../../locales/kiosk';
 import { digitsOf, enterNumber } from '../../test-utils/kioskSteps';
 import { button, launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
+import { soundsPlayed } from '../../test-utils/fakeAudio';
 import { FATE } from '../../test-utils/network';
 import { expectNoText, expectText, expectWelcomeScreen } from '../../test-utils/onScreen';
 import { realServerForEachTest } from '../../test-utils/realServer';
@@ -28,7 +28,7 @@ const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat(
 
 function expectCelebrations(count) {
   expect(notificationAsync.mock.calls).toEqual(Array(count).fill(['success']));
-  expect(createAudioPlayer().play).toHaveBeenCalledTimes(count);
+  expect(soundsPlayed().filter((sound) => sound === 'goal')).toHaveLength(count);
 }
 
 test('greets by name, celebrates only the visit that meets the goal, and returns after 8 s', async () => {
@@ -62,7 +62,7 @@ test('greets by name, celebrates only the visit that meets the goal, and returns
   nextDay();
   await enterNumber(ana);
   await wait(250);
-  ['4 of 3 this week', 'Time to renew soon'].forEach(expectText);
+  ['4 of 3 this week', '1 visit past your goal!', 'Time to renew soon'].forEach(expectText);
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 3, max: 3 });
   expect(confetti()).toBeNull();
   expectCelebrations(1);
@@ -171,10 +171,10 @@ test('one member’s server error does not affect the next', async () => {
 
 test('a member’s language lasts for their visit only', async () => {
   await press('Español');
-  await press(KIOSK_TEXTS.es('welcome.signIn'));
+  await press(kioskTexts('es')('welcome.signIn'));
   await typeOnPad(digitsOf(ana));
-  await press(KIOSK_TEXTS.es('pad.submit'));
+  await press(kioskTexts('es')('pad.submit'));
   expectText(/5 de febrero de 2027/);
-  await press(KIOSK_TEXTS.es('greeting.finish'));
+  await press(kioskTexts('es')('greeting.finish'));
   expectWelcomeScreen();
 });

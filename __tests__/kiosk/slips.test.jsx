@@ -1,5 +1,5 @@
 // The ways back from a member's mistakes.
-import { KIOSK_TEXTS } from '../../locales/kiosk';
+import { kioskTexts } from '../../locales/kiosk';
 import { digitsOf, enterNumber, tiles } from '../../test-utils/kioskSteps';
 import { launchApp, launchKiosk, press, typeOnPad, wait } from '../../test-utils/launchApp';
 import { FATE } from '../../test-utils/network';
@@ -32,7 +32,7 @@ test('after "not found" the next person’s digits start a new number', async ()
 });
 
 test('Back keeps the member’s language, and she is greeted in it on another day', async () => {
-  const { es } = KIOSK_TEXTS;
+  const es = kioskTexts('es');
   for (const name of ['Español', es('welcome.signOut'), es('back'), es('welcome.signIn')])
     await press(name);
   await typeOnPad(digitsOf(ana));

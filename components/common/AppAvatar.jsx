@@ -12,19 +12,14 @@ const useStyles = themedStyles(({ palette }) => ({
     borderRadius: CORNER.round,
     backgroundColor: palette.tones.brand.background,
   },
-  solid: { backgroundColor: palette.brand },
 }));
 
 /** A disc that holds a name's initial, or an icon. */
-export function AppAvatar({ name, icon, size = 44, solid, style }) {
+export function AppAvatar({ name, icon, size = 44, style }) {
   const styles = useStyles();
-  const { palette } = useTheme();
-  const color = solid ? palette.onBrand : palette.brand;
+  const color = useTheme().palette.brand;
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, solid && styles.solid, { width: size, height: size }, style]}
-    >
+    <View aria-hidden style={[styles.disc, { width: size, height: size }, style]}>
       {icon ? (
         <AppIcon name={icon} size={size * 0.56} color={color} />
       ) : (

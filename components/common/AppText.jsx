@@ -20,16 +20,30 @@ const LETTER_WIDTH = 0.6;
 export const roleThatFits = (roles, letters, width, theme) =>
   roles.find((role) => letters * LETTER_WIDTH * textSizeOf(role, theme) <= width) ?? roles.at(-1);
 
+const weightOf = (bold) => (bold ? '700' : '500');
+
 function fontOf(bold) {
   const fontFamily = bold ? 'Inter-Bold' : 'Inter-Medium';
   if (Platform.OS !== 'web') return { fontFamily };
-  // A tablet falls back to its own fonts for other scripts; a browser must be told which, and how bold.
+  // A browser must be told what to fall back to, and not to embolden a font that is bold already.
   return {
     fontFamily: `${fontFamily}, system-ui, sans-serif`,
-    fontWeight: bold ? '700' : '500',
+    fontWeight: weightOf(bold),
     fontSynthesis: 'none',
   };
 }
+
+/**
+ * The app's fonts hold Latin letters only, and a system's fallback for a missing letter is not always
+ * bold. So a text with letters of another script is drawn whole in the system's font, at the role's weight.
+ */
+const OTHER_SCRIPT = /[\u0370-\u1cff\u1f00-\u1fff\u2e80-\ud7ff]/;
+
+const systemFontOf = (role) => ({
+  fontFamily: Platform.select({ web: 'system-ui', ios: 'System', android: 'sans-serif' }),
+  fontWeight: weightOf(TEXT_ROLES[role].bold),
+  ...Platform.select({ web: { fontSynthesis: 'weight' } }),
+});
 
 /** The style of a role's text, for what cannot be an AppText, such as a text input. */
 export function textStyleOf(role, theme) {
@@ -62,6 +76,7 @@ export function AppText({ as = 'plain', soft, centred, tabular, color, heading, 
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles[as],
+        typeof rest.children === 'string' && OTHER_SCRIPT.test(rest.children) && systemFontOf(as),
         soft && styles.soft,
         tabular && styles.tabular,
         centred ? styles.centred : styles.start,

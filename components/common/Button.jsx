@@ -8,7 +8,7 @@ import { raisedSurface, tonedSurface } from './Panel';
 import { Spinner } from './Spinner';
 
 const useStyles = themedStyles((theme) => ({
-  main: { backgroundColor: theme.palette.brand },
+  main: { backgroundColor: theme.palette.fill },
   plain: raisedSurface(theme),
   tinted: { ...tonedSurface(theme, 'brand'), borderColor: theme.palette.brand },
   danger: tonedSurface(theme, 'danger'),
@@ -32,8 +32,14 @@ const useStyles = themedStyles((theme) => ({
   disabled: { opacity: 0.5 },
 }));
 
-const textColorOf = (variant, { onBrand, text, brand, tones }) =>
-  ({ main: onBrand, plain: text, tinted: brand, danger: tones.danger.text, bare: brand })[variant];
+const textColorOf = (variant, { onFill, text, brand, tones }) =>
+  ({ main: onFill, plain: text, tinted: brand, danger: tones.danger.text, bare: brand })[variant];
+
+/** Tells screen readers whether one of a set is the choice. */
+export const chosenState = (chosen) => ({
+  'aria-pressed': chosen,
+  accessibilityState: { selected: chosen },
+});
 
 /**
  * `variant` is 'main', 'plain', 'tinted', 'danger' or 'bare'. A `pill` is the kiosk's round button, and
@@ -64,10 +70,7 @@ export function Button({
       effect={effect}
       aria-label={label}
       aria-busy={busy}
-      {...(chosen !== undefined && {
-        'aria-pressed': chosen,
-        accessibilityState: { selected: chosen },
-      })}
+      {...(chosen !== undefined && chosenState(chosen))}
       disabled={disabled}
       onPress={() => !busy && onPress()}
       style={[

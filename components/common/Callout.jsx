@@ -24,6 +24,7 @@ const useStyles = themedStyles((theme) => ({
 /** A message in a status tone. Screen readers say it as it appears, unless it is `quiet`. */
 export function Callout({
   text,
+  detail,
   tone = 'caution',
   icon = 'alert-circle',
   as = 'strong',
@@ -38,9 +39,16 @@ export function Callout({
   return (
     <View role={quiet ? undefined : 'alert'} style={[styles[tone], styles.callout, style]}>
       <AppIcon name={icon} size={iconSize} color={color} />
-      <AppText as={as} color={color} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <AppText as={as} color={color}>
+          {text}
+        </AppText>
+        {detail && (
+          <AppText as="smallDetail" color={color}>
+            {detail}
+          </AppText>
+        )}
+      </View>
       {children}
     </View>
   );

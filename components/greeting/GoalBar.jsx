@@ -10,7 +10,7 @@ const useStyles = themedStyles(({ scale, palette }) => ({
     backgroundColor: palette.mutedFill,
     overflow: 'hidden',
   },
-  fill: { height: '100%', borderRadius: CORNER.round, backgroundColor: palette.brand },
+  fill: { height: '100%', borderRadius: CORNER.round, backgroundColor: palette.fill },
 }));
 
 const growths = new Map();

@@ -9,6 +9,8 @@ import { GoalBar } from './GoalBar';
 
 const useStyles = themedStyles(({ scale, palette }) => ({
   panel: { gap: scale(26) },
+  praise: { flexDirection: 'row', alignItems: 'center', gap: scale(10) },
+  praiseText: { flexShrink: 1 },
   days: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { alignItems: 'center', gap: scale(8) },
   disc: {
@@ -19,19 +21,29 @@ const useStyles = themedStyles(({ scale, palette }) => ({
     justifyContent: 'center',
     backgroundColor: palette.mutedFill,
   },
-  visited: { backgroundColor: palette.brand },
+  visited: { backgroundColor: palette.fill },
 }));
 
-export function WeekPanel({ summary, count, goal, days, style }) {
+export function WeekPanel({ summary, praise, count, goal, days, style }) {
   const t = useTexts();
   const styles = useStyles();
   const { palette, scale } = useTheme();
   const visitedNames = days.filter(({ visited }) => visited).map(({ name }) => name);
   return (
     <Panel style={[style, styles.panel]}>
-      <AppText as="heading" tabular>
-        {summary}
-      </AppText>
+      <View>
+        <AppText as="heading" tabular>
+          {summary}
+        </AppText>
+        {praise && (
+          <View style={styles.praise}>
+            <AppIcon name="trophy" size={scale(30)} color={palette.brand} />
+            <AppText as="label" color={palette.brand} style={styles.praiseText}>
+              {praise}
+            </AppText>
+          </View>
+        )}
+      </View>
       <GoalBar count={count} goal={goal} label={summary} />
       <View
         accessible
@@ -42,7 +54,7 @@ export function WeekPanel({ summary, count, goal, days, style }) {
         {days.map(({ name, visited, today }) => (
           <View key={name} style={styles.day}>
             <View style={[styles.disc, visited && styles.visited]}>
-              {visited && <AppIcon name="checkmark" size={scale(38)} color={palette.onBrand} />}
+              {visited && <AppIcon name="checkmark" size={scale(38)} color={palette.onFill} />}
             </View>
             <AppText as="smallDetail" soft={!today}>
               {name}

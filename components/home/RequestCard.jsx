@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { useChange } from '../../hooks/operator/useChange';
@@ -8,7 +8,6 @@ import { useDialog } from '../../hooks/operator/useDialog';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { useMarkPaid } from '../../hooks/operator/useRequestActions';
 import { useStaffVisit } from '../../hooks/operator/useStaffVisit';
-import { themedStyles } from '../../hooks/useTheme';
 import { selectClub, selectTimeZone } from '../../redux/slices/club';
 import { deleteRequest } from '../../services/api/requestCalls';
 import { dayText, timeText } from '../../utils/operatorText';
@@ -16,9 +15,9 @@ import { requestText } from '../../utils/requestText';
 import { AppAvatar } from '../common/AppAvatar';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Panel } from '../common/Panel';
 import { UndoSaleDialog } from '../member/UndoDialogs';
+import { ButtonRow } from '../operator/ButtonRow';
 
 const ICONS = {
   renewal: 'cash-outline',
@@ -27,31 +26,33 @@ const ICONS = {
   payment: 'card-outline',
 };
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
   card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     paddingHorizontal: GAP.base,
     paddingVertical: GAP.medium,
     gap: GAP.small,
-    ...(theme.width / theme.textScale >= 760 && { flexDirection: 'row', alignItems: 'center' }),
   },
+  // The buttons stand beside the text where both fit, and otherwise fill a line of their own.
   summary: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexShrink: 1,
+    flexBasis: 380,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.medium,
   },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
-  action: { flexGrow: 1, paddingHorizontal: GAP.medium },
-  dismiss: { paddingHorizontal: GAP.medium },
-}));
+  actions: { flexGrow: 1, flexShrink: 1 },
+  dismiss: { flexGrow: 0 },
+});
 
 /** One request, with the tap that ends it. */
 export function RequestCard({ request, offerSale }) {
   const t = useOperatorTexts();
-  const styles = useStyles();
   const navigation = useNavigation();
   const club = { ...useSelector(selectClub), timeZone: useSelector(selectTimeZone) };
   const today = useClubToday();
@@ -85,6 +86,13 @@ export function RequestCard({ request, offerSale }) {
     ],
     payment: member && saleId ? [{ label: t('requests.openSale'), onPress: openSale }] : [],
   }[kind];
+  const dismissal = {
+    variant: 'bare',
+    label: t('requests.dismiss'),
+    busy: dismissing.isPending,
+    onPress: dismiss,
+    style: styles.dismiss,
+  };
   const Summary = member ? AppPressable : View;
 
   return (
@@ -106,18 +114,7 @@ export function RequestCard({ request, offerSale }) {
           )}
         </View>
       </Summary>
-      <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.label} {...action} style={styles.action} />
-        ))}
-        <Button
-          variant="bare"
-          label={t('requests.dismiss')}
-          busy={dismissing.isPending}
-          onPress={dismiss}
-          style={styles.dismiss}
-        />
-      </View>
+      <ButtonRow buttons={[...actions, dismissal]} style={styles.actions} />
       {dialog}
     </Panel>
   );

@@ -1,9 +1,16 @@
 import { Component } from 'react';
+import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
-import { KIOSK_TEXTS } from '../../locales/kiosk';
+import { useTexts } from '../../hooks/useTexts';
+import { selectSide } from '../../redux/selectSide';
 import { reportCrash } from '../../services/device/crashReports';
 import { relockIfKiosk } from '../../services/kioskLock';
 import { EmptyMessage } from '../common/EmptyMessage';
+
+function CrashMessage() {
+  const key = useSelector(selectSide) === 'kiosk' ? 'notice.trouble' : 'forStaff.trouble';
+  return <EmptyMessage icon="warning" as="subheading" heading={1} text={useTexts()(key)} />;
+}
 
 /**
  * Starts its children afresh after a render error, which on a kiosk means the welcome screen.
@@ -36,14 +43,6 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <EmptyMessage
-        icon="warning"
-        as="subheading"
-        heading={1}
-        text={KIOSK_TEXTS.en('notice.trouble')}
-      />
-    );
+    return this.state.crashed ? <CrashMessage /> : this.props.children;
   }
 }

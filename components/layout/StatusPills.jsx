@@ -39,14 +39,18 @@ export function IdlePill({ textKey, ...idle }) {
  * Status messages at the foot of the screen: the offline banner, and any children. They ignore
  * touches.
  */
-export function StatusPills({ children }) {
+export function StatusPills({ forStaff, showsOffline = true, children }) {
   const t = useTexts();
   const online = useSelector(selectOnline);
   const bottom = useSafeAreaInsets().bottom + GAP.small;
   return (
     <View style={[styles.strip, { bottom }]}>
-      {!online && (
-        <Callout icon="cloud-offline-outline" text={t('offlinePill')} style={styles.pill} />
+      {!online && showsOffline && (
+        <Callout
+          icon="cloud-offline-outline"
+          text={t(forStaff ? 'forStaff.offline' : 'offlinePill')}
+          style={styles.pill}
+        />
       )}
       {children}
     </View>

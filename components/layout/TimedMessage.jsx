@@ -9,7 +9,7 @@ export function TimedMessage({ icon, title, titleAs, detail, children, ...timed 
   const { scale } = useTheme();
   return (
     <TimedScreen spoken={title} {...timed}>
-      <AppAvatar solid icon={icon} size={scale(150)} style={{ alignSelf: 'center' }} />
+      <AppAvatar icon={icon} size={scale(132)} style={{ alignSelf: 'center' }} />
       <Headline as={titleAs}>{title}</Headline>
       {detail && (
         <AppText as="subheading" soft centred>

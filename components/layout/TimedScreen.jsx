@@ -34,7 +34,7 @@ const useStyles = themedStyles(({ scale, palette }) => ({
     right: 0,
     bottom: 0,
     height: scale(8),
-    backgroundColor: palette.brand,
+    backgroundColor: palette.fill,
     transformOrigin: 'left',
   },
 }));

@@ -30,6 +30,7 @@ function Calendar({ title, date, onPick, onClose }) {
       <DateTimePicker
         {...picker}
         display="inline"
+        locale={t.locale}
         themeVariant={dark ? 'dark' : 'light'}
         accentColor={palette.brand}
         onValueChange={(_, picked) => setDay(picked)}

@@ -10,7 +10,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { dayText, expiryText } from '../../utils/operatorText';
 import { AppAvatar } from '../common/AppAvatar';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { ButtonRow } from '../operator/ButtonRow';
 import { Section } from '../operator/Section';
 import { EarlierDayDialog } from './EarlierDayDialog';
 import { SaleDialog } from './SaleDialog';
@@ -18,8 +18,6 @@ import { SaleDialog } from './SaleDialog';
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: GAP.base },
   facts: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
-  action: { flexGrow: 1, paddingHorizontal: GAP.medium, gap: GAP.small },
 });
 
 /**
@@ -76,11 +74,7 @@ export function MemberStanding({ member, request }) {
           <AppText soft>{lastVisit === undefined ? ' ' : lastVisitText}</AppText>
         </View>
       </View>
-      <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.icon} {...action} style={styles.action} />
-        ))}
-      </View>
+      <ButtonRow buttons={actions} />
       {dialog}
     </Section>
   );

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '../../constants/tokens';
+import { useTexts } from '../../hooks/useTexts';
 import { themedStyles } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
@@ -18,6 +19,7 @@ const useStyles = themedStyles(({ palette }) => ({
 /** A titled panel over the screen, for as long as it is mounted. */
 export function Dialog({ title, tall, onClose, children }) {
   const styles = useStyles();
+  const { language } = useTexts();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -29,7 +31,7 @@ export function Dialog({ title, tall, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.room, { marginTop: top, marginBottom: bottom }]}>
-          <Panel id={DIALOG_ID} style={[styles.panel, tall && styles.tall]}>
+          <Panel id={DIALOG_ID} lang={language} style={[styles.panel, tall && styles.tall]}>
             <AppText as="title" heading={2} numberOfLines={3}>
               {title}
             </AppText>

@@ -7,6 +7,7 @@ import { BackButton } from '../common/BackButton';
 import { Callout } from '../common/Callout';
 
 const WIDEST = 860;
+const WIDEST_WITH_COLUMNS = 1400;
 
 /** Whether the screen, at the system's text size, has room for things side by side. */
 export const isWide = ({ width, textScale }) => width / textScale >= 560;
@@ -27,6 +28,7 @@ const useStyles = themedStyles((theme) => {
     action: { marginLeft: 'auto', flexShrink: 1 },
     body: { ...column, flexGrow: 1, gap: GAP.base, paddingBottom: STATUS_PILLS_HEIGHT },
     fixed: { flex: 1 },
+    withColumns: { maxWidth: WIDEST_WITH_COLUMNS },
   };
 });
 
@@ -34,9 +36,10 @@ const useStyles = themedStyles((theme) => {
  * The frame of an operator's screen. Back, the title, the main `action` and a failed save's
  * `notice` stay above the keyboard while the rest scrolls. A `fixed` page brings its own list.
  */
-export function Page({ title, onBack, action, notice, fixed, children }) {
+export function Page({ title, onBack, action, notice, fixed, hasColumns, children }) {
   const styles = useStyles();
   const isTitleInBar = isWide(useTheme()) || !onBack;
+  const width = hasColumns && styles.withColumns;
   const heading = title && (
     <AppText as="title" heading={1} numberOfLines={2} style={isTitleInBar && styles.title}>
       {title}
@@ -45,7 +48,7 @@ export function Page({ title, onBack, action, notice, fixed, children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView style={styles.fixed}>
-        <View style={styles.head}>
+        <View style={[styles.head, width]}>
           <View style={styles.bar}>
             {onBack && <BackButton pill={false} onPress={onBack} />}
             {isTitleInBar && heading}
@@ -54,12 +57,15 @@ export function Page({ title, onBack, action, notice, fixed, children }) {
           {notice && <Callout tone="danger" text={notice} />}
         </View>
         {fixed ? (
-          <View style={[styles.body, styles.fixed]}>
+          <View style={[styles.body, width, styles.fixed]}>
             {!isTitleInBar && heading}
             {children}
           </View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, width]}
+          >
             {!isTitleInBar && heading}
             {children}
           </ScrollView>

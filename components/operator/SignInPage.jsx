@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { GAP } from '../../constants/tokens';
+import { selectIsKiosk } from '../../redux/slices/lock';
 import { AppAvatar } from '../common/AppAvatar';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Panel } from '../common/Panel';
+import { LanguageSwitch } from './LanguageButtons';
 import { Page } from './Page';
 
 const styles = StyleSheet.create({
@@ -16,6 +19,8 @@ const styles = StyleSheet.create({
 
 /** One step of signing in: the children are its field, and `others` the props of the buttons below it. */
 export function SignInPage({ title, intro, form, submitLabel, others = [], onBack, children }) {
+  // A kiosk's sign-in is in the language that was chosen on welcome.
+  const isKiosk = useSelector(selectIsKiosk);
   return (
     <Page onBack={onBack}>
       <View style={styles.column}>
@@ -35,6 +40,7 @@ export function SignInPage({ title, intro, form, submitLabel, others = [], onBac
             <Button key={other.label} variant="bare" {...other} style={styles.other} />
           ))}
         </View>
+        {!isKiosk && <LanguageSwitch />}
       </View>
     </Page>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles } from '../../hooks/useTheme';
-import { KIOSK_TEXTS } from '../../locales/kiosk';
+import { languageName } from '../../locales/kiosk';
 import { LANGUAGES } from '../../locales/translators';
 import { Button } from '../common/Button';
 
@@ -11,23 +11,20 @@ const useStyles = themedStyles(({ scale }) => ({
 
 /** Each language under its own name. */
 export function LanguageRow({ onChoose }) {
-  const current = useTexts();
+  const current = useTexts().language;
   return (
     <View style={useStyles().row}>
-      {LANGUAGES.map((language) => {
-        const t = KIOSK_TEXTS[language];
-        return (
-          <Button
-            key={language}
-            pill
-            lang={language}
-            label={t('languageName')}
-            variant="plain"
-            chosen={t === current}
-            onPress={() => onChoose(language)}
-          />
-        );
-      })}
+      {LANGUAGES.map((language) => (
+        <Button
+          key={language}
+          pill
+          lang={language}
+          label={languageName(language)}
+          variant="plain"
+          chosen={language === current}
+          onPress={() => onChoose(language)}
+        />
+      ))}
     </View>
   );
 }

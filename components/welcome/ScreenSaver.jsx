@@ -1,29 +1,45 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { themedStyles } from '../../hooks/useTheme';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { FullPage } from '../layout/FullPage';
 
-const DRIFT = 10;
+const DRIFT = 14;
+const GRADIENT = Platform.select({
+  web: 'backgroundImage',
+  default: 'experimental_backgroundImage',
+});
 
-const useStyles = themedStyles(({ palette }) => ({
-  screen: { flex: 1, overflow: 'hidden' },
+const styles = StyleSheet.create({
   content: { flex: 1 },
-  dimmer: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim, pointerEvents: 'none' },
-}));
+  glow: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
+
+/** A light in the accent, from above. It wanders from side to side over an hour. */
+function Glow({ minute }) {
+  const { glow, page } = useTheme().palette;
+  const across = Math.round(50 + 25 * Math.sin(minute / 10));
+  const colors = `${glow} 0%, ${page} 80%`;
+  return (
+    <View
+      style={[styles.glow, { [GRADIENT]: `radial-gradient(ellipse at ${across}% 0%, ${colors})` }]}
+    />
+  );
+}
 
 /**
- * Guards against burn-in. While `resting` it dims, and shifts its content a little each `minute`.
- * The dimmer takes no touch and waking moves nothing, so the first tap on a button works.
+ * Guards against burn-in. While `resting` it turns dark, and shifts its content a little each `minute`.
+ * Waking changes only colours, so the first tap or hold works.
  */
 export function ScreenSaver({ resting, minute, children }) {
-  const styles = useStyles();
+  const theme = useTheme();
   const [step, setStep] = useState(null);
   if (resting && step !== minute) setStep(minute);
   const shift = (wave) => (step === null ? 0 : Math.round(DRIFT * wave(step)));
   const transform = [{ translateX: shift(Math.sin) }, { translateY: shift(Math.cos) }];
   return (
-    <View style={styles.screen}>
+    <FullPage theme={resting ? theme.resting : theme} testID={resting ? 'at-rest' : undefined}>
+      {resting && <Glow minute={minute} />}
       <View style={[styles.content, { transform }]}>{children}</View>
-      {resting && <View testID="dimmer" style={styles.dimmer} />}
-    </View>
+    </FullPage>
   );
 }

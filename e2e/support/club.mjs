@@ -20,7 +20,8 @@ export async function operatorApi(server, phoneE164 = OPERATOR_PHONE) {
       ...(session.token && { authorization: `Bearer ${session.token}` }),
       ...(body && { 'content-type': 'application/json' }),
     };
-    const reply = await fetch(server.url + route, { method, headers, body: JSON.stringify(body) });
+    const sent = Buffer.isBuffer(body) ? body : JSON.stringify(body);
+    const reply = await fetch(server.url + route, { method, headers, body: sent });
     const answer = reply.status === 204 ? null : await reply.json();
     if (reply.ok) return answer;
     const error = new Error(`${method} ${route}: ${reply.status} ${JSON.stringify(answer)}`);
@@ -68,12 +69,16 @@ export async function addPastVisits(server, api, phoneE164, dates) {
 }
 
 /**
- * Creates a club and its members. A member takes the API's fields, and also `visits` (past dates)
+ * Creates a club, with any `logo`, and its members. A member takes the API's fields, and also `visits` (past dates)
  * and `checkedIn`. `visitsRemaining`, 5 unless given, is the balance after those.
  */
-export async function seedClub(server, { club, members = [], operator = OPERATOR_PHONE } = {}) {
+export async function seedClub(
+  server,
+  { club: { logo, ...club } = {}, members = [], operator = OPERATOR_PHONE } = {},
+) {
   const api = await operatorApi(server, operator);
   const saved = { api, club: await api.put('/club', { ...CLUB, ...club }), members: [] };
+  if (logo) await api.put('/club/logo', logo);
 
   for (const { visits = [], checkedIn = false, visitsRemaining = 5, ...fields } of members) {
     const toSpend = visits.length + Number(checkedIn);

@@ -1,14 +1,16 @@
 // A walk through the operator's screens on a busy day, for the access tests and the pictures in the docs.
 import { randomUUID } from 'node:crypto';
+import { kioskTexts } from '../../locales/kiosk/index.js';
+import { operatorTexts } from '../../locales/operator/index.js';
 import { PIN } from './club.mjs';
 import { see, tapEach } from './controls.mjs';
 import { ana, bea, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
 
 /** What `openOperator` needs for the tour, on a tablet with these options. */
-export const operatorTourClub = (tablet) => ({
+export const operatorTourClub = (tablet, club) => ({
   now: WEDNESDAY,
   tablet,
-  club: { kioskPin: PIN },
+  club: { kioskPin: PIN, ...club },
   members: [
     ana({ visits: [MONDAY, TUESDAY], visitsRemaining: 0 }),
     bea({ checkedIn: true }),
@@ -17,8 +19,13 @@ export const operatorTourClub = (tablet) => ({
   ],
 });
 
-/** Calls `look(name)` on each screen, starting and ending on Home. */
-export async function tourOperator({ page, api, members: [anaMember, , sam, luz] }, look) {
+/** Calls `look(name)` on each screen, which must be in this language, starting and ending on Home. */
+export async function tourOperator(
+  { page, api, members: [anaMember, , sam, luz] },
+  language,
+  look,
+) {
+  const t = operatorTexts(language);
   await api.post(`/members/${anaMember.id}/sales`, {
     id: randomUUID(),
     method: 'cash',
@@ -34,14 +41,21 @@ export async function tourOperator({ page, api, members: [anaMember, , sam, luz]
     await tapEach(page, ...leaveBy);
   }
 
-  await see(page, '(201) 555-0188 is not on file');
-  await stop('home', 'Cash · 1 sale', 'Members');
-  await stop('members', 'Needs renewal', /^Ana/);
-  await stop('member', /Sale of 10 visits/, 'Sell package');
-  await stop('sale', /^After this sale/, 'Cancel', 'Record an earlier visit');
-  await stop('earlier-day', 'Record a visit on', 'Cancel', /^Undo: .*Sale/);
-  await stop('undo-sale', 'Undo sale', 'Cancel', 'Back', 'Back', 'Settings');
-  await stop('settings', 'New PIN', 'Devices');
-  await stop('devices', 'This device', 'Add a device');
-  await stop('add-device', /^Or open/, 'Back', 'Back', 'Back');
+  const [back, cancel] = [kioskTexts(language)('back'), t('cancel')];
+  await see(page, t('requests.unknown', { phone: '(201) 555-0188' }));
+  await stop(
+    'home',
+    t('home.sales', { method: t('sale.methods.cash'), count: 1 }),
+    t('home.members'),
+  );
+  await stop('members', t('members.needsRenewal'), /^Ana/);
+  const sale = t('history.sale', { count: 10 });
+  await stop('member', new RegExp(sale), t('sale.open'));
+  await stop('sale', t('sale.confirm'), cancel, t('checkIn.earlier'));
+  await stop('earlier-day', t('checkIn.chooseDay'), cancel, new RegExp(`^${t('undo')}: .*${sale}`));
+  await stop('undo-sale', t('undoing.confirmSale'), cancel, back, back, t('home.settings'));
+  await stop('settings', t('club.kioskPin'), t('look.title'));
+  await stop('look', t('look.sound'), back, t('devices.title'));
+  await stop('devices', t('devices.current'), t('devices.add'));
+  await stop('add-device', t('invite.forApp'), back, back, back);
 }

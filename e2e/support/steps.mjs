@@ -1,6 +1,7 @@
 // What an operator or a member does to get from one screen to another.
+import { kioskTexts, languageName } from '../../locales/kiosk/index.js';
 import { CLUB, OPERATOR_PHONE, PIN } from './club.mjs';
-import { button, field, see, seeWelcome, tap, text, typeNumber } from './controls.mjs';
+import { button, field, see, seeWelcome, tap, tapEach, text, typeNumber } from './controls.mjs';
 import { centreOf, fingersOn } from './gestures.mjs';
 
 /** From welcome to Submit. The caller waits for the outcome that it expects. */
@@ -59,6 +60,10 @@ export async function leaveKiosk(page) {
   await typeNumber(page, PIN);
   await button(page, 'Start kiosk').waitFor();
 }
+
+/** From Operator home in English to the same in another language. */
+export const switchLanguage = (page, language) =>
+  tapEach(page, 'Settings', languageName(language), kioskTexts(language)('back'));
 
 /** Sends the page to the background, and brings it back. */
 export const switchAwayAndBack = (page) =>

@@ -1,6 +1,7 @@
 // A walk through every kiosk screen, for the layout tests and the pictures in the docs.
+import { sampleLogo } from '../../server/test/support/images.js';
 import { CLUB } from './club.mjs';
-import { button, see, tap, untilReady } from './controls.mjs';
+import { see, tap, untilReady } from './controls.mjs';
 import { digitsOf, MONDAY, person, present, TUESDAY, WEDNESDAY } from './people.mjs';
 import { openPinPrompt } from './steps.mjs';
 
@@ -27,6 +28,7 @@ const PRESENT = [
   'Luz Vega',
   'Maria Gómez',
   'Noor Aziz',
+  'प्रिया शर्मा',
   'Óscar León',
 ];
 const ODD_NAMES = {
@@ -36,19 +38,39 @@ const ODD_NAMES = {
   markup: '<b>Jo</b> 🌻',
 };
 
-/** Results leave by themselves after some seconds; on the tour they wait to be looked at. */
+const NOTICE = 'Shake of the day: mango';
+
+/** Clubs to tour: one that has changed nothing, a usual one, and one with the longest of everything. */
+export const LOOKS = {
+  plain: {},
+  branded: { accent: 'orange', logo: sampleLogo(640, 160), notice: NOTICE },
+  crowded: {
+    name: 'Club de Nutrición y Bienestar Las Palmeras del Valle Oriente',
+    accent: 'purple',
+    logo: sampleLogo(160, 480),
+    notice: `${NOTICE}. `.repeat(6).slice(0, 140),
+  },
+};
+
+/**
+ * Results leave by themselves after some seconds; on the tour they wait to be looked at. Welcome rests
+ * when `window.rest()` is called, instead of after a minute.
+ */
 function holdResults() {
   const { setTimeout } = window;
   const endsResult = (ms) =>
     [3000, 4000, 8000].includes(ms) &&
     document.querySelector(ms === 4000 ? '[role=alert]' : '[role=alert] h1');
-  window.setTimeout = (task, ms, ...rest) => setTimeout(task, endsResult(ms) ? 1e9 : ms, ...rest);
+  window.setTimeout = (task, ms, ...rest) => {
+    if (ms === 60_000) window.rest = task;
+    return setTimeout(task, endsResult(ms) ? 1e9 : ms, ...rest);
+  };
 }
 
 /** What `openKiosk` needs for a tour, on a tablet with these options. */
-export const tourClub = (tablet) => ({
+export const tourClub = (tablet, club) => ({
   now: WEDNESDAY,
-  club: { idleTimeoutSec: 120 },
+  club: { idleTimeoutSec: 120, ...club },
   tablet: { ...tablet, prepare: (page) => page.addInitScript(holdResults) },
   members: [
     person(1, 'Ana', 'Martínez', { visits: [MONDAY], expiresOn: '2027-02-05' }),
@@ -60,6 +82,7 @@ export const tourClub = (tablet) => ({
     person(3, 'Sam', 'Okafor', { visitsRemaining: 0 }),
     person(4, LONG_NAME, 'Ríos', { visitsRemaining: 3, expiresOn: '2027-01-03' }),
     person(5, 'Ana Guadalupe Concepción', 'Ruiz', { checkedIn: true }),
+    person(6, 'Иван', 'Петров', { visits: [MONDAY, TUESDAY], weeklyGoal: 1, visitsRemaining: 2 }),
     ...Object.values(ODD_NAMES).map((name, at) =>
       person(10 + at, name, '', { visitsRemaining: 9999, weeklyGoal: 1 }),
     ),
@@ -68,7 +91,7 @@ export const tourClub = (tablet) => ({
 });
 
 /** Calls `look(name)` on each screen, in this language. */
-export async function tourKiosk({ page, server, api }, language, look) {
+export async function tourKiosk({ page, server, api, club }, language, look) {
   const texts = TEXTS[language];
   const choose = () => tap(page, texts.languageName);
   const named = (template, name) => template.replace('%{name}', name);
@@ -95,10 +118,14 @@ export async function tourKiosk({ page, server, api }, language, look) {
 
   await choose();
   await stop('welcome', texts.welcome.signIn);
+  await page.evaluate(() => window.rest());
+  await page.getByTestId('at-rest').waitFor();
+  await look('at-rest');
   await arrive('pad', 99, texts.notice.notFound, texts.leave.offer);
   await stop('thanks', texts.leave.thanks, texts.greeting.finish);
   await arrive('greeting', 1, named(texts.greeting.title, 'Ana'));
   await arrive('celebration', 2, texts.greeting.goalReached);
+  await arrive('past-goal', 6, named(texts.greeting.title, 'Иван'));
   await arrive('already', 1, named(texts.greeting.already, 'Ana'));
   await arrive('renewal', 3, texts.renewal.payAtDesk, texts.renewal.cancel);
   await api.put('/club', {
@@ -113,7 +140,7 @@ export async function tourKiosk({ page, server, api }, language, look) {
   }
   await arrive('long-already', 10, named(texts.greeting.already, LONG_NAME));
   await choose();
-  await openPinPrompt(page, CLUB.name, texts.pin.enter);
+  await openPinPrompt(page, club.name, texts.pin.enter);
   await page.keyboard.type('9999');
   await stop('pin', texts.pin.wrong, texts.back);
 
@@ -123,5 +150,6 @@ export async function tourKiosk({ page, server, api }, language, look) {
   await enter('signIn');
   await page.keyboard.type('+5491123456789');
   await stop('pad-offline', texts.notice.offline, texts.back);
-  await button(page, 'English').waitFor();
+  await choose();
+  await stop('welcome-offline', texts.welcome.whileOffline);
 }

@@ -1,13 +1,11 @@
-import { useEffect } from 'react';
 import { weekOf } from '../../domain/calendar.js';
 import { renewalIsNear } from '../../domain/membership.js';
-import { outcomeHaptic, playChime } from '../../services/device/feedback';
 import { dateText } from '../../utils/dateText';
 import { useTexts } from '../useTexts';
 
 const SHORTEST_STREAK = 2;
 
-/** The texts and figures of an `ok` reply, and the celebration's sound and feel. */
+/** The texts and figures of an `ok` reply. */
 export function useGreeting(reply) {
   const t = useTexts();
   const {
@@ -22,12 +20,6 @@ export function useGreeting(reply) {
     streakWeeks,
   } = reply;
 
-  useEffect(() => {
-    if (!goalReached) return;
-    outcomeHaptic('success');
-    playChime();
-  }, [goalReached]);
-
   const weekdays = t('greeting.weekdays');
   const title = t('greeting.title', { name: firstName });
   const balance = {
@@ -40,6 +32,7 @@ export function useGreeting(reply) {
   };
   const week = {
     summary: t('greeting.week', { visits: weekCount, goal: weeklyGoal }),
+    praise: weekCount > weeklyGoal && t('greeting.pastGoal', { count: weekCount - weeklyGoal }),
     count: weekCount,
     goal: weeklyGoal,
     days: weekOf(localDate).map((date, day) => ({
@@ -59,6 +52,7 @@ export function useGreeting(reply) {
     balance.expiry,
     balance.notice,
     week.summary,
+    week.praise,
   ];
   return { title, balance, week, goalLines, spoken: spoken.filter(Boolean).join('. ') };
 }

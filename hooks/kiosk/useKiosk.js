@@ -1,19 +1,14 @@
-import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { LIMITS } from '../../domain/limits.js';
 import { LANGUAGES } from '../../locales/translators';
-import { selectClub } from '../../redux/slices/club';
+import { selectClub, selectLook } from '../../redux/slices/club';
 import { selectHasSession } from '../../redux/slices/connection';
 import { interceptBack } from '../../services/device/backGuard';
+import { deviceLanguage } from '../../services/device/deviceLanguage';
 import { hideSystemBars } from '../../services/device/systemBars';
 import { useAppState } from '../useAppState';
 import { useKioskFlow } from './useKioskFlow';
-
-function tabletLanguage() {
-  const preferred = getLocales().map(({ languageCode }) => languageCode);
-  return preferred.find((language) => LANGUAGES.includes(language)) ?? 'en';
-}
 
 /** All that holds for as long as the kiosk is showing, whichever its screen. */
 export function useKiosk() {
@@ -21,7 +16,8 @@ export function useKiosk() {
   const { goHome, goBack } = flow;
   const hasSession = useSelector(selectHasSession);
   const idleTimeoutSec = useSelector(selectClub)?.idleTimeoutSec ?? LIMITS.idleTimeoutSec.default;
-  const [ownLanguage] = useState(tabletLanguage);
+  const clubLanguage = useSelector(selectLook).language;
+  const [ownLanguage] = useState(deviceLanguage);
 
   useEffect(() => hideSystemBars(), []);
   useEffect(() => interceptBack(goBack), [goBack]);
@@ -32,7 +28,7 @@ export function useKiosk() {
   return {
     flow,
     screen: needsStaff ? 'staffNeeded' : flow.screen,
-    language: [flow.language, flow.member?.language, ownLanguage].find((language) =>
+    language: [flow.language, flow.member?.language, clubLanguage, ownLanguage].find((language) =>
       LANGUAGES.includes(language),
     ),
     idleTimeoutMs: idleTimeoutSec * 1000,

@@ -7,7 +7,7 @@ import { selectClub } from '../../redux/slices/club';
 import { pause } from '../../services/api/timeout';
 import { attemptCheckIn, leaveNumberForStaff, takeBackCheckIn } from '../../services/attempt';
 import { ignoreApiError } from '../../services/background';
-import { outcomeHaptic } from '../../services/device/feedback';
+import { signalOutcome } from '../../services/outcomeSignals';
 import { addToRoster, undoSignOut } from '../../services/roster';
 import { noticeFor } from '../../utils/noticeFor';
 
@@ -39,7 +39,7 @@ export function useKioskFlow() {
   function show(event, reply) {
     send([event, reply]);
     if (reply.outcome === 'ok') addToRoster(reply);
-    if (reply.outcome === 'not_found') outcomeHaptic('warning');
+    signalOutcome(reply.goalReached ? 'goalReached' : reply.outcome);
   }
 
   /** Runs `task(phoneE164, signal)` on the typed number, one at a time. A failure shows on the pad. */
@@ -48,7 +48,7 @@ export function useKioskFlow() {
     const phoneE164 = readPhone(typedNumber(flow), region);
     if (!phoneE164) {
       send(['mistyped']);
-      outcomeHaptic('warning');
+      signalOutcome('mistyped');
       return;
     }
     const { signal } = (asking.current = new AbortController());
@@ -57,7 +57,9 @@ export function useKioskFlow() {
       await task(phoneE164, signal);
     } catch (failure) {
       ignoreApiError(failure);
-      if (!signal.aborted) send(['failed', noticeFor(failure)]);
+      if (signal.aborted) return;
+      send(['failed', noticeFor(failure)]);
+      signalOutcome('failed');
     }
     if (!signal.aborted) asking.current = null;
   }

@@ -1,33 +1,27 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
-import { selectClub, selectTimeZone } from '../../redux/slices/club';
-import { serverNow } from '../../services/clock';
+import { selectClub, selectLook } from '../../redux/slices/club';
+import { selectOnline } from '../../redux/slices/connection';
+import { selectLogo } from '../../redux/slices/logo';
 import { applyWaitingUpdate } from '../../services/device/appUpdate';
-import { clubTimeText } from '../../utils/dateText';
-import { useClockValue } from '../useClockValue';
 import { useIdleCountdown } from '../useIdleCountdown';
-import { useTexts } from '../useTexts';
+import { useMinute } from '../useMinute';
 
-const MINUTE_MS = 60_000;
-
-/** The welcome screen's club and clock, and whether it has been left alone. */
+/** What the welcome screen shows of the club, and whether it has been left alone. */
 export function useWelcome() {
-  const t = useTexts();
-  const club = useSelector(selectClub);
-  const timeZone = useSelector(selectTimeZone);
-  const minute = useClockValue(() => Math.floor(serverNow() / MINUTE_MS));
+  const minute = useMinute().number;
   const resting = useIdleCountdown({ timeoutMs: TIMING.screenSaverDelay }) === 0;
 
   useEffect(() => {
     if (resting) applyWaitingUpdate();
   }, [resting, minute]);
 
-  const write = (style) => clubTimeText(style, minute * MINUTE_MS, timeZone, t.locale);
-  const clock = club && `${write('day')} · ${write('time')}`;
   return {
-    clubName: club?.name ?? t('welcome.unnamedClub'),
-    clock: clock && clock[0].toUpperCase() + clock.slice(1),
+    clubName: useSelector(selectClub)?.name,
+    logo: useSelector(selectLogo),
+    notice: useSelector(selectLook).notice,
+    offline: !useSelector(selectOnline),
     resting,
     minute,
   };

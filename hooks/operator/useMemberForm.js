@@ -21,6 +21,9 @@ const balanceChangedText = (t, { visitsRemaining, expiresOn }) =>
       : t('member.notExpiring'),
   });
 
+const refusedFields = (t, fields) =>
+  Object.fromEntries(Object.keys(fields).map((name) => [name, t('invalid.refused')]));
+
 const isEmpty = (fields) => Object.keys(fields).length === 0;
 
 /** A repeat changes nothing, so whatever was retyped since the first try is sent as an edit. */
@@ -83,9 +86,10 @@ export function useMemberForm(member, request) {
   }
 
   function explain({ code, reply }) {
-    if (code === 'phone_taken') return { fields: { phoneE164: t('member.phoneTaken') } };
+    if (code === 'phone_taken') return { fields: { phoneE164: t('failure.codes.phone_taken') } };
     if (code === 'not_found') return { notice: t('member.gone') };
-    if (code !== 'balance_changed') return reply?.fields && { fields: reply.fields };
+    if (code !== 'balance_changed')
+      return reply?.fields && { fields: refusedFields(t, reply.fields) };
     showBalanceOf(reply.member);
     return { fields: { [typedOver[0]]: balanceChangedText(t, reply.member) } };
   }

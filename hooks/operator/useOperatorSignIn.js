@@ -70,7 +70,7 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
     schema: numberSchema(t, region),
     async send(values) {
       setMessage(null);
-      await sendSecurityCode(values.phoneE164);
+      await sendSecurityCode(values.phoneE164, t.language);
       codeForm.reset();
       setPhoneE164(values.phoneE164);
     },
@@ -81,7 +81,7 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
   });
 
   const resending = useMutation({
-    mutationFn: () => sendSecurityCode(phoneE164),
+    mutationFn: () => sendSecurityCode(phoneE164, t.language),
     onMutate: () => setMessage(null),
     onSuccess: () =>
       setMessage({ tone: 'brand', icon: 'checkmark-circle', text: t('signIn.resent') }),

@@ -1,4 +1,4 @@
-import { OPERATOR_TEXTS } from '../../locales/operator';
+import { operatorTexts } from '../../locales/operator';
 import { useTexts } from '../useTexts';
 
-export const useOperatorTexts = () => useTexts(OPERATOR_TEXTS);
+export const useOperatorTexts = () => useTexts(operatorTexts);

@@ -3,4 +3,4 @@ import { en } from './en.js';
 import { es } from './es.js';
 import { pt } from './pt.js';
 
-export const CHECKOUT_TEXTS = translatorsFor({ en, es, pt });
+export const checkoutTexts = translatorsFor({ en, es, pt });

@@ -10,7 +10,12 @@ export const en = {
     offline: 'Offline – please ask staff',
     trouble: 'Something went wrong – please ask staff',
   },
-  welcome: { unnamedClub: 'Welcome', signIn: 'Sign In', signOut: 'Sign Out' },
+  welcome: {
+    whileOffline: 'You can still sign out, or leave your number for staff.',
+    unnamedClub: 'Welcome',
+    signIn: 'Sign In',
+    signOut: 'Sign Out',
+  },
   pad: {
     title: 'Enter your mobile number',
     deleteDigit: 'Delete digit',
@@ -33,6 +38,7 @@ export const en = {
     weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
     visitedOn: 'Visited on %{days}',
     goalReached: 'Weekly goal reached!',
+    pastGoal: { one: '1 visit past your goal!', other: '%{count} visits past your goal!' },
     streak: '%{count} weeks in a row',
     notMe: 'Not %{name}?',
     finish: 'Tap anywhere to finish',
@@ -75,5 +81,9 @@ export const en = {
     usePairingCode: 'Use a pairing code',
     staffSignIn: 'Staff sign-in',
   },
-  relock: { warning: 'Back to the kiosk in %{count} s. Touch the screen to stay.' },
+  forStaff: {
+    offline: 'No connection to the server',
+    trouble: 'Something went wrong. The app is starting again.',
+    relock: 'Back to the kiosk in %{count} s. Touch the screen to stay.',
+  },
 };

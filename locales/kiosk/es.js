@@ -11,7 +11,12 @@ export const es = {
     offline: 'Sin conexión – consulta al personal',
     trouble: 'Algo salió mal – consulta al personal',
   },
-  welcome: { unnamedClub: 'Hola', signIn: 'Entrar', signOut: 'Salir' },
+  welcome: {
+    whileOffline: 'Aún puedes salir o dejar tu número al personal.',
+    unnamedClub: 'Hola',
+    signIn: 'Entrar',
+    signOut: 'Salir',
+  },
   pad: {
     title: 'Escribe tu número de celular',
     deleteDigit: 'Borrar dígito',
@@ -34,6 +39,7 @@ export const es = {
     weekdays: ['Lun', 'Mar', 'Mié', 'Jue', 'Vie', 'Sáb', 'Dom'],
     visitedOn: 'Días con visita: %{days}',
     goalReached: '¡Meta semanal cumplida!',
+    pastGoal: { one: '¡1 visita más que tu meta!', other: '¡%{count} visitas más que tu meta!' },
     streak: '%{count} semanas seguidas',
     notMe: '¿No eres %{name}?',
     finish: 'Toca la pantalla para terminar',
@@ -76,5 +82,9 @@ export const es = {
     usePairingCode: 'Usar un código de enlace',
     staffSignIn: 'Acceso del personal',
   },
-  relock: { warning: 'Vuelve al kiosco en %{count} s. Toca la pantalla para seguir aquí.' },
+  forStaff: {
+    offline: 'Sin conexión con el servidor',
+    trouble: 'Algo salió mal. La app se está reiniciando.',
+    relock: 'Vuelve al kiosco en %{count} s. Toca la pantalla para seguir aquí.',
+  },
 };

@@ -3,4 +3,7 @@ import { en } from './en.js';
 import { es } from './es.js';
 import { pt } from './pt.js';
 
-export const KIOSK_TEXTS = translatorsFor({ en, es, pt });
+export const kioskTexts = translatorsFor({ en, es, pt });
+
+/** A language's name for itself. */
+export const languageName = (language) => kioskTexts(language)('languageName');

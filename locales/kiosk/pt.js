@@ -11,7 +11,12 @@ export const pt = {
     offline: 'Sem conexão – fale com a equipe',
     trouble: 'Algo deu errado – fale com a equipe',
   },
-  welcome: { unnamedClub: 'Olá', signIn: 'Entrar', signOut: 'Sair' },
+  welcome: {
+    whileOffline: 'Você ainda pode sair ou deixar seu número com a equipe.',
+    unnamedClub: 'Olá',
+    signIn: 'Entrar',
+    signOut: 'Sair',
+  },
   pad: {
     title: 'Digite seu número de celular',
     deleteDigit: 'Apagar dígito',
@@ -34,6 +39,7 @@ export const pt = {
     weekdays: ['Seg', 'Ter', 'Qua', 'Qui', 'Sex', 'Sáb', 'Dom'],
     visitedOn: 'Dias com visita: %{days}',
     goalReached: 'Meta da semana alcançada!',
+    pastGoal: { one: '1 visita além da sua meta!', other: '%{count} visitas além da sua meta!' },
     streak: '%{count} semanas seguidas',
     notMe: 'Não é %{name}?',
     finish: 'Toque na tela para concluir',
@@ -76,5 +82,9 @@ export const pt = {
     usePairingCode: 'Usar um código de pareamento',
     staffSignIn: 'Acesso da equipe',
   },
-  relock: { warning: 'Volta ao quiosque em %{count} s. Toque na tela para continuar aqui.' },
+  forStaff: {
+    offline: 'Sem conexão com o servidor',
+    trouble: 'Algo deu errado. O app está reiniciando.',
+    relock: 'Volta ao quiosque em %{count} s. Toque na tela para continuar aqui.',
+  },
 };

@@ -1,5 +1,7 @@
 import { translatorsFor } from '../translators.js';
 import { en } from './en.js';
+import { es } from './es.js';
+import { pt } from './pt.js';
 
 /** These load with the operator's side, so the kiosk starts without them. */
-export const OPERATOR_TEXTS = translatorsFor({ en });
+export const operatorTexts = translatorsFor({ en, es, pt });

@@ -1,4 +1,7 @@
 import { translatorsFor } from '../translators.js';
 import { en } from './en.js';
+import { es } from './es.js';
+import { pt } from './pt.js';
 
-export const SMS_TEXTS = translatorsFor({ en });
+/** These have no accents, which some gateways garble and others charge double for. */
+export const smsTexts = translatorsFor({ en, es, pt });

@@ -1,8 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { ACCENTS, THEMES } from '../../constants/tokens';
 import { isTimeZone } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { isCurrency } from '../../domain/money.js';
 import { isRegion } from '../../domain/phone.js';
+import { LANGUAGES } from '../../locales/translators';
 
 /** The club as the server last gave it, less the PIN's hash, which is in the keychain. */
 export const clubSlice = createSlice({
@@ -26,6 +28,17 @@ export const selectTimeZone = createSelector([selectClub], (club) => {
   if (club && isTimeZone(club.timeZone)) return club.timeZone;
   return /^[+-][01]\d:[0-5]\d$/.test(club?.utcOffset) ? club.utcOffset : 'UTC';
 });
+
+const oneOf = (choices, value) => (choices.includes(value) ? value : choices[0]);
+
+/** The club's look. A club that an older release stored has none, and a newer server may know more choices. */
+export const selectLook = createSelector([selectClub], (club) => ({
+  accent: oneOf(ACCENTS, club?.accent),
+  theme: oneOf(THEMES, club?.theme),
+  language: oneOf([null, ...LANGUAGES], club?.language),
+  sound: club?.sound !== false,
+  notice: typeof club?.notice === 'string' ? club.notice : '',
+}));
 
 const isWithin = (value, { min, max }) => Number.isInteger(value) && value >= min && value <= max;
 

@@ -8,7 +8,7 @@ export function Goodbye({ flow }) {
   const title = t('roster.goodbye', { name: flow.member.firstName });
   return (
     <TimedMessage
-      icon="checkmark"
+      icon="log-out-outline"
       title={title}
       detail={t('roster.seeYou')}
       ms={TIMING.goodbye}

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { InLanguage } from '../../components/layout/InLanguage';
 import { KioskScreen } from '../../components/layout/KioskScreen';
 import { IdlePill, StatusPills } from '../../components/layout/StatusPills';
 import { TIMING } from '../../constants/timing';
 import { useKiosk } from '../../hooks/kiosk/useKiosk';
-import { LanguageContext } from '../../hooks/useTexts';
 import { AlreadyCheckedIn } from './AlreadyCheckedIn';
 import { AskOwner } from './AskOwner';
 import { Goodbye } from './Goodbye';
@@ -17,11 +17,7 @@ import { Welcome } from './Welcome';
 
 function StaffSignIn({ flow, lazyScreens: { OperatorSignIn, PairingCode } }) {
   const SignIn = flow.screen === 'pairing' ? PairingCode : OperatorSignIn;
-  return (
-    <LanguageContext value="en">
-      <SignIn onBack={flow.goHome} pinWasForgotten={flow.screen === 'forgotPin'} />
-    </LanguageContext>
-  );
+  return <SignIn onBack={flow.goHome} pinWasForgotten={flow.screen === 'forgotPin'} />;
 }
 
 const SCREENS = {
@@ -55,23 +51,21 @@ export function Kiosk({ lazyScreens }) {
   const Screen = SCREENS[screen];
 
   return (
-    <LanguageContext value={language}>
-      <View lang={language} accessibilityLanguage={language} style={styles.fill}>
-        <KioskScreen key={flow.screenKey}>
-          <Screen flow={flow} lazyScreens={lazyScreens} />
-        </KioskScreen>
-        <StatusPills>
-          {(flow.screen !== 'welcome' || flow.language) && (
-            <IdlePill
-              key={flow.screenKey}
-              textKey="stillThere"
-              timeoutMs={idleTimeoutMs}
-              warningMs={WITHOUT_COUNTDOWN.includes(flow.screen) ? 0 : TIMING.idleWarning}
-              onIdle={flow.goHome}
-            />
-          )}
-        </StatusPills>
-      </View>
-    </LanguageContext>
+    <InLanguage language={language} style={styles.fill}>
+      <KioskScreen key={flow.screenKey}>
+        <Screen flow={flow} lazyScreens={lazyScreens} />
+      </KioskScreen>
+      <StatusPills forStaff={Screen === StaffSignIn} showsOffline={Screen !== Welcome}>
+        {(flow.screen !== 'welcome' || flow.language) && (
+          <IdlePill
+            key={flow.screenKey}
+            textKey="stillThere"
+            timeoutMs={idleTimeoutMs}
+            warningMs={WITHOUT_COUNTDOWN.includes(flow.screen) ? 0 : TIMING.idleWarning}
+            onIdle={flow.goHome}
+          />
+        )}
+      </StatusPills>
+    </InLanguage>
   );
 }

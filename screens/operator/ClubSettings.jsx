@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/common/Button';
-import { SignOutButton } from '../../components/devices/SignOutButton';
+import { ThisDevice } from '../../components/devices/ThisDevice';
+import { ButtonRow } from '../../components/operator/ButtonRow';
 import { ChoiceField } from '../../components/operator/ChoiceField';
 import { Field } from '../../components/operator/Field';
 import { FormPage } from '../../components/operator/FormPage';
 import { Section, SideBySide } from '../../components/operator/Section';
-import { GAP } from '../../constants/tokens';
 import { LIMITS } from '../../domain/limits.js';
 import { useClubForm } from '../../hooks/operator/useClubForm';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
@@ -18,15 +16,21 @@ import {
 } from '../../utils/forms/choices';
 import { priceHint } from '../../utils/forms/clubForm';
 
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.base },
-});
+const MORE_SETTINGS = [
+  { screen: 'KioskLook', icon: 'color-palette-outline', textKey: 'look.title' },
+  { screen: 'Devices', icon: 'tablet-landscape-outline', textKey: 'devices.title' },
+];
 
 /** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */
 export function ClubSettings({ navigation }) {
   const t = useOperatorTexts();
   const { form, isSetup, ownZones, discardDialog, guarded } = useClubForm();
   const field = (name) => ({ label: t(`club.${name}`), ...form.field(name) });
+  const links = MORE_SETTINGS.map(({ screen, icon, textKey }) => ({
+    icon,
+    label: t(textKey),
+    onPress: () => navigation.navigate(screen),
+  }));
   return (
     <FormPage
       title={t(isSetup ? 'club.setupTitle' : 'club.settingsTitle')}
@@ -34,31 +38,22 @@ export function ClubSettings({ navigation }) {
       form={form}
       discardDialog={discardDialog}
     >
-      {!isSetup && (
-        <View style={styles.links}>
-          <Button
-            variant="plain"
-            icon="tablet-landscape-outline"
-            label={t('devices.title')}
-            onPress={() => navigation.navigate('Devices')}
-          />
-        </View>
-      )}
+      {!isSetup && <ButtonRow variant="plain" buttons={links} />}
       <Section title={t('club.about')}>
         <SideBySide>
           <Field {...field('name')} autoCapitalize="words" />
           <ChoiceField
             {...field('timeZone')}
             nameOf={zoneName}
-            listChoices={() => zoneChoices(ownZones)}
+            listChoices={() => zoneChoices(t, ownZones)}
           />
         </SideBySide>
         <SideBySide>
           <ChoiceField
             {...field('region')}
             hint={t('club.regionHint')}
-            nameOf={countryName}
-            listChoices={countryChoices}
+            nameOf={(region) => countryName(t, region)}
+            listChoices={() => countryChoices(t)}
           />
           <Field
             {...field('defaultWeeklyGoal')}
@@ -77,7 +72,7 @@ export function ClubSettings({ navigation }) {
         </SideBySide>
         <SideBySide>
           <Field {...field('price')} inputMode="decimal" hint={priceHint(t, form.values)} />
-          <ChoiceField {...field('currency')} listChoices={currencyChoices} />
+          <ChoiceField {...field('currency')} listChoices={() => currencyChoices(t)} />
         </SideBySide>
         {!isSetup && (
           <Field
@@ -105,7 +100,7 @@ export function ClubSettings({ navigation }) {
           </SideBySide>
         </Section>
       )}
-      <SignOutButton guarded={guarded} />
+      <ThisDevice guarded={guarded} />
     </FormPage>
   );
 }

@@ -1,5 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/common/Button';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/common/Callout';
 import { EmptyMessage } from '../../components/common/EmptyMessage';
 import { DayHeader } from '../../components/home/DayHeader';
@@ -7,6 +6,8 @@ import { DeviceWarnings } from '../../components/home/DeviceWarnings';
 import { RequestList } from '../../components/home/RequestList';
 import { StatPanel } from '../../components/home/StatPanel';
 import { VisitRow } from '../../components/home/VisitRow';
+import { ButtonRow } from '../../components/operator/ButtonRow';
+import { fitsColumns } from '../../components/operator/Columns';
 import { ConfirmDialog } from '../../components/operator/ConfirmDialog';
 import { Page } from '../../components/operator/Page';
 import { RowList } from '../../components/operator/RowList';
@@ -17,10 +18,11 @@ import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 import { useTheme } from '../../hooks/useTheme';
 
 const styles = StyleSheet.create({
-  header: { gap: GAP.base, paddingBottom: GAP.small },
+  columns: { flex: 1, flexDirection: 'row', gap: GAP.extraLarge },
+  column: { flex: 1 },
+  overview: { gap: GAP.base, paddingBottom: GAP.small },
   stats: { flexDirection: 'row', gap: GAP.base },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.base },
-  action: { flexGrow: 1, minHeight: 60, paddingHorizontal: GAP.base },
+  action: { minHeight: 60 },
 });
 
 const SMALLEST_TABLET = 520;
@@ -47,9 +49,10 @@ function LockPhoneDialog({ onConfirm, onClose }) {
 export function OperatorHome() {
   const t = useOperatorTexts();
   const home = useOperatorHome();
-  const { width, height } = useTheme();
+  const theme = useTheme();
+  const hasColumns = fitsColumns(theme);
   const { dialog, open } = useDialog();
-  const isPhone = Math.min(width, height) < SMALLEST_TABLET;
+  const isPhone = Math.min(theme.width, theme.height) < SMALLEST_TABLET;
   // In a browser a covered screen stays in the page, and its names with it.
   if (!home.isShowing && Platform.OS === 'web') return null;
 
@@ -76,38 +79,42 @@ export function OperatorHome() {
     },
   ];
 
-  const header = (
-    <View style={styles.header}>
+  const overview = (
+    <View style={styles.overview}>
       <View style={styles.stats}>
         <StatPanel label={t('home.visitsToday')} count={home.today?.count} />
         <StatPanel label={t('home.checkedIn')} count={home.today?.openCount} />
       </View>
-      <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.icon} {...action} style={styles.action} />
-        ))}
-      </View>
+      <ButtonRow buttons={actions.map((action) => ({ ...action, style: styles.action }))} />
       {home.mayDim && !isPhone && <Callout as="plain" text={t(`home.mayDim.${home.mayDim}`)} />}
       <DeviceWarnings />
       <RequestList />
-      <DayHeader {...home.day} />
     </View>
   );
 
   return (
-    <Page fixed title={home.club.name}>
-      <RowList
-        header={header}
-        list={home.visits}
-        renderItem={({ item, index }) => <VisitRow visit={item} first={index === 0} />}
-        empty={
-          <EmptyMessage
-            icon="time-outline"
-            as="plain"
-            text={t(home.day.earlierDate ? 'home.noVisitsThen' : 'home.noVisits')}
-          />
-        }
-      />
+    <Page fixed hasColumns title={home.club.name}>
+      <View style={styles.columns}>
+        {hasColumns && <ScrollView style={styles.column}>{overview}</ScrollView>}
+        <RowList
+          style={styles.column}
+          header={
+            <>
+              {!hasColumns && overview}
+              <DayHeader {...home.day} />
+            </>
+          }
+          list={home.visits}
+          renderItem={({ item, index }) => <VisitRow visit={item} first={index === 0} />}
+          empty={
+            <EmptyMessage
+              icon="time-outline"
+              as="plain"
+              text={t(home.day.earlierDate ? 'home.noVisitsThen' : 'home.noVisits')}
+            />
+          }
+        />
+      </View>
       {dialog}
     </Page>
   );

@@ -1,5 +1,5 @@
 import { Callout } from '../../components/common/Callout';
-import { SignOutButton } from '../../components/devices/SignOutButton';
+import { ThisDevice } from '../../components/devices/ThisDevice';
 import { Page } from '../../components/operator/Page';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
 
@@ -9,7 +9,7 @@ export function StaffSettings({ navigation }) {
   return (
     <Page title={t('club.settingsTitle')} onBack={navigation.goBack}>
       <Callout quiet as="plain" tone="brand" icon="information-circle" text={t('club.staffOnly')} />
-      <SignOutButton />
+      <ThisDevice />
     </Page>
   );
 }

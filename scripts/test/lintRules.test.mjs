@@ -19,6 +19,8 @@ const CASES = [
   ['server/x.js', "import '../services/device/ids.js';", LAYER],
   ['scripts/x.mjs', "import '../e2e/support/club.mjs';", LAYER],
   ['screens/X.jsx', 'export const X = () => <b>Hello</b>;', 'react/jsx-no-literals'],
+  ['screens/X.jsx', 'export const X = () => <b title="Hello" />;', 'no-restricted-syntax'],
+  ['hooks/x.js', "export const x = { label: 'Hello' };", 'no-restricted-syntax'],
   ['domain/x.js', "import 'node:crypto';", 'import/no-nodejs-modules'],
   ['domain/x.js', "new Intl.PluralRules('en');", HERMES],
   ['components/X.jsx', "Intl.supportedValuesOf('timeZone');", HERMES],

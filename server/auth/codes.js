@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
-import { SMS_TEXTS } from '../../locales/sms/index.js';
+import { smsTexts } from '../../locales/sms/index.js';
 import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
@@ -14,8 +14,8 @@ const DAILY_WITHOUT_CLUB = 200;
 
 const hashCode = (phoneE164, code) => digest(`${phoneE164} ${code}`);
 
-export const codeMessage = (code) =>
-  SMS_TEXTS.en('securityCode', { code, minutes: LIMITS.codeMinutes });
+export const codeMessage = (code, language) =>
+  smsTexts(language)('securityCode', { code, minutes: LIMITS.codeMinutes });
 
 const codesOf = (trx, phoneE164) =>
   trx.selectFrom('codes').where('phoneE164', '=', phoneE164).orderBy('serial', 'desc').selectAll();
@@ -37,11 +37,13 @@ async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
     [
       since(HOUR).where('phoneE164', '=', phoneE164).where(counts),
       HOURLY_PER_NUMBER,
+      'hour',
       'Too many codes were sent to this number. Try again in an hour.',
     ],
     [
       since(HOUR).where('address', '=', address),
       HOURLY_PER_ADDRESS,
+      'hour',
       'Too many codes were asked for from this network. Try again in an hour.',
     ],
   ];
@@ -49,12 +51,13 @@ async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
     limits.push([
       since(DAY).where('hasClub', '=', sql.lit(0)).where(counts),
       DAILY_WITHOUT_CLUB,
+      'day',
       'Too many new numbers asked for a code today. Try again tomorrow.',
     ]);
   }
-  for (const [codes, most, message] of limits) {
+  for (const [codes, most, wait, message] of limits) {
     const { count } = await codes.select(({ fn }) => fn.countAll().as('count')).executeTakeFirst();
-    if (Number(count) >= most) throw new HttpError('rate_limited', message);
+    if (Number(count) >= most) throw new HttpError('rate_limited', message, { wait });
   }
 }
 

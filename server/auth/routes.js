@@ -1,6 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { digits, object, orNull, phoneField, plainText, storedPhone } from '../http/fields.js';
 import { HttpError } from '../http/http-error.js';
+import { languageOf } from '../http/language.js';
 import {
   clubRecord,
   noContent,
@@ -30,7 +31,7 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
   app.post('/auth/code', {
     config,
     schema: {
-      summary: 'Send a security code by SMS',
+      summary: 'Send a security code by SMS, in the language of Accept-Language',
       body: object({ phoneE164: phoneField }, ['phoneE164']),
       response: responses({ 204: noContent }, 'rate_limited', 'sms_failed'),
     },
@@ -38,7 +39,7 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
       const to = storedPhone(request.body.phoneE164);
       const issued = await issueCode(database, to, addressOf(request));
       try {
-        if (issued) await sendSms({ to, text: codeMessage(issued.code) });
+        if (issued) await sendSms({ to, text: codeMessage(issued.code, languageOf(request)) });
       } catch (error) {
         request.log.error({ err: error }, 'The SMS gateway did not accept a message.');
         await markUnsent(database, issued);

@@ -17,6 +17,7 @@ export async function findClub(db, id) {
     .executeTakeFirstOrThrow();
   return {
     ...row,
+    sound: Boolean(row.sound),
     utcOffset: utcOffsetAt(Date.now(), row.timeZone),
     package: {
       name: row.packageName,
@@ -28,12 +29,14 @@ export async function findClub(db, id) {
   };
 }
 
-function columnsFrom({ name, kioskPin, payInstructions, package: terms, ...plain }) {
+function columnsFrom({ name, kioskPin, payInstructions, notice, sound, package: terms, ...plain }) {
   return {
     ...plain,
     ...(name && { name: cleanName(name) }),
     ...(kioskPin && { kioskPinHash: hashPin(kioskPin, newSecret(12)) }),
     ...(payInstructions !== undefined && { payInstructions: payInstructions?.trim() ?? '' }),
+    ...(notice !== undefined && { notice: cleanName(notice ?? '') }),
+    ...(sound !== undefined && { sound: Number(sound) }),
     ...(terms && {
       packageName: cleanName(terms.name),
       packageVisits: terms.visits,

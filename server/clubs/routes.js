@@ -1,7 +1,11 @@
+import { ACCENTS, THEMES } from '../../constants/tokens.js';
 import { LIMITS } from '../../domain/limits.js';
 import {
+  booleanField,
+  choiceField,
   digits,
   formatted,
+  languageField,
   nameField,
   object,
   orNull,
@@ -19,6 +23,11 @@ const clubFields = object({
   idleTimeoutSec: wholeNumber(LIMITS.idleTimeoutSec),
   kioskPin: digits(LIMITS.pinDigits),
   payInstructions: orNull(plainText(LIMITS.payInstructionsLength)),
+  accent: choiceField(ACCENTS),
+  theme: choiceField(THEMES),
+  language: languageField,
+  sound: booleanField,
+  notice: orNull(plainText(LIMITS.noticeLength)),
   package: record({
     name: nameField,
     visits: wholeNumber(LIMITS.packageVisits),

@@ -15,3 +15,14 @@ export function acceptJsonBodies(app) {
     done();
   });
 }
+
+/** Adds a route whose `body` is a file's bytes, whatever its content type. */
+export const addFileRoute = (app, route) =>
+  app.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
+    scope.addHook('preHandler', async (request) => {
+      if (!Buffer.isBuffer(request.body)) request.body = Buffer.alloc(0);
+    });
+    scope.route(route);
+  });

@@ -21,10 +21,13 @@ function fromValidation({ validation, validationContext }) {
   return invalidInput(problems);
 }
 
-function asHttpError(error) {
+function asHttpError(error, request) {
   if (error instanceof HttpError) return error;
   if (error.validation) return fromValidation(error);
-  if (error.statusCode === 413) return new HttpError('too_large');
+  if (error.statusCode === 413) {
+    const most = request.routeOptions.bodyLimit / 1024;
+    return new HttpError('too_large', `The body is larger than this route's limit of ${most} KB.`);
+  }
   if (error.code === 'FST_ERR_BAD_URL') return invalidInput({ url: 'must be correctly encoded' });
   if ([403, 404, 414].includes(error.statusCode)) return new HttpError('not_found');
   if (error.statusCode < 500) return invalidInput({ body: 'must be JSON, as application/json' });
@@ -33,7 +36,7 @@ function asHttpError(error) {
 
 /** Turns any error into the HttpError to send, and logs it if the fault is the server's. */
 export function httpErrorFor(error, request) {
-  const httpError = asHttpError(error);
+  const httpError = asHttpError(error, request);
   if (httpError !== error && httpError.statusCode >= 500) {
     request.log.error({ err: error, req: request }, httpError.message);
   }

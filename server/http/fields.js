@@ -5,6 +5,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { isCurrency } from '../../domain/money.js';
 import { cleanName } from '../../domain/names.js';
 import { isRegion, readPhone } from '../../domain/phone.js';
+import { LANGUAGES } from '../../locales/translators.js';
 import { invalidInput } from './http-error.js';
 
 // PostgreSQL cannot store NUL, and neither engine stores half a surrogate pair unchanged.
@@ -42,6 +43,7 @@ export const object = (properties, required = []) => ({
 export const orNull = (schema) => ({
   ...schema,
   type: [schema.type, 'null'],
+  ...(schema.enum && { enum: [...schema.enum, null] }),
   ...(schema.description && { description: `${schema.description}, or null` }),
 });
 
@@ -75,6 +77,8 @@ export const choiceField = (values) => ({
   enum: values,
   description: `one of ${values.join(', ')}`,
 });
+
+export const languageField = orNull(choiceField(LANGUAGES));
 
 export const booleanField = { type: 'boolean', description: 'true or false' };
 

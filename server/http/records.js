@@ -1,4 +1,5 @@
 // JSON Schemas for what the routes give. A column that is not listed here never leaves the server.
+import { ACCENTS, THEMES } from '../../constants/tokens.js';
 import { DESK_METHODS } from '../../domain/money.js';
 import { object, orNull } from './fields.js';
 import { HTTP_ERRORS } from './http-error.js';
@@ -43,6 +44,12 @@ export const clubRecord = record({
   kioskPinHash: orNull(text),
   package: packageRecord,
   payInstructions: text,
+  accent: oneOf(...ACCENTS),
+  theme: oneOf(...THEMES),
+  language: orNull(text),
+  sound: flag,
+  notice: text,
+  logoTag: orNull({ ...text, description: 'Changes whenever the logo does' }),
   createdAt: instant,
 });
 
@@ -55,6 +62,7 @@ export const memberRecord = record({
   visitsRemaining: count,
   expiresOn: orNull(date),
   weeklyGoal: orNull(count),
+  language: orNull(text),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -137,6 +145,7 @@ export const errorRecord = {
       fields: { type: 'object', additionalProperties: text },
       member: memberRecord,
       removed: flag,
+      wait: oneOf('hour', 'day'),
     },
     ['error', 'message'],
   ),

@@ -57,6 +57,7 @@ export async function addMember(
     id,
     clubId,
     weeklyGoal: null,
+    language: null,
     ...fields,
     ...nameColumns(fields),
     ...BEFORE_OPENING,

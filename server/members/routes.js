@@ -5,6 +5,7 @@ import {
   dateField,
   flagField,
   formatted,
+  languageField,
   nameField,
   object,
   orNull,
@@ -36,6 +37,7 @@ const memberFields = {
   visitsRemaining: wholeNumber(LIMITS.visitsRemaining),
   expiresOn: orNull(dateField),
   weeklyGoal: orNull(wholeNumber(LIMITS.weeklyGoal)),
+  language: languageField,
 };
 
 // Renewals can lift a balance above the most that may be typed.

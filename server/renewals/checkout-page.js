@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { formatPrice } from '../../domain/money.js';
-import { CHECKOUT_TEXTS } from '../../locales/checkout/index.js';
+import { checkoutTexts } from '../../locales/checkout/index.js';
+import { localeOf } from '../../locales/translators.js';
 import { escapeMarkup } from '../template.js';
-import { CHECKOUT_STYLE } from './checkout-style.js';
+import { checkoutStyle } from './checkout-style.js';
 
 class Markup {
   constructor(source) {
@@ -24,16 +25,17 @@ const COPY_SCRIPT = `document.getElementById('copy').onclick = ({ target }) => {
 
 const hashSource = (source) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 
-/** The page loads nothing. Its one style sheet and its one script are allowed by their hashes. */
-export const CHECKOUT_POLICY = [
-  "default-src 'none'",
-  `style-src ${hashSource(CHECKOUT_STYLE)}`,
-  `script-src ${hashSource(COPY_SCRIPT)}`,
-  'img-src data:',
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+/** The page loads only the logo. Its one style sheet and its one script are allowed by their hashes. */
+export const checkoutPolicy = ({ renewal }) =>
+  [
+    "default-src 'none'",
+    `style-src ${hashSource(checkoutStyle(renewal?.accent))}`,
+    `script-src ${hashSource(COPY_SCRIPT)}`,
+    "img-src 'self' data:",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
 
 const ICONS = {
   leaf: 'M4 5c8-1 14 1 15 8 0 4-3 6-6 6C7 19 4 13 4 5Zm5 5c3 4 7 7 12 10',
@@ -46,14 +48,15 @@ const icon = (name) =>
 
 const notice = (title, detail) => markup`<p class="notice"><strong>${title}</strong> ${detail}</p>`;
 
-const localeOf = ({ renewal, language }) => `${language}-${renewal.region}`;
+const logo = ({ renewal }) =>
+  renewal.logoTag ? markup`<img src="/checkout/${renewal.secret}/logo" alt="">` : icon('leaf');
 
-const packageCard = ({ renewal, language }, t) => markup`
+const packageCard = ({ renewal }, t) => markup`
   <section class="card">
     <h2 dir="auto">${renewal.packageName}</h2>
     <p class="quiet">${t('visits', { count: renewal.visits })} · ${t('validity', { count: renewal.validityDays })}</p>
     <p class="total">${t('total')}
-      <strong>${formatPrice(renewal.amountMinor, renewal.currency, localeOf({ renewal, language }))}</strong>
+      <strong>${formatPrice(renewal.amountMinor, renewal.currency, t.locale)}</strong>
     </p>
   </section>`;
 
@@ -91,7 +94,7 @@ const clubInstructions = ({ renewal }, t) => markup`
 const offer = (view, t) => markup`
   <main>
     <header>
-      ${icon('leaf')}
+      ${logo(view)}
       <p class="quiet" dir="auto">${view.renewal.clubName}</p>
       <h1>${t('title')}</h1>
     </header>
@@ -100,8 +103,8 @@ const offer = (view, t) => markup`
     ${view.renewal.payInstructions && clubInstructions(view, t)}
   </main>`;
 
-const timeOfPayment = (view) =>
-  new Date(view.renewal.paidAt).toLocaleString(localeOf(view), {
+const timeOfPayment = (view, t) =>
+  new Date(view.renewal.paidAt).toLocaleString(t.locale, {
     dateStyle: 'long',
     timeStyle: 'short',
     timeZone: view.renewal.timeZone,
@@ -110,7 +113,7 @@ const timeOfPayment = (view) =>
 function outcome(view, t) {
   const credited = ['paid', 'paidLate', 'paidEarlier'].includes(view.state);
   const title = t(`${view.state}.title`);
-  const detail = t(`${view.state}.detail`, { when: credited && timeOfPayment(view) });
+  const detail = t(`${view.state}.detail`, { when: credited && timeOfPayment(view, t) });
   return markup`
   <main class="outcome">
     <header>
@@ -124,7 +127,7 @@ function outcome(view, t) {
 
 /** `view.state` is `pending` or the name of an outcome in the texts. No member's name is passed. */
 export function renderCheckout(view) {
-  const t = CHECKOUT_TEXTS[view.language];
+  const t = checkoutTexts(localeOf(view.language, view.renewal?.region));
   const pending = view.state === 'pending';
   const title = [t(pending ? 'title' : `${view.state}.title`), view.renewal?.clubName].filter(
     Boolean,
@@ -137,7 +140,7 @@ export function renderCheckout(view) {
   <meta name="robots" content="noindex">
   <title>${title.join(' – ')}</title>
   <link rel="icon" href="data:,">
-  <style>${new Markup(CHECKOUT_STYLE)}</style>
+  <style>${new Markup(checkoutStyle(view.renewal?.accent))}</style>
 </head>
 <body>${pending ? offer(view, t) : outcome(view, t)}
 </body>

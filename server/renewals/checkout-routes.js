@@ -1,12 +1,12 @@
 import formBody from '@fastify/formbody';
-import Negotiator from 'negotiator';
-import { LANGUAGES } from '../../locales/translators.js';
+import { findLogo, sendLogo } from '../clubs/logo.js';
 import { httpErrorFor } from '../http/error-handler.js';
 import { idField, object } from '../http/fields.js';
 import { orNotFound } from '../http/http-error.js';
+import { languageOf } from '../http/language.js';
 import { fillTemplate } from '../template.js';
 import { MINUTE, timestamp } from '../time.js';
-import { CHECKOUT_POLICY, renderCheckout } from './checkout-page.js';
+import { checkoutPolicy, renderCheckout } from './checkout-page.js';
 import { payByTestCard } from './payments.js';
 import { findCheckout, renewalStatus } from './renewals.js';
 
@@ -25,12 +25,11 @@ function stateOf(renewal) {
 }
 
 function sendPage(request, reply, view) {
-  const language = new Negotiator(request).language(LANGUAGES) ?? 'en';
   return reply
     .type('text/html; charset=utf-8')
-    .header('content-security-policy', CHECKOUT_POLICY)
+    .header('content-security-policy', checkoutPolicy(view))
     .header('vary', 'accept-language')
-    .send(renderCheckout({ language, ...view }));
+    .send(renderCheckout({ language: languageOf(request), ...view }));
 }
 
 /** The page that a member's phone opens from the QR code. */
@@ -69,6 +68,10 @@ export async function checkoutRoutes(app, { database, config: { payments } }) {
 
   app.get('/checkout/:secret', route, async (request, reply) =>
     sendPage(request, reply, viewOf(await find(request))),
+  );
+
+  app.get('/checkout/:secret/logo', route, async (request, reply) =>
+    sendLogo(reply, await findLogo(database.db, (await find(request)).clubId)),
   );
 
   // The page may have been open for a long time, so the link is checked again at the tap.

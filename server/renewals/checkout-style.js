@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { PALETTES } from '../../constants/tokens.js';
+import { ACCENTS, LOGO_BACKGROUND, palettesOf } from '../../constants/tokens.js';
 
 /** A palette as CSS variables: `page` becomes `--page`, and `tones.brand.text` `--tones-brand-text`. */
 const variablesOf = (tokens, prefix = '-') =>
@@ -11,9 +11,14 @@ const variablesOf = (tokens, prefix = '-') =>
     )
     .join(' ');
 
-/** The checkout page's style sheet, in the app's colours. */
-export const CHECKOUT_STYLE = [
-  `:root { ${variablesOf(PALETTES.light)} }`,
-  `@media (prefers-color-scheme: dark) { :root { ${variablesOf(PALETTES.dark)} } }`,
-  readFileSync(new URL('./checkout.css', import.meta.url), 'utf8'),
-].join('\n');
+const RULES = readFileSync(new URL('./checkout.css', import.meta.url), 'utf8');
+
+/** The checkout page's style sheet, in the app's colours for this accent. */
+export function checkoutStyle(accent = ACCENTS[0]) {
+  const { light, dark } = palettesOf(accent);
+  return [
+    `:root { ${variablesOf({ ...light, logoBackground: LOGO_BACKGROUND })} }`,
+    `@media (prefers-color-scheme: dark) { :root { ${variablesOf(dark)} } }`,
+    RULES,
+  ].join('\n');
+}

@@ -57,6 +57,15 @@ h2 {
   letter-spacing: -0.02em;
 }
 
+img {
+  max-width: 16rem;
+  height: 5rem;
+  padding: 0.5rem;
+  border-radius: 1rem;
+  background: var(--logoBackground);
+  object-fit: contain;
+}
+
 svg {
   box-sizing: content-box;
   width: 1.75rem;
@@ -79,8 +88,8 @@ svg.warn {
   padding: 1.375rem;
   margin-bottom: 0.75rem;
   border-radius: 50%;
-  background: var(--brand);
-  color: var(--onBrand);
+  background: var(--fill);
+  color: var(--onFill);
 }
 
 svg.warn {
@@ -184,8 +193,8 @@ a {
 
 .action {
   border: 0;
-  background: var(--brand);
-  color: var(--onBrand);
+  background: var(--fill);
+  color: var(--onFill);
   font-weight: 700;
   text-align: center;
   text-decoration: none;

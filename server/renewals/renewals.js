@@ -94,6 +94,8 @@ export const findCheckout = (db, secret) =>
       'clubs.region',
       'clubs.timeZone',
       'clubs.payInstructions',
+      'clubs.accent',
+      'clubs.logoTag',
       'members.deletedAt as memberDeletedAt',
     ])
     .where('renewals.secret', '=', secret)

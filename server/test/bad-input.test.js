@@ -86,8 +86,8 @@ harmlessTest('a bad value in any field of any route is a 400 that names it', asy
 });
 
 harmlessTest('a body that is not a JSON object, or is too large, is refused', async (world) => {
-  const oversize = JSON.stringify({ padding: 'x'.repeat(LIMITS.bodyBytes) });
   for (const route of world.routes.filter(({ method }) => method !== 'GET')) {
+    const oversize = JSON.stringify({ padding: 'x'.repeat(route.mostBytes ?? LIMITS.bodyBytes) });
     expectError(await sendBody(world.club, route, oversize), 413, 'too_large');
     for (const text of ['{', '{"a":}', ...(route.body ? ['null', '"text"', ...NEVER_VALID] : [])]) {
       expectError(await sendBody(world.club, route, text), 400, 'invalid_input');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { PALETTES } from '../../constants/tokens.js';
+import { palettesOf } from '../../constants/tokens.js';
 import { MINUTE } from '../time.js';
 import { expectStatus, PACKAGE, sendPayment } from './support/client.js';
 import { clubTest, everythingIn } from './support/in-process.js';
@@ -128,11 +128,12 @@ pageTest("the page speaks the phone's language", {}, async ({ page }) => {
   }
 });
 
-pageTest("the page's colours are the app's, in both themes", {}, async ({ page }) => {
+pageTest("the page's colours are the club's, in both themes", {}, async ({ page, club }) => {
+  await club.put('/club', { accent: 'blue' });
   const html = await page();
   const [light, dark] = html.split('prefers-color-scheme: dark');
-  assert.ok(light.includes(`--brand: ${PALETTES.light.brand};`));
-  assert.ok(dark.includes(`--brand: ${PALETTES.dark.brand};`));
+  assert.ok(light.includes(`--brand: ${palettesOf('blue').light.brand};`));
+  assert.ok(dark.includes(`--brand: ${palettesOf('blue').dark.brand};`));
   for (const [, name] of html.matchAll(/var\((--[\w-]+)\)/g))
     assert.ok(light.includes(`${name}:`), name);
 });

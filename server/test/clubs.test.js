@@ -22,6 +22,14 @@ onEachEngine('setup needs three fields, fills the rest and is safe to repeat', a
     defaultWeeklyGoal: 3,
     idleTimeoutSec: 30,
     kioskPinHash: null,
+    utcOffset: '-06:00',
+    payInstructions: '',
+    accent: 'teal',
+    theme: 'system',
+    language: null,
+    sound: true,
+    notice: '',
+    logoTag: null,
     createdAt: WEDNESDAY,
   });
   assert.equal((await server.db.selectFrom('clubs').select('id').execute()).length, 1);

@@ -10,7 +10,12 @@ test('the defaults are loopback, SQLite, no gateway and no way to get visits unp
   const config = readConfig({ PORT: '', UNRELATED: 'x' });
   assert.deepEqual([config.host, config.port, config.rateLimit], ['127.0.0.1', 3000, 1200]);
   assert.deepEqual([config.trustProxy, config.databaseUrl, config.sms], [false, undefined, null]);
-  assert.deepEqual(config.payments, { url: undefined, secret: undefined, testCards: false });
+  assert.deepEqual(config.payments, {
+    url: undefined,
+    secret: undefined,
+    testCards: false,
+    atDesk: true,
+  });
   assert.match(config.dataDir, /club-kiosk/);
 });
 

@@ -5,7 +5,7 @@ import { onEachEngine } from './support/engines.js';
 import { everyRoute } from './support/every-route.js';
 import { everythingIn } from './support/in-process.js';
 
-const call = (client, { method, pathWith, query, body }, id) =>
+const call = (client, { method, pathWith, query, file, body = file }, id) =>
   client.send(method, `${pathWith(id)}?${new URLSearchParams(query)}`, body);
 
 onEachEngine("another club's token gets nothing from any route", async (t, store) => {
@@ -44,7 +44,7 @@ onEachEngine('only the sign-in, health and payment routes need no token', async 
   }
 });
 
-const OWNER_ONLY = /^(PUT \/club|DELETE \/members\/:id|\w+ \/devices)/;
+const OWNER_ONLY = /^((PUT|DELETE) \/club|DELETE \/members\/:id|\w+ \/devices)/;
 
 onEachEngine(
   'staff may call every route but the owner’s, and the owner every one',

@@ -62,7 +62,10 @@ export async function rememberAttempt(trx, { clubId, id, phoneE164, member, visi
   return withNames(JSON.parse(first.answer), first);
 }
 
-/** Takes back an attempt whose answer the member never saw. */
+export const setLanguage = (trx, { id }, language) =>
+  trx.updateTable('members').set({ language }).where('id', '=', id).execute();
+
+/** Takes back an attempt, with its visit and its choice of language, which may have been someone else's. */
 export async function withdrawAttempt(trx, clubId, id) {
   const now = timestamp();
   if (await claim(trx, { clubId, id, withdrawnAt: now })) return;
@@ -75,9 +78,14 @@ export async function withdrawAttempt(trx, clubId, id) {
     .where('clubId', '=', clubId)
     .where('id', '=', id)
     .where('withdrawnAt', 'is', null)
-    .returning('visitId')
+    .returning(['visitId', 'answer'])
     .executeTakeFirst();
-  if (attempt?.visitId && !member.deletedAt) await releaseVisit(trx, member, attempt.visitId);
+  if (!attempt || !member || member.deletedAt) return;
+  if (attempt.visitId) await releaseVisit(trx, member, attempt.visitId);
+  const { language, languageBefore } = JSON.parse(attempt.answer);
+  if (languageBefore !== undefined && language === member.language) {
+    await setLanguage(trx, member, languageBefore);
+  }
 }
 
 export async function forgetOldAttempts(database, signal) {

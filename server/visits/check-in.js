@@ -1,7 +1,7 @@
 import { checkInOutcome } from '../../domain/membership.js';
 import { lockMemberByPhone } from '../members/lock.js';
 import { answerFor, greetingFor, readArrival, withNames } from './arrival.js';
-import { rememberAttempt } from './attempts.js';
+import { rememberAttempt, setLanguage } from './attempts.js';
 import { holdVisit, recordVisit } from './spending.js';
 
 async function decide(trx, arrival) {
@@ -18,7 +18,8 @@ export async function checkIn(trx, club, { phoneE164, attemptId, language }) {
   const member = await lockMemberByPhone(trx, club.id, phoneE164);
   const arrival = member ? await readArrival(trx, club, member) : {};
   const answer = await decide(trx, arrival);
-  if (member && language) answer.language = language;
+  const choseAnother = member && language && language !== member.language;
+  if (choseAnother) Object.assign(answer, { language, languageBefore: member.language });
 
   if (attemptId) {
     const firstAnswer = await rememberAttempt(trx, {
@@ -32,9 +33,7 @@ export async function checkIn(trx, club, { phoneE164, attemptId, language }) {
     if (firstAnswer) return firstAnswer;
   }
 
-  if (member && answer.language !== member.language) {
-    await trx.updateTable('members').set({ language }).where('id', '=', member.id).execute();
-  }
+  if (choseAnother) await setLanguage(trx, member, language);
   if (answer.outcome === 'ok') {
     await recordVisit(trx, member, {
       id: answer.visitId,

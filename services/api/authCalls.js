@@ -7,8 +7,12 @@ const post = (url, data, options) =>
  * A failed SMS gateway gives a 5xx, which is normally retried. This one is not, because waiting for
  * the gateway twice would take longer than the request's timeout.
  */
-export const postCodeRequest = (phoneE164) =>
-  post('/auth/code', { phoneE164 }, { mayRetry: ({ code }) => code !== 'sms_failed' });
+export const postCodeRequest = (phoneE164, language) =>
+  post(
+    '/auth/code',
+    { phoneE164 },
+    { headers: { 'Accept-Language': language }, mayRetry: ({ code }) => code !== 'sms_failed' },
+  );
 
 export const getSignInOptions = (signal) =>
   callServer({ url: '/auth/options', anonymous: true, expectField: 'codesGoTo', signal });

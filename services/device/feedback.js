@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import { ringChime } from './chime';
+import { playSound } from './sounds';
 import { tryQuietly } from './tryQuietly';
 
 // Many tablets have no vibration motor and a browser may refuse sound. Neither stops a check-in.
@@ -11,4 +11,5 @@ export const outcomeHaptic = (outcome) =>
     notificationAsync(NotificationFeedbackType[outcome === 'success' ? 'Success' : 'Warning']),
   );
 
-export const playChime = () => tryQuietly(ringChime);
+/** `name` is a key of SOUND_FILES. */
+export const outcomeSound = (name) => tryQuietly(() => playSound(name));

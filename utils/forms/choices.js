@@ -1,5 +1,7 @@
 // The lists behind Time zone, Country and Currency. Hermes cannot list any of them itself.
 import { getAllTimezones, getCountry } from 'countries-and-timezones';
+import spanish from 'i18n-iso-countries/langs/es.json';
+import portuguese from 'i18n-iso-countries/langs/pt.json';
 import { CURRENCIES } from '../../domain/money.js';
 import { cleanName, foldText } from '../../domain/names.js';
 import { allRegions } from '../../domain/phone.js';
@@ -9,27 +11,39 @@ const UNLISTED_COUNTRIES = { AC: 'Ascension Island', TA: 'Tristan da Cunha', XK:
 
 const byLabel = (a, b) => (foldText(a.label) < foldText(b.label) ? -1 : 1);
 
-export const countryName = (region) => getCountry(region)?.name ?? UNLISTED_COUNTRIES[region];
+const TRANSLATED_COUNTRIES = { es: spanish.countries, pt: portuguese.countries };
+
+/** A country with several names has its usual one first. */
+export const countryName = (t, region) =>
+  [TRANSLATED_COUNTRIES[t.language]?.[region]].flat()[0] ??
+  getCountry(region)?.name ??
+  UNLISTED_COUNTRIES[region];
 
 export const zoneName = (timeZone) => timeZone.replace(/_/g, ' ');
 
-export const countryChoices = () =>
+export const countryChoices = (t) =>
   allRegions()
-    .map((value) => ({ value, label: countryName(value), detail: value }))
+    .map((value) => ({ value, label: countryName(t, value), detail: value }))
     .sort(byLabel);
 
-export const currencyChoices = () =>
-  CURRENCIES.map(({ code, name }) => ({ value: code, label: code, detail: name }));
+/** An amount with its currency in words, less the amount. Hermes has no other way to name one. */
+const currencyName = (t, currency) =>
+  new Intl.NumberFormat(t.language, { style: 'currency', currency, currencyDisplay: 'name' })
+    .format(2)
+    .replace(/^[\d.,\s]+/, '');
+
+export const currencyChoices = (t) =>
+  CURRENCIES.map(({ code }) => ({ value: code, label: code, detail: currencyName(t, code) }));
 
 /** Aliases stay in, since people look for Oslo and not for Berlin. `extra` zones are always there. */
-export function zoneChoices(extra) {
+export function zoneChoices(t, extra) {
   const zones = getAllTimezones({ deprecated: true });
   const places = Object.keys(zones).filter((name) => /^(?!Etc).+\/|^UTC$/.test(name));
   return [...new Set([...places, ...extra])]
     .map((value) => ({
       value,
       label: zoneName(value),
-      detail: zones[value]?.countries.slice(0, 1).map(countryName)[0],
+      detail: zones[value]?.countries.slice(0, 1).map((region) => countryName(t, region))[0],
     }))
     .sort(byLabel);
 }

@@ -33,6 +33,7 @@ export const memberTexts = (member, region) => ({
   visitsRemaining: String(member.visitsRemaining ?? 0),
   expiresOn: member.expiresOn ?? '',
   weeklyGoal: String(member.weeklyGoal ?? ''),
+  language: member.language ?? null,
 });
 
 /** The typed expiry date in words, so that a slip is seen before it is saved. */

@@ -8,14 +8,10 @@ import { readPhone } from '../../domain/phone.js';
 /** Without the spaces, invisible marks and full-width digits that come with a paste. */
 export const cleanInput = (text) => cleanName(text).normalize('NFKC');
 
-export const optionalName = (t) =>
+export const optionalName = (t, max = LIMITS.nameLength) =>
   string()
     .transform(cleanName)
-    .test(
-      'length',
-      t('invalid.tooLong', { max: LIMITS.nameLength }),
-      (name = '') => [...name].length <= LIMITS.nameLength,
-    );
+    .test('length', t('invalid.tooLong', { max }), (name = '') => [...name].length <= max);
 
 export const requiredName = (t) => optionalName(t).required(t('invalid.required'));
 

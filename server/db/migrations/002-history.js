@@ -136,6 +136,23 @@ const addPairing = (text) => [
   )`,
 ];
 
+const addLook = (text) => [
+  sql`alter table clubs add column "accent" ${text} not null default 'teal'`,
+  sql`alter table clubs add column "theme" ${text} not null default 'system'`,
+  sql`alter table clubs add column "language" ${text}`,
+  sql`alter table clubs add column "sound" integer not null default 1`,
+  sql`alter table clubs add column "notice" ${text} not null default ''`,
+  // A hash of the logo. The image has a table of its own, since a club's row is read so often.
+  sql`alter table clubs add column "logoTag" ${text}`,
+  sql`create table logos (
+    "clubId" ${text} not null primary key references clubs ("id"),
+    "type" ${text} not null check ("type" in ('image/png', 'image/jpeg')),
+    "width" integer not null,
+    "height" integer not null,
+    "base64" ${text} not null
+  )`,
+];
+
 /**
  * Format 1's credited payments become sales, so that their days show their takings. Those that are
  * due a refund become requests, since until now only the server's log told of them.
@@ -167,6 +184,7 @@ export async function addHistoryTables(trx, text) {
     addDoorColumns,
     addRequests,
     addPairing,
+    addLook,
   ].flatMap((part) => part(text));
   for (const step of steps) await step.execute(trx);
   await convertPayments(trx);

@@ -30,7 +30,7 @@ export function expectError(reply, status, error) {
   return reply.body;
 }
 
-/** Calls `server.url`, which may change between calls. A string body is sent as it is. */
+/** Calls `server.url`, which may change between calls. A body of text or bytes is sent as it is. */
 export function clientOf(server, token) {
   async function send(method, path, body, headers = {}) {
     const response = await fetch(new URL(path, server.url), {
@@ -41,7 +41,7 @@ export function clientOf(server, token) {
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: typeof body === 'string' ? body : JSON.stringify(body),
+      body: typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
     const text = await response.text();
     const isJson = text && response.headers.get('content-type')?.includes('json');

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../../domain/limits.js';
 import { CLUB, newNumber, openClub, PACKAGE, pairDevice } from './client.js';
+import { sampleLogo } from './images.js';
 import { holdClock, startServer } from './in-process.js';
 
 /**
@@ -25,12 +27,19 @@ export async function everyRoute(t, store) {
   const [{ id: requestId }] = await club.requests();
   const { sale } = await club.sell(await club.addMember({ firstName: 'Private' }));
 
+  await club.put('/club/logo', sampleLogo(9, 9));
   const tablet = await pairDevice(server, club, { name: 'Private' });
   const { id: deviceId } = (await club.devices()).at(-1);
 
   const { id, phoneE164 } = member;
   const { refreshToken } = club;
-  const person = { firstName: 'Bea', lastName: 'Torres', phoneE164: newNumber(), weeklyGoal: 2 };
+  const person = {
+    firstName: 'Bea',
+    lastName: 'Torres',
+    phoneE164: newNumber(),
+    weeklyGoal: 2,
+    language: 'pt',
+  };
   const balance = { visitsRemaining: 0, expiresOn: '2027-03-01' };
   const settings = {
     region: 'US',
@@ -38,6 +47,11 @@ export async function everyRoute(t, store) {
     idleTimeoutSec: 20,
     kioskPin: '1234',
     payInstructions: 'Zelle',
+    accent: 'pink',
+    theme: 'dark',
+    language: 'es',
+    sound: true,
+    notice: 'Closed Monday',
   };
   const payment = {
     renewalId: renewal.id,
@@ -62,6 +76,9 @@ export async function everyRoute(t, store) {
     'DELETE /devices/:id': { id: deviceId },
     'GET /club': {},
     'PUT /club': { body: { ...CLUB, ...settings } },
+    'GET /club/logo': { query: { json: true } },
+    'PUT /club/logo': { file: sampleLogo(), mostBytes: LIMITS.logoBytes },
+    'DELETE /club/logo': {},
     'GET /members': { query: { search: 'Private', limit: 5, cursor: '' } },
     'POST /members': { body: { id, ...person, ...balance } },
     'GET /members/:id': { id },
