@@ -35,7 +35,7 @@ export function ScreenSaver({ resting, minute, children }) {
   const [step, setStep] = useState(null);
   if (resting && step !== minute) setStep(minute);
   const shift = (wave) => (step === null ? 0 : Math.round(DRIFT * wave(step)));
-  const transform = [{ translateX: shift(Math.sin) }, { translateY: shift(Math.cos) }];
+  const transform = [{ translateX: shift(Math.sin) }, { translateY: Math.abs(shift(Math.cos)) }];
   return (
     <FullPage theme={resting ? theme.resting : theme} testID={resting ? 'at-rest' : undefined}>
       {resting && <Glow minute={minute} />}

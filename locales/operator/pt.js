@@ -119,7 +119,7 @@ export const pt = {
   },
   devices: {
     title: 'Dispositivos',
-    add: 'Novo dispositivo',
+    add: 'Adicionar',
     name: 'Nome do dispositivo',
     unnamed: 'Dispositivo do dono',
     unnamedKiosk: 'Quiosque',
@@ -271,7 +271,7 @@ export const pt = {
   },
   members: {
     title: 'Membros',
-    add: 'Adicionar membro',
+    add: 'Novo membro',
     searchHint: 'Nome ou número',
     empty: 'Ainda não há membros – adicione o primeiro',
     left: { one: 'Resta 1', other: 'Restam %{count}' },
