@@ -39,6 +39,8 @@ const wallDate = (instant, timeZone) => clubWallClock(instant, timeZone).toISOSt
  * skip 00:00.
  */
 function findDay(instant, timeZone) {
+  // The library would quietly use the machine's own zone.
+  if (!timeZone) throw new TypeError('A club date needs a time zone.');
   const date = wallDate(instant, timeZone);
   let inside = Math.floor(instant / QUARTER_MS);
   let beyond = inside + QUARTERS_IN_LONGEST_DAY;

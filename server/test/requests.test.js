@@ -177,3 +177,15 @@ clubTest(
     assert.deepEqual(await club.requests(), [{ ...refund, member: null, phoneE164: null }]);
   },
 );
+
+clubTest(
+  "a number left in the evening has the club's date, not the server's",
+  { start: '2027-01-07T03:00:00Z' },
+  async ({ club }) => {
+    const ana = await club.addMember();
+    await club.leaveNumber(ana);
+    assert.equal((await club.requests())[0].date, '2027-01-06');
+    await club.checkIn(ana);
+    assert.deepEqual(await club.requests(), []);
+  },
+);
