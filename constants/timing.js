@@ -1,6 +1,7 @@
 /** Every wait in the app, in milliseconds. */
 export const TIMING = {
   requestTimeout: 10_000,
+  fileTimeout: 120_000,
   spinnerDelay: 300,
   /** Other screens' code is fetched after this delay, so that it does not slow the first screen. */
   preloadDelay: 1500,

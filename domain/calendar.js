@@ -2,7 +2,6 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -10,6 +9,17 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 /** Every zone's offset and clock change falls on a quarter of an hour. */
 const QUARTER_MS = 15 * 60_000;
 const QUARTERS_IN_LONGEST_DAY = 27 * 4;
+
+/** Caches a pure function, because streaks and exports ask about the same dates and times again and again. */
+function memoize(compute) {
+  const known = new Map();
+  return (...args) => {
+    const key = args.join();
+    if (known.size > 20_000) known.clear();
+    if (!known.has(key)) known.set(key, compute(...args));
+    return known.get(key);
+  };
+}
 
 /**
  * A date as a Date in the device's zone. It is noon, so that no clock change can move it to another
@@ -23,14 +33,17 @@ export const dateOf = (day) => lightFormat(day, 'yyyy-MM-dd');
 /** A zone's offset at `instant`, like -06:00. The functions here take one in place of a zone too. */
 export const utcOffsetAt = (instant, timeZone) => formatInTimeZone(instant, timeZone, 'xxx');
 
+const offsetMsIn = memoize(
+  (quarter, timeZone) =>
+    -Date.parse(`1970-01-01T00:00:00.000${utcOffsetAt(quarter * QUARTER_MS, timeZone)}`),
+);
+
 /**
  * A Date whose UTC fields read as the club's wall clock. Only the offset is taken from date-fns-tz,
  * since its other fields pass through the device's zone and slip an hour when that one changes.
  */
-export function clubWallClock(instant, timeZone) {
-  const offset = utcOffsetAt(instant, timeZone);
-  return new Date(2 * instant - Date.parse(new Date(instant).toISOString().replace('Z', offset)));
-}
+export const clubWallClock = (instant, timeZone) =>
+  new Date(+instant + offsetMsIn(Math.floor(instant / QUARTER_MS), timeZone));
 
 const wallDate = (instant, timeZone) => clubWallClock(instant, timeZone).toISOString().slice(0, 10);
 
@@ -69,17 +82,6 @@ export const dayEndsAt = (instant, timeZone) => new Date(dayAt(+instant, timeZon
 
 export const daysBetween = (from, to) => differenceInCalendarDays(noonOf(to), noonOf(from));
 
-/** Caches a pure function of dates, because every streak asks about the same year of them. */
-function memoize(compute) {
-  const known = new Map();
-  return (...args) => {
-    const key = args.join();
-    if (known.size > 1000) known.clear();
-    if (!known.has(key)) known.set(key, compute(...args));
-    return known.get(key);
-  };
-}
-
 export const shiftDate = memoize((date, days) => dateOf(addDays(noonOf(date), days)));
 
 /** The seven dates, Monday to Sunday, of the week that holds `date`. The list is shared. */
@@ -87,8 +89,6 @@ export const weekOf = memoize((date) => {
   const monday = startOfISOWeek(noonOf(date));
   return Array.from({ length: 7 }, (_, day) => dateOf(addDays(monday, day)));
 });
-
-export const isCalendarDate = (text) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && isValid(noonOf(text));
 
 /** An IANA name. A bare offset is refused, as it would never change its clocks. */
 export function isTimeZone(name) {

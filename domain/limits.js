@@ -24,5 +24,8 @@ export const LIMITS = {
   leftNumbersPerClub: 200,
   withdrawalsPerCheckIn: 20,
   membersPerClub: 50_000,
+  importBytes: 10 * 1024 * 1024,
+  importRows: 10_000,
+  awayDays: 14,
   bodyBytes: 64 * 1024,
 };

@@ -1,8 +1,8 @@
 import { daysBetween, shiftDate, weekOf } from './calendar.js';
 import { LIMITS } from './limits.js';
 
-const NOTICE_AT_VISITS = 2;
-const NOTICE_AT_DAYS = 3;
+export const NOTICE_AT_VISITS = 2;
+export const NOTICE_AT_DAYS = 3;
 
 /** The two fields of a member that visits and sales change. */
 export const balanceOf = ({ visitsRemaining, expiresOn }) => ({ visitsRemaining, expiresOn });

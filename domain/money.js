@@ -3,7 +3,10 @@ import iso4217 from 'currency-codes/data.js';
 /** Metals, funds and test codes belong to no country, which ISO 4217 marks with ZZ. */
 export const CURRENCIES = iso4217
   .filter(({ countries }) => !countries.some((country) => /^zz/i.test(country)))
-  .map(({ code, digits }) => ({ code, digits }));
+  .map(({ code, digits }) => ({ code, digits }))
+  // The Caribbean guilder of 2025 is newer than the library's list.
+  .concat({ code: 'XCG', digits: 2 })
+  .sort((a, b) => (a.code < b.code ? -1 : 1));
 
 /** The ways to pay at the desk. A paid checkout link's is `online`. */
 export const DESK_METHODS = ['cash', 'card', 'transfer', 'other'];

@@ -2,6 +2,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** Direction marks and zero-width spaces. Joiners stay: emoji and Persian need them. */
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const SHOWS_NOTHING = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const ACCENTS = /[\u0300-\u036f\u064b-\u065f]/g;
 
 /** Letters and marks that Unicode does not split into a plain letter and an accent. */
@@ -23,7 +25,15 @@ const UNSPLIT = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
 /** A name as it is stored: composed, trimmed, with single spaces. */
 export const cleanName = (text) =>
-  text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  SHOWS_NOTHING.test(text)
+    ? ''
+    : text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** Typed or pasted text without its stray spaces and invisible marks, and with every digit as 0 to 9. */
+export const cleanInput = (text) =>
+  cleanName(text)
+    .normalize('NFKC')
+    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16);
 
 /** The first whole character, accents and emoji included; empty for an empty name. */
 export function initialOf(name) {

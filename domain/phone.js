@@ -47,7 +47,10 @@ function mobileLengths(callingCode) {
  */
 export function readPhone(text, region) {
   if (text.length > LIMITS.phoneTextLength) return null;
-  const parsed = parsePhoneNumberFromString(text.replace(INVISIBLE, ''), region ?? undefined);
+  const parsed = parsePhoneNumberFromString(
+    text.replace(INVISIBLE, '').replace(/\s/g, ' '),
+    region ?? undefined,
+  );
   if (!parsed) return null;
   const { countryCallingCode: code, nationalNumber } = parsed;
   const digits = CURRENT_SPELLING[code]?.(nationalNumber) ?? nationalNumber;

@@ -1,8 +1,14 @@
+import symbolOf from 'currency-symbol-map';
+import { decimalMarkOf } from './countryHabits.js';
 import { LIMITS } from './limits.js';
 import { minorDigits } from './money.js';
-import { cleanName } from './names.js';
+import { cleanInput } from './names.js';
+import { isRegion } from './phone.js';
 
-const SYMBOL = /^[A-Z]{0,3}[$€£¥₹₩₪₫₱₦₺₽฿]|[$€£¥₹₩₪₫₱₦₺₽฿円]$/;
+/** A currency sign, perhaps with a country's letters: $, US$, ₡. */
+const SIGN = /^[A-Z]{0,3}[\p{Sc}円]$/u;
+/** Symbols in use that the library lacks. */
+const OTHER_SYMBOLS = { BOB: 'Bs', INR: 'Rs', VES: 'Bs', XCG: 'Cg' };
 const UNGROUPED = /^\d*$/;
 /** Thousands, or India's lakhs, with the same separator throughout. */
 const GROUPED = /^[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3}$/;
@@ -17,19 +23,32 @@ function splitAmount(amount) {
   return isValid && /\d/.test(amount) ? [whole, decimals] : null;
 }
 
+/** The figures of a price, or '' if what stands around them is not this currency's code or symbol. */
+function figuresOf(text, currency) {
+  const [, before = '', figures = '', after = ''] =
+    /^([^\d.,]+(?:(?<!\p{Sc})\. ?)?)?([\d., '’]*[\d.,])(\D*)$/u.exec(cleanInput(text)) ?? [];
+  const bare = (symbol = '') => symbol.toUpperCase().replace(/[./ ]/g, '');
+  const known = ['', currency, symbolOf(currency), OTHER_SYMBOLS[currency]].map(bare);
+  return [before, after].map(bare).every((mark) => known.includes(mark) || SIGN.test(mark))
+    ? figures
+    : '';
+}
+
 /**
- * Reads a price as people type or paste it. Gives `{priceMinor}`, or a `problem`: 'unreadable',
+ * Reads a price as people in `region` type or paste it. Gives `{priceMinor}`, or a `problem`: 'unreadable',
  * 'ambiguous', 'tooPrecise', 'noDecimals' or 'tooHigh'.
  */
-export function readPrice(text, currency) {
+export function readPrice(text, currency, region) {
   const digits = minorDigits(currency);
-  const plain = cleanName(text).normalize('NFKC').toUpperCase();
-  const amount = plain.replace(currency, '').trim().replace(SYMBOL, '').trim();
+  const amount = figuresOf(text, currency);
 
   let parts = splitAmount(amount);
   if (digits > 0 && EITHER_WAY.test(amount)) {
-    if (digits < 3 || amount.includes(',')) return { problem: 'ambiguous' };
-    parts = amount.split('.');
+    // A currency's code starts with its country's.
+    const homes = [region, currency.slice(0, 2)].filter(isRegion);
+    const isThousands = homes.some((home) => !amount.includes(decimalMarkOf(home)));
+    if (digits >= 3 && amount.includes('.')) parts = amount.split('.');
+    else if (digits >= 3 || !isThousands) return { problem: 'ambiguous' };
   }
   if (!parts) return { problem: 'unreadable' };
 

@@ -4,6 +4,7 @@ import { LIMITS } from '../domain/limits.js';
 import { axeFindings } from './support/accessibility.mjs';
 import { OPERATOR_PHONE, seedClub } from './support/club.mjs';
 import { button, field, see, tap, tapEach } from './support/controls.mjs';
+import { chooseFile } from './support/forms.mjs';
 import { openKioskAndPhone, openOperator, openServer, openTablet } from './support/open.mjs';
 import { operatorTourClub, tourOperator } from './support/operatorTour.mjs';
 import { ana } from './support/people.mjs';
@@ -21,13 +22,8 @@ function noisyPicture([type, width, height]) {
   return canvas.toDataURL(type).split(',')[1];
 }
 
-async function chooseLogo(page, mimeType, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page, 'Choose a logo'),
-  ]);
-  await chooser.setFiles({ name: 'picture', mimeType, buffer });
-}
+const chooseLogo = (page, mimeType, buffer) =>
+  chooseFile(page, 'Choose a logo', 'picture', buffer, mimeType);
 
 const choosePicture = async (page, ...picture) =>
   chooseLogo(page, picture[0], Buffer.from(await page.evaluate(noisyPicture, picture), 'base64'));

@@ -9,10 +9,12 @@ import { selectClub } from '../redux/slices/club';
 import { selectIsOwner } from '../redux/slices/connection';
 import { AddDevice } from '../screens/operator/AddDevice';
 import { ChoosePin } from '../screens/operator/ChoosePin';
+import { ClubExport } from '../screens/operator/ClubExport';
 import { ClubSettings } from '../screens/operator/ClubSettings';
 import { DeviceList } from '../screens/operator/DeviceList';
 import { KioskLook } from '../screens/operator/KioskLook';
 import { MemberEdit } from '../screens/operator/MemberEdit';
+import { MemberImport } from '../screens/operator/MemberImport';
 import { MemberList } from '../screens/operator/MemberList';
 import { OperatorHome } from '../screens/operator/OperatorHome';
 import { StaffSettings } from '../screens/operator/StaffSettings';
@@ -52,6 +54,8 @@ export function OperatorNavigator() {
           <Stack.Screen name="Members" component={MemberList} />
           <Stack.Screen name="Member" component={MemberEdit} />
           <Stack.Screen name="Settings" component={isOwner ? ClubSettings : StaffSettings} />
+          <Stack.Screen name="Import" component={MemberImport} />
+          <Stack.Screen name="Export" component={ClubExport} />
           <Stack.Screen name="KioskLook" component={KioskLook} />
           <Stack.Screen name="Devices" component={DeviceList} />
           <Stack.Screen name="AddDevice" component={AddDevice} />

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useMemo, useReducer } from 'react';
 import { View } from 'react-native';
 import { DoubleTapGuard } from '../components/layout/DoubleTapGuard';
 import { IdlePill, StatusPills } from '../components/layout/StatusPills';
@@ -43,6 +43,7 @@ export function RootNavigator() {
   const theme = useMemo(() => navigationTheme(dark, palette), [dark, palette]);
   const Navigator = NAVIGATORS[side];
 
+  const [screenChanges, countScreenChange] = useReducer((count) => count + 1, 0);
   const pairing = usePairingLink();
 
   // Fetched ahead, since the PIN must open the operator's side with no network.
@@ -50,7 +51,12 @@ export function RootNavigator() {
 
   return (
     <>
-      <NavigationContainer key={side} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <NavigationContainer
+        key={side}
+        theme={theme}
+        documentTitle={DOCUMENT_TITLE}
+        onStateChange={countScreenChange}
+      >
         <Navigator />
       </NavigationContainer>
       {side === 'operator' && (
@@ -65,7 +71,7 @@ export function RootNavigator() {
           )}
         </StatusPills>
       )}
-      {side === 'operator' && <DoubleTapGuard />}
+      {side === 'operator' && <DoubleTapGuard key={screenChanges} />}
       {pairing && (
         <View style={{ position: 'absolute' }}>
           <LAZY_SCREENS.PairingDialog key={pairing.link.code} {...pairing} />

@@ -8,6 +8,7 @@ import { clubRoutes } from './clubs/routes.js';
 import { openDatabase } from './db/open.js';
 import { pairingRoutes } from './devices/pairing-routes.js';
 import { deviceRoutes } from './devices/routes.js';
+import { exportRoutes } from './exports/routes.js';
 import { acceptJsonBodies } from './http/bodies.js';
 import { sendError } from './http/error-handler.js';
 import { VALIDATION } from './http/fields.js';
@@ -17,6 +18,7 @@ import { LOG_OPTIONS } from './http/logging.js';
 import { errorRecord } from './http/records.js';
 import { secureResponses } from './http/security.js';
 import { serveWebApp } from './http/web-app.js';
+import { importRoute } from './imports/routes.js';
 import { lanUrls } from './lan.js';
 import { memberRoutes } from './members/routes.js';
 import { checkoutRoutes } from './renewals/checkout-routes.js';
@@ -36,6 +38,8 @@ const ROUTES = [
   clubRoutes,
   logoRoutes,
   memberRoutes,
+  importRoute,
+  exportRoutes,
   visitRoutes,
   checkInRoutes,
   saleRoutes,

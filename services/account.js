@@ -13,6 +13,7 @@ import { getHealth } from './api/healthCalls';
 import { ignoreApiError } from './background';
 import { serverNow } from './clock';
 import { secretsOf, showClub } from './clubSettings';
+import { newId } from './device/ids';
 import { drainOutbox, dueEntries } from './offline/delivery';
 import { currentSession, forgetSession, updateSession } from './session';
 
@@ -41,8 +42,10 @@ export const forgetAwaitedCode = () => void (awaitedCode = null);
 export async function sendSecurityCode(phoneE164, language) {
   const { operatorPhone } = currentSession();
   if (isKiosk() && operatorPhone && operatorPhone !== phoneE164) throw notThisClub();
-  await postCodeRequest(phoneE164, language);
-  awaitedCode = { phoneE164, until: serverNow() + LIMITS.codeMinutes * 60_000 };
+  const waitSeconds = await postCodeRequest(phoneE164, language);
+  // The id lets Verify be repeated after a lost reply.
+  awaitedCode = { phoneE164, attemptId: newId(), until: serverNow() + LIMITS.codeMinutes * 60_000 };
+  return waitSeconds;
 }
 
 const knownClubId = () => selectClub(store.getState())?.id ?? currentSession().clubId ?? undefined;
@@ -71,7 +74,11 @@ async function replaceSession({ club, ...session }) {
  */
 export async function signInWithCode(phoneE164, code, { signal, needsNewPin } = {}) {
   const { serverUrl } = currentSession();
-  const { token, refreshToken, operator, club } = await postCode(serverUrl, { phoneE164, code });
+  const { token, refreshToken, operator, club } = await postCode(serverUrl, {
+    phoneE164,
+    code,
+    attemptId: awaitedCode?.attemptId,
+  });
   const session = {
     serverUrl,
     token,

@@ -2,7 +2,7 @@ import { clubReceived, selectClub } from '../redux/slices/club';
 import { logoReceived, selectLogo } from '../redux/slices/logo';
 import { rosterCleared } from '../redux/slices/roster';
 import { store } from '../redux/store';
-import { singleFlight } from '../utils/concurrency';
+import { singleFlight } from '../domain/concurrency.js';
 import { getClub, getLogo, putClub } from './api/clubCalls';
 import { ignoreApiError } from './background';
 import { setCrashClub } from './device/crashReports';

@@ -7,9 +7,6 @@ const controls = new Map();
 const fingers = new Map();
 let latestPress = null;
 
-/** Where and when a finger last pressed a control: `{ x, y, at }`, or null. */
-export const lastPress = () => latestPress;
-
 // The finger's event is left out, since it would keep the last screen in memory.
 const pressOf = ({ x, y, at }) => ({ x, y, at });
 

@@ -2,7 +2,7 @@ import { dayEndsAt } from '../domain/calendar.js';
 import { selectClub, selectTimeZone } from '../redux/slices/club';
 import { memberArrived, membersLeft, rosterReceived } from '../redux/slices/roster';
 import { persistor, store } from '../redux/store';
-import { singleFlight } from '../utils/concurrency';
+import { singleFlight } from '../domain/concurrency.js';
 import { getOpenVisits } from './api/visitCalls';
 import { serverNow, serverTimestamp } from './clock';
 import { drainOutbox } from './offline/delivery';

@@ -1,7 +1,7 @@
 import { TIMING } from '../constants/timing';
 import { sessionChanged } from '../redux/slices/connection';
 import { store } from '../redux/store';
-import { serialQueue } from '../utils/concurrency';
+import { serialQueue } from '../domain/concurrency.js';
 import { readJson } from '../utils/readJson';
 import { reportCrash } from './device/crashReports';
 import { readSecret, writeSecret } from './device/secrets';

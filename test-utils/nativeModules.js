@@ -51,6 +51,9 @@ jest.mock('../constants/sounds', () => {
   const names = Object.keys(jest.requireActual('../constants/sounds').SOUND_FILES);
   return { SOUND_FILES: Object.fromEntries(names.map((name) => [name, name])) };
 });
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_RULES } from '../../domain/touchRules.js';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
-import { lastPress } from '../../services/fingers';
+import { lastTouch } from '../../utils/userActivity';
 
 const { echoMs, echoPoints } = TOUCH_RULES.navigates;
 
@@ -11,11 +11,11 @@ const styles = StyleSheet.create({
 });
 
 /**
- * The operator's buttons do not follow the kiosk's touch rules. So as their side opens, this briefly
- * covers the PIN's last key, and a double tap on that presses nothing behind it.
+ * The operator's buttons do not follow the kiosk's touch rules. So as each of their screens opens, this briefly
+ * covers the spot that was tapped, and a double tap presses nothing on the new screen.
  */
 export function DoubleTapGuard() {
-  const [touch] = useState(() => performance.now() - lastPress()?.at < echoMs && lastPress());
+  const [touch] = useState(() => performance.now() - lastTouch()?.at < echoMs && lastTouch());
   const isOver = useDelayedFlag(Boolean(touch), echoMs);
   if (!touch || isOver) return null;
   const place = { left: touch.x - echoPoints, top: touch.y - echoPoints };

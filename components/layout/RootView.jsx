@@ -6,10 +6,10 @@ import { selectIsKiosk } from '../../redux/slices/lock';
 import { deviceLanguage } from '../../services/device/deviceLanguage';
 import { watchKeyPresses } from '../../services/device/keyPresses';
 import { touchHandlers } from '../../utils/touchHandlers';
-import { reportActivity } from '../../utils/userActivity';
+import { reportActivity, reportTouch } from '../../utils/userActivity';
 import { InLanguage } from './InLanguage';
 
-const REPORT_TOUCHES = touchHandlers({ onDown: reportActivity });
+const REPORT_TOUCHES = touchHandlers({ onDown: reportTouch });
 
 /**
  * The view around every screen. It provides the theme and the operator's language, and reports each

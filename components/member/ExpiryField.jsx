@@ -42,7 +42,7 @@ function Calendar({ title, date, onPick, onClose }) {
 }
 
 /** A date as YYYY-MM-DD, or empty for no expiry, from the system's calendar. */
-export function ExpiryField({ value, onChange, ...field }) {
+export function ExpiryField({ value, date, onChange, ...field }) {
   const t = useOperatorTexts();
   const [isOpen, setOpen] = useState(false);
   const clear = (
@@ -64,7 +64,7 @@ export function ExpiryField({ value, onChange, ...field }) {
       {isOpen && (
         <Calendar
           title={field.label}
-          date={value}
+          date={date}
           onClose={() => setOpen(false)}
           onPick={(day) => {
             setOpen(false);

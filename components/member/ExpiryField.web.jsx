@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { useOperatorTexts } from '../../hooks/operator/useOperatorTexts';
-import { readDate } from '../../utils/forms/rules';
 import { IconButton } from '../common/IconButton';
 import { Field } from '../operator/Field';
 
@@ -17,10 +16,9 @@ const HIDDEN = {
  * The date is typed as text, because a browser's date input reports a half-typed date as empty,
  * which would save as "no expiry". That input only lends its calendar.
  */
-export function ExpiryField(field) {
+export function ExpiryField({ date, ...field }) {
   const t = useOperatorTexts();
   const calendar = useRef(null);
-  const date = readDate(field.value);
   function openCalendar() {
     // On an iPad `showPicker` does nothing, and it is the focus that opens the calendar.
     calendar.current.focus();

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ delete: { alignSelf: 'flex-start' } });
 /** The form of `member`, or of a new one. Its children stand before the fields. */
 export function MemberForm({ member, request, children, ...page }) {
   const t = useOperatorTexts();
-  const { form, clubGoal, discardDialog, leave } = useMemberForm(member, request);
+  const { form, expiry, clubGoal, discardDialog, leave } = useMemberForm(member, request);
   const { dialog, open } = useDialog();
   const isOwner = useSelector(selectIsOwner);
   const today = useClubToday();
@@ -47,7 +47,8 @@ export function MemberForm({ member, request, children, ...page }) {
               <Field {...field('visitsRemaining')} inputMode="numeric" selectTextOnFocus />
               <ExpiryField
                 {...field('expiresOn')}
-                hint={expiryHint(t, form.values.expiresOn, today)}
+                date={expiry}
+                hint={expiryHint(t, expiry, today)}
               />
             </SideBySide>
             <Field

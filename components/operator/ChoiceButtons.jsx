@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
   label: { width: '100%' },
-  choice: { flexGrow: 1, paddingHorizontal: GAP.small },
+  choice: { flexGrow: 1, paddingHorizontal: GAP.medium },
 });
 
 /** A button for each of a few `values`, of which one is chosen. The `label` is only spoken, unless `showsLabel`. */

@@ -23,6 +23,7 @@ function ChoiceList({ title, chosen, listChoices, onChoose, onClose }) {
         onEnter={() => rows.length === 1 && onChoose(rows[0].value)}
       />
       <RowList
+        key={search}
         list={{ rows }}
         rowOf={({ value, label, detail }) => ({
           title: label,

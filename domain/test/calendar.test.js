@@ -1,14 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import {
-  clubDate,
-  clubWallClock,
-  dayEndsAt,
-  isCalendarDate,
-  isTimeZone,
-  shiftDate,
-  weekOf,
-} from '../calendar.js';
+import { clubDate, clubWallClock, dayEndsAt, isTimeZone, shiftDate, weekOf } from '../calendar.js';
+import { isCalendarDate } from '../typedDate.js';
 
 const LA = 'America/Los_Angeles';
 

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 import { CURRENCIES } from '../money.js';
 import { priceAsTyped, readPrice } from '../typedPrice.js';
 
-/** [text, currency, minor units or the problem] */
+/** [text, currency, minor units or the problem, the club's country if it is not the currency's] */
 const CASES = [
   ['19.99', 'USD', 1999],
   ['19,99', 'EUR', 1999],
@@ -29,7 +29,19 @@ const CASES = [
   ['15.000', 'CLP', 15000],
   ['1.250', 'KWD', 1250],
   ['1,250', 'KWD', 'ambiguous'],
-  ['1,500', 'USD', 'ambiguous'],
+  ['1,500', 'USD', 150000],
+  ['1,200', 'MXN', 120000],
+  ['1.200', 'MXN', 'ambiguous'],
+  ['50.000', 'COP', 5000000],
+  ['1.200', 'EUR', 120000, 'ES'],
+  ['1.200', 'EUR', 'ambiguous', 'IE'],
+  ['S/ 150', 'PEN', 15000],
+  ['S/. 150', 'PEN', 15000],
+  ['Q150', 'GTQ', 15000],
+  ['₡15000', 'CRC', 1500000],
+  ['Bs. 80', 'BOB', 8000],
+  ['$.50', 'USD', 50],
+  ['Cg 25', 'XCG', 2500],
   ['19.999', 'USD', 'ambiguous'],
   ['0.125', 'USD', 'tooPrecise'],
   ['19.99', 'JPY', 'noDecimals'],
@@ -40,9 +52,9 @@ const CASES = [
 ];
 
 test('a price is read as people write it, or refused with the reason', () => {
-  for (const [text, currency, result] of CASES) {
+  for (const [text, currency, result, region] of CASES) {
     const expected = typeof result === 'number' ? { priceMinor: result } : { problem: result };
-    assert.deepEqual(readPrice(text, currency), expected, `${text} in ${currency}`);
+    assert.deepEqual(readPrice(text, currency, region), expected, `${text} in ${currency}`);
   }
 });
 

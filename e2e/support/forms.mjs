@@ -1,5 +1,5 @@
 // Filling the operator's forms, and reading what they say.
-import { field } from './controls.mjs';
+import { field, tap } from './controls.mjs';
 
 export async function fillIn(page, texts) {
   for (const [name, value] of Object.entries(texts)) await field(page, name).fill(value);
@@ -22,3 +22,15 @@ export async function choose(page, name, search, row) {
 }
 
 export const memberRow = (page, name) => page.getByRole('button', { name });
+
+/** Taps a button that opens the system's picker, and picks a file there. */
+export async function chooseFile(
+  page,
+  buttonName,
+  name,
+  buffer,
+  mimeType = 'application/octet-stream',
+) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, buttonName)]);
+  await chooser.setFiles({ name, mimeType, buffer });
+}

@@ -4,7 +4,10 @@ import { kioskTexts } from '../../locales/kiosk/index.js';
 import { operatorTexts } from '../../locales/operator/index.js';
 import { PIN } from './club.mjs';
 import { see, tapEach } from './controls.mjs';
+import { chooseFile } from './forms.mjs';
 import { ana, bea, MONDAY, person, TUESDAY, WEDNESDAY } from './people.mjs';
+
+const FILE = 'Noor Aziz,201 555 0150,8,2027-02-15\nJo Silva,201 555 0151,3,\nHana Kato,555 01,5,';
 
 /** What `openOperator` needs for the tour, on a tablet with these options. */
 export const operatorTourClub = (tablet, club) => ({
@@ -48,14 +51,17 @@ export async function tourOperator(
     t('home.sales', { method: t('sale.methods.cash'), count: 1 }),
     t('home.members'),
   );
-  await stop('members', t('members.needsRenewal'), /^Ana/);
+  await stop('members', 'Sam Okafor', t('import.open'));
+  await chooseFile(page, t('import.choose'), 'club.csv', Buffer.from(FILE));
+  await stop('import', t('import.firstMembers'), back, /^Ana/);
   const sale = t('history.sale', { count: 10 });
   await stop('member', new RegExp(sale), t('sale.open'));
   await stop('sale', t('sale.confirm'), cancel, t('checkIn.earlier'));
   await stop('earlier-day', t('checkIn.chooseDay'), cancel, new RegExp(`^${t('undo')}: .*${sale}`));
   await stop('undo-sale', t('undoing.confirmSale'), cancel, back, back, t('home.settings'));
   await stop('settings', t('club.kioskPin'), t('look.title'));
-  await stop('look', t('look.sound'), back, t('devices.title'));
+  await stop('look', t('look.sound'), back, t('export.title'));
+  await stop('export', t('export.intro'), back, t('devices.title'));
   await stop('devices', t('devices.current'), t('devices.add'));
   await stop('add-device', t('invite.forApp'), back, back, back);
 }

@@ -6,6 +6,7 @@ import { ignoreApiError } from '../../services/background';
 import { refreshClub, saveClub } from '../../services/clubSettings';
 import { deviceCurrency, deviceTimeZone } from '../../services/device/deviceLocale';
 import { currentSession } from '../../services/session';
+import { showFailure } from '../../services/toasts';
 import {
   blankClubTexts,
   changedTerms,
@@ -42,8 +43,16 @@ export function useClubForm() {
   const form = useValidatedForm({ texts, schema: clubSchema(t, texts.timeZone), send });
   const guard = useUnsavedGuard(form.dirty);
 
+  async function setUp(fields) {
+    const club = await saveClub({ ...fields, onlyIfNew: true });
+    const isAnother =
+      club.name !== fields.name ||
+      Object.keys(changedTerms(club.package, fields.package)).length > 0;
+    if (isAnother) showFailure(t('club.alreadySetUp'));
+  }
+
   async function send(values) {
-    if (!opened) return saveClub(clubFrom(values));
+    if (!opened) return setUp(clubFrom(values));
     await saveEdits(opened, clubFrom(values));
     guard.finish(t('club.saved'));
   }

@@ -5,7 +5,7 @@ import { balanceOf } from '../../domain/membership.js';
 import { selectClub } from '../../redux/slices/club';
 import { postMember, putMember } from '../../services/api/memberCalls';
 import { newId } from '../../services/device/ids';
-import { memberSchema, memberTexts } from '../../utils/forms/memberForm';
+import { memberSchema, memberTexts, typedExpiry } from '../../utils/forms/memberForm';
 import { changedFields } from '../../utils/forms/rules';
 import { longDate, visitCountText } from '../../utils/operatorText';
 import { useRefresh } from './useChange';
@@ -96,6 +96,7 @@ export function useMemberForm(member, request) {
 
   return {
     form,
+    expiry: typedExpiry(form.values.expiresOn, region),
     clubGoal: club.defaultWeeklyGoal,
     discardDialog: guard.dialog,
     leave: guard.finish,

@@ -16,6 +16,7 @@ export function useMemberList() {
   const { region } = useSelector(selectClub);
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState();
 
   useEffect(() => {
     const text = [...cleanName(typed)].slice(0, 2 * LIMITS.nameLength).join('');
@@ -24,9 +25,9 @@ export function useMemberList() {
   }, [typed]);
 
   const members = usePagedList({
-    queryKey: KEYS.list(search),
+    queryKey: KEYS.list(search, filter),
     listed: 'members',
-    fetchPage: (cursor, signal) => getMembers({ search, cursor }, signal),
+    fetchPage: (cursor, signal) => getMembers({ search, filter, cursor }, signal),
   });
 
   return {
@@ -35,7 +36,11 @@ export function useMemberList() {
     today: useClubToday(),
     typed,
     setTyped,
-    isWholeClub: search === '' && !members.outdated,
+    filter,
+    setFilter,
+    // A list with a new key starts at its top.
+    listKey: `${filter} ${search}`,
+    isWholeClub: search === '' && !filter && !members.outdated,
     openMember: (id) => navigation.navigate('Member', { id }),
   };
 }

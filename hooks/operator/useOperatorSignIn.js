@@ -52,6 +52,11 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
     return {};
   }
 
+  function refuseCode({ needsNewCode }) {
+    if (needsNewCode) setMessage({ text: t('signIn.needsNewCode') });
+    return { fields: { code: t('signIn.codeIncorrect') } };
+  }
+
   const codeForm = useValidatedForm({
     texts: { code: '' },
     schema: codeSchema(t),
@@ -60,9 +65,7 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
       return signInWithCode(phoneE164, code, { signal: untilLeft(), needsNewPin: pinWasForgotten });
     },
     explain: (failure) =>
-      failure.code === 'code_incorrect'
-        ? { fields: { code: t('signIn.codeIncorrect') } }
-        : fail(failure),
+      failure.code === 'code_incorrect' ? refuseCode(failure.reply) : fail(failure),
   });
 
   const numberForm = useValidatedForm({
@@ -83,8 +86,12 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
   const resending = useMutation({
     mutationFn: () => sendSecurityCode(phoneE164, t.language),
     onMutate: () => setMessage(null),
-    onSuccess: () =>
-      setMessage({ tone: 'brand', icon: 'checkmark-circle', text: t('signIn.resent') }),
+    onSuccess: (seconds) =>
+      setMessage(
+        seconds > 0
+          ? { icon: 'time-outline', text: t('signIn.notResent', { seconds }) }
+          : { tone: 'brand', icon: 'checkmark-circle', text: t('signIn.resent') },
+      ),
     onError: fail,
   });
 

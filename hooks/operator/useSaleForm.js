@@ -24,7 +24,8 @@ export function useSaleForm({ member, visitDate, requestId, onClose }) {
   const t = useOperatorTexts();
   const refresh = useRefresh();
   const today = useClubToday();
-  const [texts] = useState(termsTexts(useSelector(selectClub).package));
+  const { package: usual, region } = useSelector(selectClub);
+  const [texts] = useState({ ...termsTexts(usual), region });
   const [ids] = useState(() => ({ sale: newId(), visit: newId() }));
   const [method, setMethod] = useState('cash');
   const [withVisit, setWithVisit] = useState(Boolean(visitDate));
@@ -36,7 +37,11 @@ export function useSaleForm({ member, visitDate, requestId, onClose }) {
   const form = useValidatedForm({ texts, schema, send: (terms) => sell(terms).finally(refresh) });
 
   async function sell({ visits, validityDays, price, currency }) {
-    const terms = { visits, validityDays, amountMinor: readPrice(price, currency).priceMinor };
+    const terms = {
+      visits,
+      validityDays,
+      amountMinor: readPrice(price, currency, region).priceMinor,
+    };
     const sold = await postSale(member.id, {
       id: ids.sale,
       method,

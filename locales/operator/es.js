@@ -88,7 +88,10 @@ export const es = {
     code: 'Código de seguridad',
     verify: 'Verificar',
     resend: 'Reenviar código',
-    resent: 'El código va en camino. Se puede enviar otro cada 30 segundos.',
+    resent: 'Va en camino un código nuevo.',
+    notResent:
+      'No se envió otro código, porque el último es reciente. Puedes pedirlo de nuevo en %{seconds} s.',
+    needsNewCode: 'Ese código venció o ya se usó. Toca Reenviar código para recibir otro.',
     changeNumber: 'Cambiar número',
     offline: 'Conéctate a internet para iniciar sesión',
     codeIncorrect: 'Código incorrecto',
@@ -186,6 +189,8 @@ export const es = {
     idleHint: 'El kiosco vuelve al inicio tras esta pausa, de %{min} a %{max}.',
     kioskPin: 'Nuevo PIN',
     pinHint: '%{digits} dígitos, para salir del kiosco. Déjalo vacío para no cambiarlo.',
+    alreadySetUp:
+      'Otro dispositivo ya había configurado este club, así que se conservaron sus ajustes.',
     staffOnly:
       'Este es un dispositivo del personal. El dueño cambia los ajustes del club desde el suyo.',
     signOut: 'Cerrar sesión en este dispositivo',
@@ -272,10 +277,77 @@ export const es = {
   members: {
     title: 'Miembros',
     add: 'Agregar miembro',
+    show: 'Mostrar',
+    filters: {
+      all: 'Todos',
+      needs_renewal: 'Deben renovar',
+      renew_soon: 'Renuevan pronto',
+      away: '%{days} días sin venir',
+    },
     searchHint: 'Nombre o número',
     empty: 'Aún no hay miembros – agrega el primero',
     left: { one: 'Queda 1', other: 'Quedan %{count}' },
     needsRenewal: 'Debe renovar',
+  },
+  import: {
+    open: 'Importar',
+    title: 'Importar miembros',
+    intro:
+      'Elige una hoja de cálculo (.xlsx o .csv) o los contactos de un celular (.vcf). Verás lo que contiene antes de guardar nada, y ningún miembro actual cambia.',
+    choose: 'Elegir un archivo',
+    checking: 'Revisando el archivo…',
+    sheet: 'Hoja',
+    whichDay: '¿Qué día es %{date}?',
+    dateOrder: 'Orden de las fechas',
+    orders: { mdy: 'Primero el mes', dmy: 'Primero el día' },
+    noVisitsColumn: 'Ninguna columna se toma como visitas restantes, así que todos empiezan con 0.',
+    nobody: 'En este archivo no hay nadie nuevo que agregar.',
+    add: { one: 'Importar 1 miembro', other: 'Importar %{count} miembros' },
+    adding: { one: 'Agregando 1 miembro…', other: 'Agregando %{count} miembros…' },
+    done: { one: '1 miembro agregado', other: '%{count} miembros agregados' },
+    firstMembers: 'Los primeros miembros',
+    greetedAs: 'Saludo: %{name}',
+    columns: 'Qué contiene cada columna',
+    column: 'Columna %{number}',
+    unused: 'No se importa',
+    wholeName: 'Nombre completo',
+    skipped: { one: 'Se omite 1 fila', other: 'Se omiten %{count} filas' },
+    row: 'Fila %{row}',
+    reasons: {
+      no_phone: 'Sin número de celular completo',
+      no_name: 'Sin nombre',
+      phone_digits_lost:
+        'La hoja de cálculo redondeó este número. Escríbelo ahí de nuevo, como texto',
+      name_too_long: 'El nombre es demasiado largo',
+      bad_balance: 'No se pueden leer las visitas',
+      bad_date: 'No se puede leer la fecha',
+      bad_goal: 'No se puede leer la meta semanal',
+      duplicate: 'Ya está en el club o más arriba en el archivo',
+      phone_taken: 'Otra persona tiene este número',
+    },
+    problems: {
+      otherKind:
+        'No se puede leer este tipo de archivo. Guárdalo como .xlsx, .csv o .vcf y elige ese.',
+      damaged: 'Este archivo está dañado o tiene contraseña. Guárdalo de nuevo y elige ese.',
+      strayQuote:
+        'La fila %{row} tiene unas comillas sueltas. Quítalas y elige el archivo de nuevo.',
+      empty: 'Este archivo no tiene filas.',
+      tooLarge:
+        'Este archivo es demasiado grande. Divídelo en archivos de hasta 10 MB y 10 000 filas.',
+    },
+  },
+  export: {
+    title: 'Exportar',
+    intro: 'Cada uno es un archivo CSV, que se abre en cualquier hoja de cálculo.',
+    members: {
+      save: 'Exportar miembros',
+      about: 'Nombres, números y saldos. Este archivo se puede volver a importar.',
+    },
+    visits: { save: 'Exportar visitas', about: 'Todas las visitas, con sus horas.' },
+    history: {
+      save: 'Exportar historial',
+      about: 'Cada cambio de un saldo, con el importe de cada venta.',
+    },
   },
   member: {
     newTitle: 'Nuevo miembro',

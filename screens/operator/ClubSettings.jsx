@@ -19,6 +19,7 @@ import { priceHint } from '../../utils/forms/clubForm';
 const MORE_SETTINGS = [
   { screen: 'KioskLook', icon: 'color-palette-outline', textKey: 'look.title' },
   { screen: 'Devices', icon: 'tablet-landscape-outline', textKey: 'devices.title' },
+  { screen: 'Export', icon: 'download-outline', textKey: 'export.title' },
 ];
 
 /** Club setup, and Settings: the same fields, and the kiosk's once the club exists. */

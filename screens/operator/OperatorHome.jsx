@@ -105,7 +105,7 @@ export function OperatorHome() {
             </>
           }
           list={home.visits}
-          renderItem={({ item, index }) => <VisitRow visit={item} first={index === 0} />}
+          renderRow={(visit, first) => <VisitRow visit={visit} first={first} />}
           empty={
             <EmptyMessage
               icon="time-outline"

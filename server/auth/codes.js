@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
 import { smsTexts } from '../../locales/sms/index.js';
 import { HttpError } from '../http/http-error.js';
-import { digest } from '../ids.js';
+import { digest, newSecret } from '../ids.js';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
 
 const RESEND_PAUSE = 30 * SECOND;
@@ -12,7 +12,7 @@ const HOURLY_PER_NUMBER = 5;
 const HOURLY_PER_ADDRESS = 30;
 const DAILY_WITHOUT_CLUB = 200;
 
-const hashCode = (phoneE164, code) => digest(`${phoneE164} ${code}`);
+const hashCode = (...parts) => digest(parts.join(' '));
 
 export const codeMessage = (code, language) =>
   smsTexts(language)('securityCode', { code, minutes: LIMITS.codeMinutes });
@@ -61,7 +61,7 @@ async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
   }
 }
 
-/** Stores a new code and resolves to it, or to null while the last one is fresh. */
+/** Stores a new `code` and resolves to it. While the last one is fresh it resolves to `waitSeconds` instead. */
 export function issueCode(database, phoneE164, address) {
   return database.write(async (trx) => {
     // Two requests at once could both pass the limits. Those count rows across numbers and
@@ -69,7 +69,8 @@ export function issueCode(database, phoneE164, address) {
     await database.advisoryLock(trx, 'codes');
     const last = await codesOf(trx, phoneE164).limit(1).executeTakeFirst();
     const usable = last?.status === 'sent' && last.misses < MOST_MISSES;
-    if (usable && last.createdAt > timestamp(-RESEND_PAUSE)) return null;
+    const waitMs = usable ? Date.parse(last.createdAt) + RESEND_PAUSE - Date.now() : 0;
+    if (waitMs > 0) return { waitSeconds: Math.ceil(waitMs / SECOND) };
 
     const operator = await trx
       .selectFrom('operators')
@@ -94,26 +95,31 @@ export const markUnsent = (database, issued) =>
   database.write((trx) => updateCode(trx, issued, { status: 'failed' }));
 
 /**
- * Marks a correct code as used and gives null, or gives the name of the error. It does not throw,
- * because that would roll back the count of wrong guesses.
+ * Marks a correct code as used by the new device `deviceId`. A repeat with the same `attemptId` is correct
+ * too, and gives the device that it `replaces`. A wrong code gives a `refusal`, which is not thrown because
+ * that would roll back the count of wrong guesses.
  */
-export async function spendCode(trx, { advisoryLock }, phoneE164, code) {
+export async function spendCode(trx, { advisoryLock }, { phoneE164, code, attemptId }, deviceId) {
   await advisoryLock(trx, 'codes');
   const last = await codesOf(trx, phoneE164)
     .where('status', '!=', 'failed')
     .limit(1)
     .executeTakeFirst();
-  if (last?.status !== 'sent') return 'code_incorrect';
-  if (last.misses >= MOST_MISSES) return 'too_many_attempts';
+  const refused = (name, details) => ({ refusal: new HttpError(name, undefined, details) });
+  if (last?.misses >= MOST_MISSES) return refused('too_many_attempts');
 
-  const fresh = last.createdAt > timestamp(-LIMITS.codeMinutes * MINUTE);
-  if (fresh && last.codeHash === hashCode(phoneE164, code)) {
-    await updateCode(trx, last, { status: 'used' });
-    return null;
+  const isFresh = last?.createdAt > timestamp(-LIMITS.codeMinutes * MINUTE);
+  const usedHash = hashCode(phoneE164, code, attemptId?.toLowerCase() ?? newSecret());
+  if (
+    isFresh &&
+    last.codeHash === (last.status === 'used' ? usedHash : hashCode(phoneE164, code))
+  ) {
+    await updateCode(trx, last, { status: 'used', codeHash: usedHash, deviceId });
+    return { replaces: last.deviceId };
   }
-  const misses = last.misses + 1;
-  await updateCode(trx, last, { misses });
-  return misses < MOST_MISSES ? 'code_incorrect' : 'too_many_attempts';
+  if (!isFresh || last.status === 'used') return refused('code_incorrect', { needsNewCode: true });
+  await updateCode(trx, last, { misses: last.misses + 1 });
+  return refused(last.misses + 1 < MOST_MISSES ? 'code_incorrect' : 'too_many_attempts');
 }
 
 export const forgetOldCodes = (trx) =>

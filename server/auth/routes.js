@@ -1,5 +1,13 @@
 import { LIMITS } from '../../domain/limits.js';
-import { digits, object, orNull, phoneField, plainText, storedPhone } from '../http/fields.js';
+import {
+  digits,
+  object,
+  orNull,
+  phoneField,
+  plainText,
+  storedPhone,
+  uuidField,
+} from '../http/fields.js';
 import { HttpError } from '../http/http-error.js';
 import { languageOf } from '../http/language.js';
 import {
@@ -38,8 +46,9 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
     async handler(request, reply) {
       const to = storedPhone(request.body.phoneE164);
       const issued = await issueCode(database, to, addressOf(request));
+      if (issued.waitSeconds) reply.header('retry-after', issued.waitSeconds);
       try {
-        if (issued) await sendSms({ to, text: codeMessage(issued.code, languageOf(request)) });
+        if (issued.code) await sendSms({ to, text: codeMessage(issued.code, languageOf(request)) });
       } catch (error) {
         request.log.error({ err: error }, 'The SMS gateway did not accept a message.');
         await markUnsent(database, issued);
@@ -53,10 +62,10 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
     config,
     schema: {
       summary: 'Trade the code for tokens',
-      body: object({ phoneE164: phoneField, code: digits(LIMITS.codeDigits) }, [
-        'phoneE164',
-        'code',
-      ]),
+      body: object(
+        { phoneE164: phoneField, code: digits(LIMITS.codeDigits), attemptId: uuidField },
+        ['phoneE164', 'code'],
+      ),
       response: responses(
         {
           200: record({
@@ -70,7 +79,8 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
         'too_many_attempts',
       ),
     },
-    handler: async ({ body }) => signInDevice(database, storedPhone(body.phoneE164), body.code),
+    handler: async ({ body }) =>
+      signInDevice(database, { ...body, phoneE164: storedPhone(body.phoneE164) }),
   });
 
   app.post('/auth/refresh', {

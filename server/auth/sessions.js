@@ -32,8 +32,7 @@ async function issueToken(trx, deviceId) {
 }
 
 /** Adds a device for `fields.operatorId`, and resolves to its two tokens. */
-export async function startSession(trx, fields) {
-  const id = newId();
+export async function startSession(trx, { id = newId(), ...fields }) {
   const refreshToken = newSecret();
   await trx
     .insertInto('devices')
@@ -48,16 +47,22 @@ export async function startSession(trx, fields) {
   return { token: await issueToken(trx, id), refreshToken };
 }
 
+/** A removed device keeps its row, so that it is always told that it was removed. */
+const endSession = (trx, column, value) =>
+  trx.deleteFrom('devices').where(column, '=', value).where('removedAt', 'is', null).execute();
+
 /** Trades a security code for a new device's pair of tokens. */
-export async function signInDevice(database, phoneE164, code) {
-  const { errorName, ...session } = await database.write(async (trx) => {
-    const errorName = await spendCode(trx, database, phoneE164, code);
-    if (errorName) return { errorName };
-    const operator = await ensureOperator(trx, phoneE164);
+export async function signInDevice(database, given) {
+  const { refusal, ...session } = await database.write(async (trx) => {
+    const id = newId();
+    const { refusal, replaces } = await spendCode(trx, database, given, id);
+    if (refusal) return { refusal };
+    if (replaces) await endSession(trx, 'id', replaces);
+    const operator = await ensureOperator(trx, given.phoneE164);
     const club = operator.clubId && (await findClub(trx, operator.clubId));
-    return { ...(await startSession(trx, { operatorId: operator.id })), operator, club };
+    return { ...(await startSession(trx, { id, operatorId: operator.id })), operator, club };
   });
-  if (errorName) throw new HttpError(errorName);
+  if (refusal) throw refusal;
   return session;
 }
 
@@ -80,15 +85,8 @@ export function refreshDevice(database, refreshToken) {
   });
 }
 
-/** A removed device keeps its row, so that it is always told that it was removed. */
 export const signOutDevice = (database, refreshToken) =>
-  database.write((trx) =>
-    trx
-      .deleteFrom('devices')
-      .where('refreshHash', '=', digest(refreshToken))
-      .where('removedAt', 'is', null)
-      .execute(),
-  );
+  database.write((trx) => endSession(trx, 'refreshHash', digest(refreshToken)));
 
 const selectCaller = statement((db, $) =>
   db

@@ -1,12 +1,9 @@
 // The only code that writes a member's visits and expiry, and the only code that writes history.
 import { needsRenewal } from '../../domain/membership.js';
-import { slotsFor, statement } from '../db/statement.js';
+import { insertRows, slotsFor, statement } from '../db/statement.js';
 import { endPendingLink } from '../renewals/pending-link.js';
 import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
-
-/** The columns that a new member's row is inserted with. Their `opening` entry then fills them. */
-export const BEFORE_OPENING = { visitsRemaining: 0, expiresOn: null, entryCount: 0 };
 
 const NO_DETAILS = { visitId: null, visitDate: null, saleId: null };
 const ENTRY_COLUMNS = [
@@ -37,6 +34,27 @@ const updateMember = statement((db, $) =>
     })
     .where('id', '=', $.memberId),
 );
+
+/** Inserts new members' rows, each with its `opening` entry. */
+export async function insertWithOpening(trx, members, by) {
+  await insertRows(
+    trx,
+    'members',
+    members.map((member) => ({ ...member, entryCount: 1 })),
+  );
+  const entries = members.map(({ id, clubId, createdAt, visitsRemaining, expiresOn }) => ({
+    memberId: id,
+    serial: 1,
+    clubId,
+    at: createdAt,
+    kind: 'opening',
+    by,
+    change: visitsRemaining,
+    visitsLeft: visitsRemaining,
+    expiresOn,
+  }));
+  await insertRows(trx, 'entries', entries);
+}
 
 /**
  * Adds `change` to the visits of a member whose row this transaction has locked, sets `expiresOn`

@@ -78,13 +78,13 @@ async function updateClub(trx, id, fields) {
 }
 
 /** Sets up the operator's club or changes it. Two first calls at once still make one club. */
-export async function saveClub(trx, operatorId, fields) {
+export async function saveClub(trx, operatorId, { onlyIfNew, ...fields }) {
   const operator = await locking(trx, trx.selectFrom('operators'))
     .selectAll()
     .where('id', '=', operatorId)
     .executeTakeFirstOrThrow();
   const id = operator.clubId
-    ? await updateClub(trx, operator.clubId, fields)
+    ? await updateClub(trx, operator.clubId, onlyIfNew ? {} : fields)
     : await createClub(trx, operator, fields);
   return findClub(trx, id);
 }

@@ -16,6 +16,7 @@ import { clubRecord, record, responses } from '../http/records.js';
 import { findClub, saveClub } from './clubs.js';
 
 const clubFields = object({
+  onlyIfNew: booleanField,
   name: nameField,
   timeZone: formatted('time-zone', 'an IANA time zone, such as America/Chicago'),
   region: formatted('region', 'a two-letter country code, such as US'),

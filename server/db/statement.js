@@ -1,4 +1,4 @@
-import { PostgresIntrospector } from 'kysely';
+import { PostgresIntrospector, sql } from 'kysely';
 
 class Slot {
   constructor(name) {
@@ -33,3 +33,15 @@ export const slotsFor = ($, columns) => Object.fromEntries(columns.map((name) =>
 /** Locks the selected rows until the commit. On SQLite a write already has the whole database. */
 export const locking = (db, select) =>
   engineOf(db) === PostgresIntrospector ? select.forNoKeyUpdate() : select;
+
+/** Inserts any number of rows that have the same columns. They travel as one JSON value, which both engines unpack. */
+export function insertRows(trx, table, rows) {
+  const names = Object.keys(rows[0]);
+  const columns = sql.join(names.map((name) => sql.ref(name)));
+  const json = JSON.stringify(rows);
+  const values =
+    engineOf(trx) === PostgresIntrospector
+      ? sql`${columns} from json_populate_recordset(null::${sql.table(table)}, ${json})`
+      : sql`${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from json_each(${json})`;
+  return sql`insert into ${sql.table(table)} (${columns}) select ${values}`.execute(trx);
+}

@@ -26,7 +26,10 @@ function asHttpError(error, request) {
   if (error.validation) return fromValidation(error);
   if (error.statusCode === 413) {
     const most = request.routeOptions.bodyLimit / 1024;
-    return new HttpError('too_large', `The body is larger than this route's limit of ${most} KB.`);
+    return new HttpError(
+      'too_large',
+      `The body is over this route's limit of ${most} KB. Send a smaller one, or split it.`,
+    );
   }
   if (error.code === 'FST_ERR_BAD_URL') return invalidInput({ url: 'must be correctly encoded' });
   if ([403, 404, 414].includes(error.statusCode)) return new HttpError('not_found');

@@ -1,10 +1,11 @@
 // JSON Schemas for what the routes take. A description completes "field must be …", and so serves
 // both the error message and the OpenAPI file.
-import { isCalendarDate, isTimeZone } from '../../domain/calendar.js';
+import { isTimeZone } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { isCurrency } from '../../domain/money.js';
 import { cleanName } from '../../domain/names.js';
 import { isRegion, readPhone } from '../../domain/phone.js';
+import { isCalendarDate } from '../../domain/typedDate.js';
 import { LANGUAGES } from '../../locales/translators.js';
 import { invalidInput } from './http-error.js';
 

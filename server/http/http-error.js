@@ -1,6 +1,7 @@
 /** Every error that the API gives: its status, and its message unless a route has a better one. */
 export const HTTP_ERRORS = {
   invalid_input: [400, 'The request is not valid.'],
+  unreadable_file: [400, 'The file could not be read.'],
   unauthorized: [401, 'The token is missing or has expired.'],
   code_incorrect: [401, 'Code incorrect'],
   session_expired: [401, 'This device is no longer signed in.'],
@@ -11,6 +12,7 @@ export const HTTP_ERRORS = {
   phone_taken: [409, 'Another member of this club has this number.'],
   balance_changed: [409, 'The balance has changed since it was read.'],
   not_this_club: [409, 'This pairing code is for another club.'],
+  date_order_needed: [409, 'The dates read both ways. Give dateOrder as mdy or dmy.'],
   club_full: [409, 'The club has as many members as it can hold.'],
   attempt_mismatch: [409, 'This attempt id was used with another number.'],
   attempt_withdrawn: [409, 'This attempt was withdrawn.'],

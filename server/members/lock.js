@@ -47,6 +47,6 @@ export async function lockWithMember(trx, table, clubId, id) {
 /** Locks the club's row, before any member's, for whatever counts its members or left numbers. */
 export const lockClub = (trx, id) =>
   locking(trx, trx.selectFrom('clubs'))
-    .select(['memberCount', 'timeZone'])
+    .select(['id', 'memberCount', 'timeZone'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();

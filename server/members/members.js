@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/limits.js';
 import { cleanName } from '../../domain/names.js';
-import { BEFORE_OPENING, changeBalance } from '../balances/balance.js';
+import { changeBalance, insertWithOpening } from '../balances/balance.js';
 import { writeOnce } from '../balances/receipts.js';
 import { isDuplicate } from '../db/failures.js';
 import { HttpError, orNotFound } from '../http/http-error.js';
@@ -26,12 +26,8 @@ function nameColumns({ firstName, lastName }) {
 }
 
 /** The database's own constraint decides, so two saves at once cannot both take a number. */
-async function refusingTakenNumber(query) {
-  try {
-    return await query.execute();
-  } catch (error) {
-    throw isDuplicate(error) ? new HttpError('phone_taken') : error;
-  }
+function refuseTakenNumber(error) {
+  throw isDuplicate(error) ? new HttpError('phone_taken') : error;
 }
 
 const countMembers = (trx, clubId, change) =>
@@ -41,36 +37,34 @@ const countMembers = (trx, clubId, change) =>
     .where('id', '=', clubId)
     .execute();
 
-/** An id that the club already has, in either letter case, gives that member back unchanged. */
-export async function addMember(
-  trx,
-  clubId,
-  { id = newId(), visitsRemaining = 0, expiresOn = null, ...fields },
-) {
-  const { memberCount, timeZone } = await lockClub(trx, clubId);
-  const known = await selectMember(trx, id, id.toLowerCase(), id.toUpperCase());
-  if (known) return ofClub(known, clubId);
-  if (memberCount >= LIMITS.membersPerClub) throw new HttpError('club_full');
+const BLANK_MEMBER = { visitsRemaining: 0, expiresOn: null, weeklyGoal: null, language: null };
 
+/** Adds members to a club that this transaction has locked, and resolves to their rows. */
+export async function insertMembers(trx, club, people, by) {
+  if (club.memberCount + people.length > LIMITS.membersPerClub) throw new HttpError('club_full');
   const now = timestamp();
-  const row = {
-    id,
-    clubId,
-    weeklyGoal: null,
-    language: null,
+  const members = people.map((fields) => ({
+    id: newId(),
+    clubId: club.id,
+    ...BLANK_MEMBER,
     ...fields,
     ...nameColumns(fields),
-    ...BEFORE_OPENING,
     salt: newSecret(12),
     createdAt: now,
     updatedAt: now,
-  };
-  await refusingTakenNumber(trx.insertInto('members').values(row));
-  await countMembers(trx, clubId, 1);
-  const opening = { kind: 'opening', by: 'staff', change: visitsRemaining, expiresOn };
-  const member = await changeBalance(trx, { ...row, timeZone }, opening);
-  await claimLeftNumbers(trx, member);
-  return member;
+  }));
+  await insertWithOpening(trx, members, by).catch(refuseTakenNumber);
+  await countMembers(trx, club.id, members.length);
+  await claimLeftNumbers(trx, club, members);
+  return members;
+}
+
+/** An id that the club already has, in either letter case, gives that member back unchanged. */
+export async function addMember(trx, clubId, { id = newId(), ...fields }) {
+  const club = await lockClub(trx, clubId);
+  const known = await selectMember(trx, id, id.toLowerCase(), id.toUpperCase());
+  if (known) return ofClub(known, clubId);
+  return (await insertMembers(trx, club, [{ id, ...fields }], 'staff'))[0];
 }
 
 const differs = (member, fields) => Object.keys(fields).some((key) => fields[key] !== member[key]);
@@ -87,9 +81,16 @@ async function applyEdit(trx, member, { expected = {}, ...changes }) {
   let edited = member;
   if (differs(member, details)) {
     const row = { ...details, updatedAt: timestamp() };
-    await refusingTakenNumber(trx.updateTable('members').set(row).where('id', '=', member.id));
+    await trx
+      .updateTable('members')
+      .set(row)
+      .where('id', '=', member.id)
+      .execute()
+      .catch(refuseTakenNumber);
     edited = { ...member, ...row };
-    if (edited.phoneE164 !== member.phoneE164) await claimLeftNumbers(trx, edited);
+    if (edited.phoneE164 !== member.phoneE164) {
+      await claimLeftNumbers(trx, { id: member.clubId, timeZone: member.timeZone }, [edited]);
+    }
   }
   if (!differs(member, { visitsRemaining, expiresOn })) return edited;
   const change = visitsRemaining - member.visitsRemaining;

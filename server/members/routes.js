@@ -2,6 +2,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { memberHistory } from '../balances/history.js';
 import {
   byId,
+  choiceField,
   dateField,
   flagField,
   formatted,
@@ -28,7 +29,7 @@ import {
 } from '../http/records.js';
 import { memberVisits } from '../visits/visits.js';
 import { addMember, deleteMember, editMember, findMember } from './members.js';
-import { searchMembers } from './search.js';
+import { FILTERS, searchMembers } from './search.js';
 
 const memberFields = {
   firstName: nameField,
@@ -54,7 +55,11 @@ export async function memberRoutes(app, { database }) {
     preValidation: readPageQuery,
     schema: {
       summary: 'List or search members, by name',
-      querystring: object({ search: plainText(2 * LIMITS.nameLength + 1), ...pageFields }),
+      querystring: object({
+        search: plainText(2 * LIMITS.nameLength + 1),
+        filter: choiceField(Object.keys(FILTERS)),
+        ...pageFields,
+      }),
       response: responses({
         200: record({ members: listOf(memberRecord), nextCursor: orNull(text) }),
       }),

@@ -1,17 +1,27 @@
 import { sql } from 'kysely';
 import { getCountryCallingCode } from 'libphonenumber-js/mobile';
-import { cleanName, foldText } from '../../domain/names.js';
+import { shiftDate } from '../../domain/calendar.js';
+import { LIMITS } from '../../domain/limits.js';
+import { NOTICE_AT_DAYS, NOTICE_AT_VISITS } from '../../domain/membership.js';
+import { cleanInput, foldText } from '../../domain/names.js';
 import { readPhone } from '../../domain/phone.js';
 import { readPage } from '../http/paging.js';
+import { clubToday } from '../time.js';
 
 // Folding can multiply a name's length, and PostgreSQL limits an index entry to about 2,700 bytes.
 const KEY_CHARACTERS = 500;
 const MOST_WORDS = 8;
-const BY_NAME = { columns: ['nameKey', 'id'], direction: 'asc' };
+const PUNCTUATION = /[\p{Pd}\p{Quotation_Mark}`ʻʼ.,()]/gu;
+export const BY_NAME = { columns: ['nameKey', 'id'], direction: 'asc' };
+
+// An acute accent that stands for an apostrophe would otherwise fold into a space.
+const searchable = (text) => foldText(text.replaceAll('´', "'"));
 
 /** What members are sorted and searched by. Two spaces put "Ana Zapata" before "Ana Maria Abad". */
 export const nameKeyOf = ({ firstName, lastName }) =>
-  [...foldText(`${firstName}  ${lastName}`)].slice(0, KEY_CHARACTERS).join('');
+  [...searchable(`${firstName}  ${lastName}`).replace(PUNCTUATION, '')]
+    .slice(0, KEY_CHARACTERS)
+    .join('');
 
 const contains = (column, part) =>
   sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
@@ -32,17 +42,50 @@ function numberMatches(eb, text, region) {
   return whole ? [...matches, eb('phoneE164', '=', whole)] : matches;
 }
 
-export async function searchMembers(db, club, { search = '', ...page }) {
-  const text = foldText(cleanName(search));
+/** Each part of a word such as "o'brien" or "smith,". A word of punctuation alone matches nobody. */
+function nameMatches(eb, word) {
+  const parts = word.split(PUNCTUATION, MOST_WORDS).filter(Boolean);
+  return eb.and((parts.length > 0 ? parts : [word]).map((part) => contains('nameKey', part)));
+}
+
+const isRunningOut = (eb, visits, date) =>
+  eb('visitsRemaining', '<=', visits).or(
+    eb('expiresOn', 'is not', null).and('expiresOn', '<=', date),
+  );
+
+const mustRenew = (eb, today) => isRunningOut(eb, 0, shiftDate(today, -1));
+
+export const FILTERS = {
+  needs_renewal: mustRenew,
+  renew_soon: (eb, today) =>
+    eb.and([
+      isRunningOut(eb, NOTICE_AT_VISITS, shiftDate(today, NOTICE_AT_DAYS)),
+      eb.not(mustRenew(eb, today)),
+    ]),
+  away: (eb, today) =>
+    eb.not(
+      eb.exists(
+        eb
+          .selectFrom('visits')
+          .select('memberId')
+          .whereRef('memberId', '=', 'members.id')
+          .where('localDate', '>', shiftDate(today, -LIMITS.awayDays)),
+      ),
+    ),
+};
+
+export async function searchMembers(db, club, { search = '', filter, ...page }) {
+  const text = cleanInput(searchable(search));
   let query = db
     .selectFrom('members')
     .selectAll()
     .where('clubId', '=', club.id)
     .where('nameKey', 'is not', null);
+  if (filter) query = query.where((eb) => FILTERS[filter](eb, clubToday(club)));
   if (text) {
     const wordMatches = (eb, word) =>
-      eb.or([contains('nameKey', word), ...numberMatches(eb, word, club.region)]);
-    const words = text.split(' ', MOST_WORDS);
+      eb.or([nameMatches(eb, word), ...numberMatches(eb, word, club.region)]);
+    const words = text.split(/ ?, ?| /, MOST_WORDS);
     query = query.where((eb) =>
       /\p{L}/u.test(text) || words.length === 1
         ? eb.and(words.map((word) => wordMatches(eb, word)))

@@ -56,15 +56,18 @@ export async function leaveNumber(trx, clubId, { id, phoneE164, leftAt }) {
 }
 
 /** Once a member has a number, the `unknown` requests that hold it are theirs. */
-export async function claimLeftNumbers(trx, member) {
-  const { clubId, phoneE164 } = member;
+export async function claimLeftNumbers(trx, { id: clubId, timeZone }, members) {
   const unknown = await trx
     .selectFrom('requests')
-    .select(['id', 'date'])
-    .where(openWith(clubId, { phoneE164 }))
+    .select(['id', 'date', 'phoneE164'])
+    .where(openWith(clubId, { kind: 'unknown' }))
     .execute();
-  for (const { id, date } of unknown) {
-    const ended = (await isTakenCareOf(trx, member, date)) && { endedAt: timestamp() };
+  for (const { id, date, phoneE164 } of unknown) {
+    const member = members.find((each) => each.phoneE164 === phoneE164);
+    if (!member) continue;
+    const ended = (await isTakenCareOf(trx, { ...member, timeZone }, date)) && {
+      endedAt: timestamp(),
+    };
     await updateRequest(trx, clubId, id, {
       kind: 'missed',
       memberId: member.id,

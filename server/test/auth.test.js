@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND } from '../time.js';
 import { clientOf, expectError, expectStatus, newNumber, signIn } from './support/client.js';
 import { onEachEngine } from './support/engines.js';
@@ -135,3 +136,26 @@ clubTest('RATE_LIMIT holds for each device', { env: { RATE_LIMIT: '3' } }, async
   clock.pass(MINUTE);
   await club.read('/club');
 });
+
+onEachEngine(
+  'Verify can be repeated by its own caller only, and says when a new code is needed',
+  async (t, store) => {
+    const clock = holdClock(t);
+    const server = await startServer(t, store);
+    const phoneE164 = newNumber();
+    const ask = async () =>
+      (await server.post('/auth/code', { phoneE164 })).headers.get('retry-after');
+    assert.deepEqual([await ask(), await ask()], [null, '30']);
+    const call = { phoneE164, code: server.codeFor(phoneE164), attemptId: randomUUID() };
+    const verify = async (changes) =>
+      (await server.post('/auth/verify', { ...call, ...changes })).body;
+
+    const [lost, repeated] = [await verify(), await verify()];
+    expectError(await server.post('/auth/refresh', lost), 401, 'session_expired');
+    expectStatus(await server.post('/auth/refresh', repeated), 200);
+    for (const attemptId of [randomUUID(), undefined])
+      assert.equal((await verify({ attemptId })).needsNewCode, true);
+    clock.pass(10 * MINUTE);
+    assert.equal((await verify()).needsNewCode, true);
+  },
+);

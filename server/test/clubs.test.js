@@ -70,3 +70,10 @@ clubTest('every value out of range is named at its field', async ({ club }) => {
   ]);
   assert.deepEqual(await club.read('/club'), club.club);
 });
+
+clubTest('a second setup leaves the first one’s club as it is', async ({ club }) => {
+  assert.deepEqual(
+    (await club.put('/club', { ...CLUB, name: 'Other', onlyIfNew: true })).body,
+    club.club,
+  );
+});

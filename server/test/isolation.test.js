@@ -44,7 +44,8 @@ onEachEngine('only the sign-in, health and payment routes need no token', async 
   }
 });
 
-const OWNER_ONLY = /^((PUT|DELETE) \/club|DELETE \/members\/:id|\w+ \/devices)/;
+const OWNER_ONLY =
+  /^((PUT|DELETE) \/club|DELETE \/members\/:id|\w+ \/(devices|export|members\/import))/;
 
 onEachEngine(
   'staff may call every route but the owner’s, and the owner every one',

@@ -30,6 +30,7 @@ clubTest(
       visitsRemaining: 0,
       expiresOn: null,
       weeklyGoal: null,
+      language: null,
       createdAt: WEDNESDAY,
       updatedAt: WEDNESDAY,
     };

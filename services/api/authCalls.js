@@ -1,18 +1,21 @@
-import { callServer } from './client';
+import { callServer, requestFromServer } from './client';
 
 const post = (url, data, options) =>
   callServer({ method: 'POST', url, data, anonymous: true, ...options });
 
-/**
- * A failed SMS gateway gives a 5xx, which is normally retried. This one is not, because waiting for
- * the gateway twice would take longer than the request's timeout.
- */
-export const postCodeRequest = (phoneE164, language) =>
-  post(
-    '/auth/code',
-    { phoneE164 },
-    { headers: { 'Accept-Language': language }, mayRetry: ({ code }) => code !== 'sms_failed' },
-  );
+/** Resolves to the seconds until a new code can be sent, or to 0 if one was sent. */
+export async function postCodeRequest(phoneE164, language) {
+  const { headers } = await requestFromServer({
+    method: 'POST',
+    url: '/auth/code',
+    data: { phoneE164 },
+    headers: { 'Accept-Language': language },
+    anonymous: true,
+    // Waiting for a failed gateway twice would take longer than the request's timeout.
+    mayRetry: ({ code }) => code !== 'sms_failed',
+  });
+  return Number(headers['retry-after'] ?? 0);
+}
 
 export const getSignInOptions = (signal) =>
   callServer({ url: '/auth/options', anonymous: true, expectField: 'codesGoTo', signal });

@@ -1,7 +1,7 @@
 import { TIMING } from '../../constants/timing';
 import { reachabilityFound } from '../../redux/slices/connection';
 import { store } from '../../redux/store';
-import { singleFlight } from '../../utils/concurrency';
+import { singleFlight } from '../../domain/concurrency.js';
 import { eraseRemovedDevice } from '../removal';
 import { amendSession, currentSession } from '../session';
 import { ApiError } from './ApiError';

@@ -5,10 +5,11 @@ const PORTAL_STATUS = 511;
 
 export const http = axios.create({ validateStatus: null });
 
-function checkResponse(response, expectField) {
-  const { status, data } = response;
+function checkResponse(response, { expectField, expectType }) {
+  const { status, data, headers } = response;
   if (
     status === 304 ||
+    (status === 200 && expectType && headers['content-type']?.startsWith(expectType)) ||
     (expectField ? status < 300 && data?.[expectField] !== undefined : status === 204)
   ) {
     return response;
@@ -22,10 +23,10 @@ function checkResponse(response, expectField) {
 
 /**
  * Sends one request. A Wi-Fi login page can answer 200 in our server's place, so the reply counts
- * only if it has the field named in `expectField`. With no such field it must be a 204.
+ * only if it has the field named in `expectField`, or the content type `expectType`. With neither it must be a 204.
  */
-export const sendRequest = ({ expectField, ...request }) =>
+export const sendRequest = ({ expectField, expectType, ...request }) =>
   http.request(request).then(
-    (response) => checkResponse(response, expectField),
+    (response) => checkResponse(response, { expectField, expectType }),
     () => Promise.reject(new ApiError(request.signal.aborted ? 'cancelled' : 'unreachable')),
   );

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { serialQueue } from '../../utils/concurrency';
+import { serialQueue } from '../../domain/concurrency.js';
 import { tryQuietly } from './tryQuietly';
 
 const TAG = 'kiosk';

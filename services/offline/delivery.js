@@ -1,4 +1,4 @@
-import { singleFlight } from '../../utils/concurrency';
+import { singleFlight } from '../../domain/concurrency.js';
 import { getHealth } from '../api/healthCalls';
 import { postLeftNumber } from '../api/requestCalls';
 import { deleteAttempt, postVisitClose, postVisitReopen } from '../api/visitCalls';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { serialQueue } from '../../utils/concurrency';
+import { serialQueue } from '../../domain/concurrency.js';
 import { readJson } from '../../utils/readJson';
 
 /**

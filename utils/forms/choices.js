@@ -2,6 +2,7 @@
 import { getAllTimezones, getCountry } from 'countries-and-timezones';
 import spanish from 'i18n-iso-countries/langs/es.json';
 import portuguese from 'i18n-iso-countries/langs/pt.json';
+import CITIES from '../../constants/cities.json';
 import { CURRENCIES } from '../../domain/money.js';
 import { cleanName, foldText } from '../../domain/names.js';
 import { allRegions } from '../../domain/phone.js';
@@ -43,6 +44,7 @@ export function zoneChoices(t, extra) {
     .map((value) => ({
       value,
       label: zoneName(value),
+      aliases: CITIES[value]?.split('; '),
       detail: zones[value]?.countries.slice(0, 1).map((region) => countryName(t, region))[0],
     }))
     .sort(byLabel);
@@ -50,10 +52,14 @@ export function zoneChoices(t, extra) {
 
 const searchable = (text) => foldText(cleanName(zoneName(text)));
 
+/** A choice that is found by one of its `aliases` shows that before its detail. */
 export function matchingChoices(choices, search) {
   const words = searchable(search).split(' ');
-  return choices.filter(({ label, detail = '' }) => {
-    const text = searchable(`${label} ${detail}`);
-    return words.every((word) => text.includes(word));
+  const matches = (text) => words.every((word) => searchable(text).includes(word));
+  return choices.flatMap(({ aliases = [], ...choice }) => {
+    const { label, detail = '' } = choice;
+    if (matches(`${label} ${detail}`)) return choice;
+    const alias = aliases.find((name) => matches(`${name} ${detail}`));
+    return alias ? { ...choice, detail: `${alias}, ${detail}` } : [];
   });
 }

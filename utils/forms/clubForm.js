@@ -2,9 +2,10 @@ import { object, string } from 'yup';
 import { isTimeZone } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { formatPrice } from '../../domain/money.js';
+import { cleanInput } from '../../domain/names.js';
 import { readPrice } from '../../domain/typedPrice.js';
 import { termsFields, termsTexts } from './packageForm';
-import { changedFields, cleanInput, countWithin, requiredName } from './rules';
+import { changedFields, countWithin, requiredName } from './rules';
 
 /** The zone that the club has already is taken even if this device does not know it. */
 export const clubSchema = (t, presentZone) =>
@@ -71,7 +72,7 @@ export function clubFrom({
   kioskPin,
   ...club
 }) {
-  const { priceMinor } = readPrice(price, currency);
+  const { priceMinor } = readPrice(price, currency, club.region);
   return {
     ...club,
     ...(kioskPin && { kioskPin }),
@@ -88,8 +89,8 @@ export function changedTerms(before, after) {
 }
 
 /** The typed price as the kiosk will show it, so that a misreading is seen before it is saved. */
-export function priceHint(t, { price, currency }) {
-  const { problem, priceMinor } = readPrice(price, currency);
+export function priceHint(t, { price, currency, region }) {
+  const { problem, priceMinor } = readPrice(price, currency, region);
   if (problem) return undefined;
   return t('club.priceHint', { price: formatPrice(priceMinor, currency, t.locale) });
 }

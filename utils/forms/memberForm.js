@@ -1,16 +1,11 @@
 import { object } from 'yup';
+import { dateOrderOf } from '../../domain/countryHabits.js';
 import { LIMITS } from '../../domain/limits.js';
 import { hasExpired } from '../../domain/membership.js';
 import { formatStoredPhone } from '../../domain/phone.js';
+import { readDate } from '../../domain/typedDate.js';
 import { longDate } from '../operatorText';
-import {
-  countWithin,
-  mobileNumber,
-  optionalDate,
-  optionalName,
-  readDate,
-  requiredName,
-} from './rules';
+import { countWithin, mobileNumber, optionalDate, optionalName, requiredName } from './rules';
 
 /** Renewals can lift a balance above the most that may be typed, which must not block a save. */
 export const memberSchema = (t, region, balance = 0) =>
@@ -22,7 +17,7 @@ export const memberSchema = (t, region, balance = 0) =>
       ...LIMITS.visitsRemaining,
       max: Math.max(LIMITS.visitsRemaining.max, balance),
     }),
-    expiresOn: optionalDate(t),
+    expiresOn: optionalDate(t, region),
     weeklyGoal: countWithin(t, LIMITS.weeklyGoal, { optional: true }),
   });
 
@@ -36,9 +31,10 @@ export const memberTexts = (member, region) => ({
   language: member.language ?? null,
 });
 
+export const typedExpiry = (text, region) => readDate(text, dateOrderOf(region));
+
 /** The typed expiry date in words, so that a slip is seen before it is saved. */
-export function expiryHint(t, typed, today) {
-  const date = readDate(typed);
+export function expiryHint(t, date, today) {
   if (!date) return t('member.noExpiryHint');
   return t(hasExpired(date, today) ? 'member.expiredOn' : 'member.goodThrough', {
     date: longDate(t, date),

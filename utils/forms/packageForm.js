@@ -7,8 +7,8 @@ import { countWithin } from './rules';
 
 const EXAMPLE_PRICE_MINOR = 1999;
 
-function checkPrice(t, text, { parent: { currency }, createError }) {
-  const { problem } = readPrice(text, currency);
+function checkPrice(t, text, { parent: { currency, region }, createError }) {
+  const { problem } = readPrice(text, currency, region);
   if (!problem) return true;
   const example = priceAsTyped(EXAMPLE_PRICE_MINOR, currency);
   const digits = minorDigits(currency);

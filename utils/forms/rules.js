@@ -1,12 +1,11 @@
 // The kinds of field. Each takes the text as typed, and casts it to what the server stores.
 import { number, string } from 'yup';
-import { isCalendarDate } from '../../domain/calendar.js';
+import { dateOrderOf } from '../../domain/countryHabits.js';
 import { LIMITS } from '../../domain/limits.js';
-import { cleanName } from '../../domain/names.js';
+import { cleanInput, cleanName } from '../../domain/names.js';
 import { readPhone } from '../../domain/phone.js';
-
-/** Without the spaces, invisible marks and full-width digits that come with a paste. */
-export const cleanInput = (text) => cleanName(text).normalize('NFKC');
+import { readCount } from '../../domain/typedCount.js';
+import { isCalendarDate, readDate } from '../../domain/typedDate.js';
 
 export const optionalName = (t, max = LIMITS.nameLength) =>
   string()
@@ -19,11 +18,7 @@ export const requiredName = (t) => optionalName(t).required(t('invalid.required'
 export function countWithin(t, { min, max }, { optional } = {}) {
   const message = t('invalid.wholeNumber', { min, max });
   const rule = number()
-    .transform((_, typed) => {
-      const text = cleanInput(typed);
-      if (text === '') return null;
-      return /^(\d+|[1-9],\d{3})$/.test(text) ? Number(text.replace(',', '')) : NaN;
-    })
+    .transform((_, typed) => (cleanInput(typed) === '' ? null : readCount(typed)))
     .typeError(message)
     .min(min, message)
     .max(max, message);
@@ -37,18 +32,12 @@ export function mobileNumber(t, region) {
     .required(message);
 }
 
-/** Year first, as any other order means different days in different countries. */
-export function readDate(text) {
-  const [, year, month = '', day = ''] =
-    cleanInput(text).match(/^(\d{4})[-–/. ](\d\d?)[-–/. ](\d\d?)$/) ?? [];
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return isCalendarDate(date) ? date : null;
-}
-
-export const optionalDate = (t) =>
+export const optionalDate = (t, region) =>
   string()
     .nullable()
-    .transform((text) => (cleanInput(text) === '' ? null : (readDate(text) ?? text)))
+    .transform((text) =>
+      cleanInput(text) === '' ? null : (readDate(text, dateOrderOf(region)) ?? text),
+    )
     .test('date', t('invalid.date'), (date) => !date || isCalendarDate(date));
 
 /** The fields of `after` that differ from `before`. */

@@ -1,8 +1,9 @@
 import { object, string } from 'yup';
 import { LIMITS } from '../../domain/limits.js';
+import { cleanInput } from '../../domain/names.js';
 import { PAIRING_LENGTH, readPairingCode, readPairingUrl } from '../../domain/pairing.js';
 import { readServerUrl } from '../../domain/serverUrl.js';
-import { cleanInput, mobileNumber } from './rules';
+import { mobileNumber } from './rules';
 
 export const numberSchema = (t, region) => object({ phoneE164: mobileNumber(t, region) });
 

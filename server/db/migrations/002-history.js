@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { clubDate } from '../../../domain/calendar.js';
 import { newId } from '../../ids.js';
+import { nameKeyOf } from '../../members/search.js';
 import { timestamp } from '../../time.js';
 
 /** SQLite cannot change a check, so the table is made anew to allow the source `staff`. */
@@ -42,6 +43,7 @@ const addHistory = (text) => [
     "saleId" ${text},
     primary key ("memberId", "serial")
   )`,
+  sql`create index members_by_club on members ("clubId", "id")`,
   sql`create index undos_by_visit on entries ("visitId") where "kind" = 'undo'`,
   sql`alter table members add column "entryCount" integer not null default 0`,
   sql`update members set "entryCount" = 1`,
@@ -125,6 +127,8 @@ const addPairing = (text) => [
   sql`alter table devices add column "removedAt" ${text}`,
   // What the device last said of itself, as JSON.
   sql`alter table devices add column "report" ${text} not null default '{}'`,
+  // The device that a used code signed in, so that a repeat of that call replaces it.
+  sql`alter table codes add column "deviceId" ${text}`,
   sql`create index devices_by_operator on devices ("operatorId")`,
   sql`create table invites (
     "codeHash" ${text} not null primary key,
@@ -176,6 +180,20 @@ async function convertPayments(trx) {
   }
 }
 
+/** Search keys no longer hold punctuation. */
+async function remakeNameKeys(trx) {
+  const members = await trx
+    .selectFrom('members')
+    .select(['id', 'firstName', 'lastName', 'nameKey'])
+    .where('nameKey', 'is not', null)
+    .execute();
+  for (const member of members) {
+    const nameKey = nameKeyOf(member);
+    if (nameKey !== member.nameKey)
+      await trx.updateTable('members').set({ nameKey }).where('id', '=', member.id).execute();
+  }
+}
+
 export async function addHistoryTables(trx, text) {
   const steps = [
     rebuildVisits,
@@ -188,4 +206,5 @@ export async function addHistoryTables(trx, text) {
   ].flatMap((part) => part(text));
   for (const step of steps) await step.execute(trx);
   await convertPayments(trx);
+  await remakeNameKeys(trx);
 }

@@ -127,6 +127,10 @@ export function deviceOf(server, session) {
         }),
         204,
       ),
+    importFile: (fileName, file, query) =>
+      api.post(`/members/import?${new URLSearchParams({ fileName, ...query })}`, file, {
+        'content-type': 'application/octet-stream',
+      }),
     requests: async () => (await read('/requests')).requests,
     devices: async () => (await read('/devices')).devices,
     invite: async (fields) =>
