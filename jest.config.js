@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These ship ES modules or JSX, which Node cannot require as they are.
 const UNTRANSPILED = [
   '(@|jest-)?react-native',
@@ -31,5 +33,9 @@ const project = (platform) => ({
   ],
 });
 
-// With a cold cache, the first launch in a file compiles the whole app.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: Math.min(4, availableParallelism()),
+  // With a cold cache, the first launch in a file compiles the whole app.
+  testTimeout: 180_000,
+};

@@ -20,12 +20,17 @@ const SUITES = {
   domain: () => nodeTest('domain/test'),
   // Node 20 warns in every file that its mock clock is experimental.
   server: () =>
-    nodeTest('server/test', '--test-concurrency=2', '--disable-warning=ExperimentalWarning'),
+    nodeTest(
+      'server/test',
+      `--test-concurrency=${Math.min(4, availableParallelism())}`,
+      '--disable-warning=ExperimentalWarning',
+    ),
   app: () => ['node_modules/jest/bin/jest.js', ...picks],
   tooling: () => nodeTest('scripts/test'),
   e2e() {
     buildIfStale();
-    const browsers = Math.min(4, Math.max(2, availableParallelism() - 1));
+    // These tests spend most of their time waiting.
+    const browsers = Math.min(4, availableParallelism() + 1);
     return nodeTest('e2e', `--test-concurrency=${browsers}`);
   },
 };

@@ -15,6 +15,7 @@ import { VALIDATION } from './http/fields.js';
 import { healthRoute } from './http/health.js';
 import { HttpError } from './http/http-error.js';
 import { LOG_OPTIONS } from './http/logging.js';
+import { watchForProxy } from './http/proxy.js';
 import { errorRecord } from './http/records.js';
 import { secureResponses } from './http/security.js';
 import { serveWebApp } from './http/web-app.js';
@@ -88,6 +89,7 @@ export async function buildApp(config, options = {}) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new HttpError('not_found'), request, reply));
   acceptJsonBodies(app);
+  watchForProxy(app, config);
   await prepare?.(app);
   await secureResponses(app, config);
 

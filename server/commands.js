@@ -16,8 +16,11 @@ const HELP = `Usage:
   club-kiosk                        Serve the app and its API to this computer
   club-kiosk --lan                  Serve them to the club's network too
   club-kiosk --demo                 Serve a sample club from a throw-away folder
+  club-kiosk status                 Check the data, backups, disk, clock, SMS and address
   club-kiosk backup FILE            Copy the database to FILE, also while serving
   club-kiosk restore FILE           Replace the database with FILE, keeping the old one
+  club-kiosk restore FILE --dry-run Say what that would lose, and change nothing
+  club-kiosk start-afresh           Allow a start with no clubs, after the database was lost
   club-kiosk change-number OLD NEW  Move a club to its owner's new mobile number
   club-kiosk --help                 Show this
 
@@ -43,7 +46,7 @@ const COMMANDS = {
     takes: ['FILE'],
     async run(config, file) {
       const folder = sqliteFolder(config);
-      const { backUpTo } = await import('./db/backup.js');
+      const { backUpTo } = await import('./backups/copies.js');
       await backUpTo(folder, path.resolve(file));
       return `Backed up to ${path.resolve(file)}`;
     },
@@ -52,9 +55,25 @@ const COMMANDS = {
     takes: ['FILE'],
     async run(config, file) {
       const folder = sqliteFolder(config);
-      const { restoreFrom } = await import('./db/restore.js');
-      const kept = await restoreFrom(folder, path.resolve(file));
-      return `Restored ${path.resolve(file)}${kept ? `\nThe data it replaced is in ${kept}` : ''}`;
+      const { restoreFrom } = await import('./backups/restore.js');
+      return (await restoreFrom(folder, path.resolve(file), config)).join('\n');
+    },
+  },
+  'start-afresh': {
+    takes: [],
+    async run(config) {
+      sqliteFolder(config);
+      const { startAfresh } = await import('./backups/lost-database.js');
+      const kept = startAfresh(config).map((folder) => `The old backups are in ${folder}\n`);
+      return `${kept.join('')}The server will now start with no clubs.`;
+    },
+  },
+  status: {
+    takes: [],
+    async run(config) {
+      const { isWell, lines } = await (await import('./status.js')).checkStatus(config);
+      process.exitCode = isWell ? 0 : 1;
+      return lines.join('\n');
     },
   },
   'change-number': {
@@ -67,15 +86,15 @@ const COMMANDS = {
   },
 };
 
-async function runCommand([name, ...args]) {
+async function runCommand([name, ...args], flags) {
   if (!Object.hasOwn(COMMANDS, name)) throw misuse(`Unknown command "${name}".`);
   const { takes, run } = COMMANDS[name];
   if (args.length !== takes.length)
     throw misuse(
-      `${name} takes ${takes.map((arg) => `one ${arg}`).join(' and ')}, in quotes if it has spaces.`,
+      `${name} takes ${takes.map((arg) => `one ${arg}`).join(' and ') || 'nothing more'}. Put quotes around anything with spaces.`,
     );
   try {
-    console.log(await run(readConfig(process.env), ...args));
+    console.log(await run({ ...readConfig(process.env), ...flags }, ...args));
   } catch (error) {
     throw error.code ? new SetupError(`The ${name} failed: ${error.message}`) : error;
   }
@@ -85,6 +104,7 @@ function readArguments() {
   const options = {
     demo: { type: 'boolean' },
     lan: { type: 'boolean' },
+    'dry-run': { type: 'boolean' },
     help: { type: 'boolean', short: 'h' },
   };
   try {
@@ -97,10 +117,11 @@ function readArguments() {
 async function main() {
   const { values, positionals } = readArguments();
   if (values.help) return console.log(HELP);
-  const { demo, lan } = values;
+  const { demo, lan, 'dry-run': dryRun } = values;
+  if (dryRun && positionals[0] !== 'restore') throw misuse('--dry-run is for restore only.');
   if (positionals.length > 0) {
     if (demo || lan) throw misuse('--demo and --lan take no command.');
-    return runCommand(positionals);
+    return runCommand(positionals, { dryRun });
   }
   if (demo) return (await import('./demo.js')).serveDemo(process.env, { lan });
   const config = readConfig(process.env, { lan });

@@ -23,11 +23,13 @@ export const SETTINGS = {
   PUBLIC_URL: text('an http:// or https:// address with no path'),
   TRUST_PROXY: text('IP addresses or CIDR ranges, separated by commas'),
   DATA_DIR: text('a folder outside the installed package'),
+  BACKUP_DIR: text('a folder for the daily backups, best on another disk'),
   DATABASE_URL: text('a postgres:// address'),
   WEB_DIR: text('the folder of the built web app'),
   SMS_URL: text('an http:// or https:// address'),
   SMS_BODY: text('the body of the request to the SMS gateway'),
   SMS_HEADERS: text('a JSON object of header names and text values'),
+  SMS_SUCCESS: text("a regular expression that the gateway's answer matches on success"),
   PAYMENT_URL: text('an http:// or https:// address'),
   PAYMENT_WEBHOOK_SECRET: text('whsec_ followed by at least 24 random bytes in base64'),
   TEST_CARDS: { type: 'boolean', default: false, description: 'true or false' },
@@ -67,6 +69,8 @@ const READERS = {
     return !(folder + path.sep).startsWith(PACKAGE_ROOT) && folder;
   },
   DATABASE_URL: (value) => /^postgres(ql)?:\/\//.test(value) && value,
+  BACKUP_DIR: (value) => path.resolve(value),
+  SMS_SUCCESS: (value) => new RegExp(value),
   WEB_DIR: (value) => path.resolve(value),
   SMS_URL: (value) => webAddress(value) && value,
   SMS_HEADERS(value) {
@@ -102,14 +106,14 @@ function readSettings(env) {
   return settings;
 }
 
-function smsGateway({ SMS_URL: url, SMS_BODY: body, SMS_HEADERS: headers }) {
+function smsGateway({ SMS_URL: url, SMS_BODY: body, SMS_HEADERS: headers, SMS_SUCCESS: success }) {
   if (!url) {
     if (body || headers) throw new SetupError('SMS_BODY and SMS_HEADERS need SMS_URL.');
     return null;
   }
   const missing = ['{to}', '{text}'].find((slot) => !`${url} ${body}`.includes(slot));
   if (missing) throw new SetupError(`SMS_URL or SMS_BODY must hold ${missing}.`);
-  return { url, body, headers };
+  return { url, body, headers, success };
 }
 
 function payments({ PAYMENT_URL: url, PAYMENT_WEBHOOK_SECRET: secret, TEST_CARDS: testCards }) {
@@ -132,6 +136,7 @@ export function readConfig(env, { lan = false } = {}) {
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY ?? false,
     dataDir: settings.DATA_DIR ?? envPaths('club-kiosk', { suffix: '' }).data,
+    backupDir: settings.BACKUP_DIR,
     databaseUrl: settings.DATABASE_URL,
     webRoot: settings.WEB_DIR ?? path.join(PACKAGE_ROOT, 'dist', 'web'),
     sms: smsGateway(settings),

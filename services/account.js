@@ -38,14 +38,20 @@ export const numberAwaitingCode = () =>
 
 export const forgetAwaitedCode = () => void (awaitedCode = null);
 
-/** A kiosk sends a code to its own operator only; any other number is `not_this_club`. */
+/**
+ * Resolves to `{ waitSeconds }`, which is 0 if a new code was sent, or to `{ isSlow }` if it may still come.
+ * A kiosk sends a code to its own operator only; any other number is `not_this_club`.
+ */
 export async function sendSecurityCode(phoneE164, language) {
   const { operatorPhone } = currentSession();
   if (isKiosk() && operatorPhone && operatorPhone !== phoneE164) throw notThisClub();
-  const waitSeconds = await postCodeRequest(phoneE164, language);
+  const outcome = await postCodeRequest(phoneE164, language).then(
+    (waitSeconds) => ({ waitSeconds }),
+    (failure) => (failure.reply?.mayArrive ? { isSlow: true } : Promise.reject(failure)),
+  );
   // The id lets Verify be repeated after a lost reply.
   awaitedCode = { phoneE164, attemptId: newId(), until: serverNow() + LIMITS.codeMinutes * 60_000 };
-  return waitSeconds;
+  return outcome;
 }
 
 const knownClubId = () => selectClub(store.getState())?.id ?? currentSession().clubId ?? undefined;

@@ -71,6 +71,12 @@ test('a paired tablet in format 2 opens as a staff kiosk, and sends all that it 
   expect([client.side(), client.state().connection.isOwner]).toEqual(['kiosk', false]);
   expect(client.names()).toEqual(['Bea', 'Zoë']);
 
+  expect(client.state()).toMatchObject({
+    club: { settings: { accent: 'purple', notice: 'Closed Monday' } },
+    logo: { image: { width: 12 } },
+    preferences: { language: 'pt' },
+  });
+
   tablet.network.fail(() => ({ status: 204 }));
   tablet.network.plan(
     'POST /visits',

@@ -25,6 +25,14 @@ function reasonFor(t, failure) {
   return failure.code === 'not_this_club' ? t('signIn.notThisClub') : failureText(t, failure);
 }
 
+function cautionFor(t, { isSlow, waitSeconds: seconds }) {
+  if (!isSlow && seconds === 0) return null;
+  return {
+    icon: 'time-outline',
+    text: isSlow ? t('signIn.slow') : t('signIn.notResent', { seconds }),
+  };
+}
+
 /** The two steps of signing in. `sentTo` is set during the second. */
 export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
   const t = useOperatorTexts();
@@ -73,7 +81,7 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
     schema: numberSchema(t, region),
     async send(values) {
       setMessage(null);
-      await sendSecurityCode(values.phoneE164, t.language);
+      setMessage(cautionFor(t, await sendSecurityCode(values.phoneE164, t.language)));
       codeForm.reset();
       setPhoneE164(values.phoneE164);
     },
@@ -86,11 +94,13 @@ export function useOperatorSignIn({ inKiosk, pinWasForgotten }) {
   const resending = useMutation({
     mutationFn: () => sendSecurityCode(phoneE164, t.language),
     onMutate: () => setMessage(null),
-    onSuccess: (seconds) =>
+    onSuccess: (outcome) =>
       setMessage(
-        seconds > 0
-          ? { icon: 'time-outline', text: t('signIn.notResent', { seconds }) }
-          : { tone: 'brand', icon: 'checkmark-circle', text: t('signIn.resent') },
+        cautionFor(t, outcome) ?? {
+          tone: 'brand',
+          icon: 'checkmark-circle',
+          text: t('signIn.resent'),
+        },
       ),
     onError: fail,
   });

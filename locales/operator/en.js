@@ -18,7 +18,7 @@ export const en = {
     tooMany: {
       minute: 'Too many tries. Try again in a minute.',
       hour: 'Too many codes were asked for. Try again in an hour.',
-      day: 'Too many codes were asked for today. Try again tomorrow.',
+      day: "Too many codes were asked for today. Try again tomorrow, or on the club's own Wi-Fi.",
     },
     codes: {
       club_full: 'The club has as many members as it can hold.',
@@ -86,6 +86,7 @@ export const en = {
     verify: 'Verify',
     resend: 'Resend code',
     resent: 'A new code is on its way.',
+    slow: 'The text is slow to go out. If it has not come in a minute, tap Resend code.',
     notResent:
       'No new code was sent, as the last one is still fresh. You can ask again in %{seconds} s.',
     needsNewCode: 'That code has expired or has been used. Tap Resend code for a new one.',

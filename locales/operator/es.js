@@ -19,7 +19,7 @@ export const es = {
     tooMany: {
       minute: 'Demasiados intentos. Intenta de nuevo en un minuto.',
       hour: 'Se pidieron demasiados códigos. Intenta de nuevo en una hora.',
-      day: 'Hoy se pidieron demasiados códigos. Intenta de nuevo mañana.',
+      day: 'Hoy se pidieron demasiados códigos. Intenta de nuevo mañana, o desde el wifi del club.',
     },
     codes: {
       club_full: 'El club ya tiene el máximo de miembros.',
@@ -89,6 +89,7 @@ export const es = {
     verify: 'Verificar',
     resend: 'Reenviar código',
     resent: 'Va en camino un código nuevo.',
+    slow: 'El mensaje tarda en salir. Si no llega en un minuto, toca Reenviar código.',
     notResent:
       'No se envió otro código, porque el último es reciente. Puedes pedirlo de nuevo en %{seconds} s.',
     needsNewCode: 'Ese código venció o ya se usó. Toca Reenviar código para recibir otro.',

@@ -19,7 +19,7 @@ export const pt = {
     tooMany: {
       minute: 'Tentativas demais. Tente de novo em um minuto.',
       hour: 'Foram pedidos códigos demais. Tente de novo em uma hora.',
-      day: 'Foram pedidos códigos demais hoje. Tente de novo amanhã.',
+      day: 'Foram pedidos códigos demais hoje. Tente de novo amanhã, ou pelo Wi-Fi do clube.',
     },
     codes: {
       club_full: 'O clube já tem o máximo de membros.',
@@ -89,6 +89,7 @@ export const pt = {
     verify: 'Verificar',
     resend: 'Reenviar código',
     resent: 'Um novo código está a caminho.',
+    slow: 'O SMS está demorando. Se não chegar em um minuto, toque em Reenviar código.',
     notResent:
       'Nenhum código novo foi enviado, pois o último é recente. Você pode pedir de novo em %{seconds} s.',
     needsNewCode:

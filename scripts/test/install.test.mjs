@@ -24,6 +24,9 @@ const OWN_ENV = Object.fromEntries(
 const HOST_ENV = {
   ...OWN_ENV,
   npm_config_prefer_offline: 'true',
+  // Optimising is most of the time that SQLite takes to compile.
+  CFLAGS: '-O0',
+  CXXFLAGS: '-O0',
   REPOSITORY_URL: pathToFileURL(ROOT).href,
   ...(INSTALL_NODE_DIR && {
     PATH: [path.join(INSTALL_NODE_DIR, 'bin'), OWN_ENV.PATH].join(path.delimiter),

@@ -89,7 +89,7 @@ test('settings make it the home app and turn on Bugsnag, and it needs no server'
     KIOSK_HOME_APP: 'true',
   });
 
-  assert.deepEqual(build.categories, [['LAUNCHER'], ['HOME', 'DEFAULT'], OPENS_LINKS]);
+  assert.deepEqual(build.categories, [['LAUNCHER'], OPENS_LINKS, ['HOME', 'DEFAULT']]);
   assert.deepEqual(build.extra, { bugsnag: { apiKey: 'key' } });
 });
 

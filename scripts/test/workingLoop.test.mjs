@@ -37,7 +37,7 @@ test('`npm run dev` shows an edited screen in place, and restarts an edited serv
 
   edit('screens/operator/OperatorSignIn.jsx', "t('signIn.title')", "'An edited title'");
   await page.getByText('An edited title').waitFor();
-  edit('server/serve.js', 'Club Kiosk is listening', 'The edited server is listening');
+  edit('server/start-lines.js', 'Club Kiosk is listening', 'The edited server is listening');
   await eventually(() => server.output().includes('The edited server'));
 
   // The typed code has outlasted the refresh, and the server's copy of it the restart.

@@ -1,91 +1,60 @@
 import { randomInt } from 'node:crypto';
-import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
 import { smsTexts } from '../../locales/sms/index.js';
 import { HttpError } from '../http/http-error.js';
 import { digest, newSecret } from '../ids.js';
-import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time.js';
+import { DAY, MINUTE, SECOND, timestamp } from '../time.js';
+import { callerFor, madeWithin, refuseOverLimits } from './allowances.js';
 
 const RESEND_PAUSE = 30 * SECOND;
-const MOST_MISSES = LIMITS.codeTries;
-const HOURLY_PER_NUMBER = 5;
-const HOURLY_PER_ADDRESS = 30;
-const DAILY_WITHOUT_CLUB = 200;
 
 const hashCode = (...parts) => digest(parts.join(' '));
 
 export const codeMessage = (code, language) =>
   smsTexts(language)('securityCode', { code, minutes: LIMITS.codeMinutes });
 
-const codesOf = (trx, phoneE164) =>
-  trx.selectFrom('codes').where('phoneE164', '=', phoneE164).orderBy('serial', 'desc').selectAll();
+/** A number's codes that were sent and have not expired, newest first. */
+const freshCodes = (trx, phoneE164) =>
+  trx
+    .selectFrom('codes')
+    .selectAll()
+    .where('phoneE164', '=', phoneE164)
+    .where('status', '!=', 'failed')
+    .where(madeWithin(LIMITS.codeMinutes * MINUTE))
+    .orderBy('serial', 'desc')
+    .execute();
 
 const updateCode = (trx, { phoneE164, serial }, changes) =>
   trx
     .updateTable('codes')
     .set(changes)
-    .where('phoneE164', '=', phoneE164)
-    .where('serial', '=', serial)
+    .where((eb) => eb.and({ phoneE164, serial }))
     .execute();
 
-async function refuseOverLimits(trx, { phoneE164, address, hasClub }) {
-  const since = (span) => trx.selectFrom('codes').where('createdAt', '>', timestamp(-span));
-  // Codes that the gateway failed to send do not count towards the limits, or an outage would lock
-  // the operator out. They do count once someone has guessed at them.
-  const counts = (eb) => eb('status', '!=', 'failed').or('misses', '>', 0);
-  const limits = [
-    [
-      since(HOUR).where('phoneE164', '=', phoneE164).where(counts),
-      HOURLY_PER_NUMBER,
-      'hour',
-      'Too many codes were sent to this number. Try again in an hour.',
-    ],
-    [
-      since(HOUR).where('address', '=', address),
-      HOURLY_PER_ADDRESS,
-      'hour',
-      'Too many codes were asked for from this network. Try again in an hour.',
-    ],
-  ];
-  if (!hasClub) {
-    limits.push([
-      since(DAY).where('hasClub', '=', sql.lit(0)).where(counts),
-      DAILY_WITHOUT_CLUB,
-      'day',
-      'Too many new numbers asked for a code today. Try again tomorrow.',
-    ]);
-  }
-  for (const [codes, most, wait, message] of limits) {
-    const { count } = await codes.select(({ fn }) => fn.countAll().as('count')).executeTakeFirst();
-    if (Number(count) >= most) throw new HttpError('rate_limited', message, { wait });
-  }
-}
-
-/** Stores a new `code` and resolves to it. While the last one is fresh it resolves to `waitSeconds` instead. */
+/** Stores a new `code` and resolves to it. While this address's last one is fresh it resolves to `waitSeconds` instead. */
 export function issueCode(database, phoneE164, address) {
   return database.write(async (trx) => {
     // Two requests at once could both pass the limits. Those count rows across numbers and
     // addresses, so a named lock is used instead of a row lock.
     await database.advisoryLock(trx, 'codes');
-    const last = await codesOf(trx, phoneE164).limit(1).executeTakeFirst();
-    const usable = last?.status === 'sent' && last.misses < MOST_MISSES;
-    const waitMs = usable ? Date.parse(last.createdAt) + RESEND_PAUSE - Date.now() : 0;
+    const own = (await freshCodes(trx, phoneE164)).find((each) => each.address === address);
+    const isUsable = own?.status === 'sent' && (await triesLeft(trx, own, address)) > 0;
+    const waitMs = isUsable ? Date.parse(own.createdAt) + RESEND_PAUSE - Date.now() : 0;
     if (waitMs > 0) return { waitSeconds: Math.ceil(waitMs / SECOND) };
 
-    const operator = await trx
-      .selectFrom('operators')
-      .select('clubId')
+    const caller = await callerFor(trx, phoneE164, address);
+    await refuseOverLimits(trx, 'codes', caller);
+    const { last } = await trx
+      .selectFrom('codes')
+      .select(({ fn }) => fn.max('serial').as('last'))
       .where('phoneE164', '=', phoneE164)
       .executeTakeFirst();
-    const row = { phoneE164, address, hasClub: operator?.clubId ? 1 : 0 };
-    await refuseOverLimits(trx, row);
-
+    const serial = last + 1;
     const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
-    const serial = (last?.serial ?? 0) + 1;
     const codeHash = hashCode(phoneE164, code);
     await trx
       .insertInto('codes')
-      .values({ ...row, serial, codeHash, status: 'sent', createdAt: timestamp() })
+      .values({ ...caller, serial, codeHash, status: 'sent', createdAt: timestamp() })
       .execute();
     return { phoneE164, serial, code };
   });
@@ -94,33 +63,57 @@ export function issueCode(database, phoneE164, address) {
 export const markUnsent = (database, issued) =>
   database.write((trx) => updateCode(trx, issued, { status: 'failed' }));
 
-/**
- * Marks a correct code as used by the new device `deviceId`. A repeat with the same `attemptId` is correct
- * too, and gives the device that it `replaces`. A wrong code gives a `refusal`, which is not thrown because
- * that would roll back the count of wrong guesses.
- */
-export async function spendCode(trx, { advisoryLock }, { phoneE164, code, attemptId }, deviceId) {
-  await advisoryLock(trx, 'codes');
-  const last = await codesOf(trx, phoneE164)
-    .where('status', '!=', 'failed')
-    .limit(1)
-    .executeTakeFirst();
-  const refused = (name, details) => ({ refusal: new HttpError(name, undefined, details) });
-  if (last?.misses >= MOST_MISSES) return refused('too_many_attempts');
-
-  const isFresh = last?.createdAt > timestamp(-LIMITS.codeMinutes * MINUTE);
-  const usedHash = hashCode(phoneE164, code, attemptId?.toLowerCase() ?? newSecret());
-  if (
-    isFresh &&
-    last.codeHash === (last.status === 'used' ? usedHash : hashCode(phoneE164, code))
-  ) {
-    await updateCode(trx, last, { status: 'used', codeHash: usedHash, deviceId });
-    return { replaces: last.deviceId };
-  }
-  if (!isFresh || last.status === 'used') return refused('code_incorrect', { needsNewCode: true });
-  await updateCode(trx, last, { misses: last.misses + 1 });
-  return refused(last.misses + 1 < MOST_MISSES ? 'code_incorrect' : 'too_many_attempts');
+/** Each address has its own tries at a code, so a stranger's guesses do not lock it. */
+async function triesLeft(trx, { phoneE164, serial, createdAt }, address) {
+  const guesses = await trx
+    .selectFrom('guesses')
+    .select('serial')
+    .where((eb) => eb.and({ phoneE164, serial, address }))
+    .where('createdAt', '>=', timestamp(-MINUTE, Date.parse(createdAt)))
+    .execute();
+  return LIMITS.codeTries - guesses.length;
 }
 
-export const forgetOldCodes = (trx) =>
-  trx.deleteFrom('codes').where('createdAt', '<', timestamp(-DAY)).execute();
+/**
+ * Marks a correct code as used by the new device `deviceId`. A repeat with the same `attemptId` is correct
+ * too, and gives the device that it `replaces`. A wrong guess gives a `refusal`, which is not thrown because
+ * that would roll its count back.
+ */
+export async function spendCode(
+  trx,
+  { advisoryLock },
+  { phoneE164, code, attemptId, address },
+  deviceId,
+) {
+  await advisoryLock(trx, 'codes');
+  // A phone can change networks between asking and typing.
+  const fresh = await freshCodes(trx, phoneE164);
+  const meant = fresh.find((each) => each.address === address) ?? fresh[0];
+  const incorrect = new HttpError(
+    'code_incorrect',
+    undefined,
+    meant?.status === 'sent' ? {} : { needsNewCode: true },
+  );
+  if (!meant) throw incorrect;
+  const left = await triesLeft(trx, meant, address);
+  if (left <= 0) throw new HttpError('too_many_attempts');
+  const caller = await callerFor(trx, phoneE164, address);
+  await refuseOverLimits(trx, 'guesses', caller);
+
+  const usedHash = hashCode(phoneE164, code, attemptId?.toLowerCase() ?? newSecret());
+  if (meant.codeHash === (meant.status === 'used' ? usedHash : hashCode(phoneE164, code))) {
+    await updateCode(trx, meant, { status: 'used', codeHash: usedHash, deviceId });
+    return { replaces: meant.deviceId };
+  }
+  await trx
+    .insertInto('guesses')
+    .values({ ...caller, serial: meant.serial, createdAt: timestamp() })
+    .execute();
+  return { refusal: left > 1 ? incorrect : new HttpError('too_many_attempts') };
+}
+
+export async function forgetOldCodes(trx, now) {
+  for (const table of ['codes', 'guesses']) {
+    await trx.deleteFrom(table).where('createdAt', '<', timestamp(-DAY, now)).execute();
+  }
+}

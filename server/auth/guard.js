@@ -9,6 +9,10 @@ const LEAST_PER_ADDRESS = 1200;
 /** An IPv6 customer holds a whole /64, so that is what counts as one address. */
 export const addressOf = (request) => normalizeIP(request.ip ?? '', 64);
 
+/** The key changes with the clock. Otherwise a clock that is set back would stretch one count over hours. */
+export const rateKeyOf = (request) =>
+  `${request.caller?.deviceId ?? addressOf(request)} ${Math.floor(Date.now() / (10 * MINUTE))}`;
+
 /**
  * What a route requires, by its `config.access`. The default is `club`, so a new route is closed
  * until it says otherwise.
@@ -37,7 +41,7 @@ export async function guardRoutes(app, { database, config }) {
     timeWindow: MINUTE,
     cache: 50_000,
     max: (request) => (request.caller ? config.rateLimit : perAddress),
-    keyGenerator: (request) => request.caller?.deviceId ?? addressOf(request),
+    keyGenerator: rateKeyOf,
   });
 
   app.decorateRequest('caller', null);
@@ -55,6 +59,6 @@ export async function guardRoutes(app, { database, config }) {
     if (needsToken && !request.caller) throw new HttpError('unauthorized');
     if (needsClub && !request.caller.club) throw new HttpError('no_club');
     if (needsOwner && request.caller.role !== 'owner') throw new HttpError('forbidden');
-    if (needsToken) await markSeen(database, request.caller);
+    if (needsToken) await markSeen(database, request.caller, addressOf(request));
   });
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '../../domain/limits.js';
 import {
   digits,
@@ -19,14 +20,29 @@ import {
   responses,
   text,
 } from '../http/records.js';
+import { SECOND } from '../time.js';
 import { codeMessage, issueCode, markUnsent } from './codes.js';
 import { addressOf } from './guard.js';
 import { refreshDevice, signInDevice, signOutDevice } from './sessions.js';
+
+/** Less than the app waits for a reply. */
+const GATEWAY_PATIENCE = 8 * SECOND;
 
 const config = { access: 'public' };
 const refreshBody = object({ refreshToken: plainText(200) }, ['refreshToken']);
 
 export async function authRoutes(app, { database, sendSms, config: { sms } }) {
+  async function sendCode(issued, request) {
+    try {
+      await sendSms({ to: issued.phoneE164, text: codeMessage(issued.code, languageOf(request)) });
+      return true;
+    } catch (error) {
+      request.log.error({ err: error }, 'The SMS gateway did not accept a message.');
+      if (error.name !== 'TimeoutError') await markUnsent(database, issued);
+      return false;
+    }
+  }
+
   app.get('/auth/options', {
     config,
     schema: {
@@ -47,12 +63,11 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
       const to = storedPhone(request.body.phoneE164);
       const issued = await issueCode(database, to, addressOf(request));
       if (issued.waitSeconds) reply.header('retry-after', issued.waitSeconds);
-      try {
-        if (issued.code) await sendSms({ to, text: codeMessage(issued.code, languageOf(request)) });
-      } catch (error) {
-        request.log.error({ err: error }, 'The SMS gateway did not accept a message.');
-        await markUnsent(database, issued);
-        throw new HttpError('sms_failed');
+      else {
+        const sending = sendCode(issued, request);
+        // A slow gateway may still deliver, so the call goes on and its code stays good.
+        const isSent = await Promise.race([sending, sleep(GATEWAY_PATIENCE, null, { ref: false })]);
+        if (!isSent) throw new HttpError('sms_failed', undefined, { mayArrive: isSent === null });
       }
       reply.code(204);
     },
@@ -79,8 +94,12 @@ export async function authRoutes(app, { database, sendSms, config: { sms } }) {
         'too_many_attempts',
       ),
     },
-    handler: async ({ body }) =>
-      signInDevice(database, { ...body, phoneE164: storedPhone(body.phoneE164) }),
+    handler: async (request) =>
+      signInDevice(database, {
+        ...request.body,
+        phoneE164: storedPhone(request.body.phoneE164),
+        address: addressOf(request),
+      }),
   });
 
   app.post('/auth/refresh', {

@@ -60,7 +60,11 @@ export async function signInDevice(database, given) {
     if (replaces) await endSession(trx, 'id', replaces);
     const operator = await ensureOperator(trx, given.phoneE164);
     const club = operator.clubId && (await findClub(trx, operator.clubId));
-    return { ...(await startSession(trx, { id, operatorId: operator.id })), operator, club };
+    return {
+      ...(await startSession(trx, { id, operatorId: operator.id, address: given.address })),
+      operator,
+      club,
+    };
   });
   if (refusal) throw refusal;
   return session;
@@ -111,5 +115,5 @@ export async function findCaller(db, token) {
 }
 
 /** Expired devices are kept. If it is the server's clock that is wrong, they work again once it is right. */
-export const forgetExpiredTokens = (trx) =>
-  trx.deleteFrom('tokens').where('expiresAt', '<', timestamp()).execute();
+export const forgetExpiredTokens = (trx, now) =>
+  trx.deleteFrom('tokens').where('expiresAt', '<', timestamp(0, now)).execute();

@@ -1,7 +1,7 @@
 import { escapeMarkup, fillTemplate } from '../template.js';
 import { SECOND } from '../time.js';
 
-const GATEWAY_TIMEOUT = 8 * SECOND;
+const GATEWAY_TIMEOUT = 60 * SECOND;
 
 const escapeJson = (text) => JSON.stringify(text).slice(1, -1);
 
@@ -12,7 +12,9 @@ function escapeFor(contentType) {
   return String;
 }
 
-function gatewaySender({ url, body, headers: given }) {
+const refusal = (code) => Object.assign(new Error('Refused'), { code });
+
+function gatewaySender({ url, body, headers: given, success }) {
   const headers = {
     ...(body && { 'content-type': 'application/x-www-form-urlencoded' }),
     ...given,
@@ -26,9 +28,9 @@ function gatewaySender({ url, body, headers: given }) {
       redirect: 'manual',
       signal: AbortSignal.timeout(GATEWAY_TIMEOUT),
     });
-    await response.body?.cancel();
-    if (!response.ok)
-      throw Object.assign(new Error('Refused'), { code: `HTTP_${response.status}` });
+    const answer = await response.text();
+    if (!response.ok) throw refusal(`HTTP_${response.status}`);
+    if (success && !success.test(answer)) throw refusal('NOT_SMS_SUCCESS');
   };
 }
 

@@ -1,10 +1,16 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, statfsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { SetupError } from '../setup-error.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'club-kiosk.sqlite');
 export const backupFolder = (dataDir) => path.join(dataDir, 'backups');
+
+/** The room for SQLite's write-ahead log: 64 MB, or less on a small disk. */
+export function logBytesIn(folder) {
+  const { blocks, bsize } = statfsSync(folder);
+  return Math.min(64 * 1024 * 1024, (blocks * bsize) / 4);
+}
 
 /** Makes an empty file that only its owner can read. SQLite gives its side files the same mode. */
 export function createPrivateFile(file) {

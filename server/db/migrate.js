@@ -18,6 +18,7 @@ export function refuseNewerFormat(format, known) {
  * once. Kysely's own migrator uses no transaction on SQLite.
  */
 export function migrate(db, migrations, { advisoryLock, textType, backUp }) {
+  if (!migrations) return undefined;
   return db.transaction().execute(async (trx) => {
     await advisoryLock(trx, 'migrations');
     await trx.schema

@@ -1,20 +1,28 @@
 import { exitOn, sqliteProblem } from '../requirements.js';
 import { SetupError } from '../setup-error.js';
+import { isOutage } from './failures.js';
 import { MIGRATIONS } from './migrate.js';
 
 /**
- * Opens the configured database at the newest format. Resolves to:
+ * Opens the configured database at the newest format, or with null for `migrations`, as it is. Resolves to:
  * - `db`: Kysely, for reads;
  * - `write(work)`: runs `work(trx)` in a transaction and resolves once that is on disk;
  * - `advisoryLock(trx, name)`: keeps other transactions that give the same name waiting;
  * - `dropErased()`: removes from the files what has been erased from the tables;
+ * - `hasFailedWrite`: set when a write meets an outage;
  * - `close()`.
  */
 export async function openDatabase(config, migrations = MIGRATIONS) {
   const open = config.databaseUrl
     ? (await import('./postgres.js')).openPostgres
     : (await import('./sqlite.js')).openSqlite;
-  return open(config, migrations);
+  const { write, ...database } = await open(config, migrations);
+  database.write = (work) =>
+    write(work).catch((error) => {
+      if (isOutage(error)) database.hasFailedWrite = true;
+      throw error;
+    });
+  return database;
 }
 
 /** Resolves to `opener(config)`, or throws a line that says why the database cannot be opened. */

@@ -1,3 +1,5 @@
+import { whenFree } from './when-free.js';
+
 const MOST_PER_COMMIT = 256;
 
 /**
@@ -10,11 +12,13 @@ export function shareCommits(db) {
 
   async function commit(writes) {
     try {
-      const results = await db.transaction().execute(async (trx) => {
-        const done = [];
-        for (const { work } of writes) done.push(await work(trx));
-        return done;
-      });
+      const results = await whenFree(() =>
+        db.transaction().execute(async (trx) => {
+          const done = [];
+          for (const { work } of writes) done.push(await work(trx));
+          return done;
+        }),
+      );
       writes.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
       // If another process holds the lock, retrying each write alone would only repeat the wait.

@@ -1,12 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
-import { backUpBeforeUpgrade } from './backup.js';
-import { createPrivateFile, databaseFile, lockDataFolder } from './data-folder.js';
+import { backUpBeforeUpgrade } from '../backups/copies.js';
+import { fileChecker, refuseLostDatabase } from '../backups/lost-database.js';
+import { createPrivateFile, databaseFile, lockDataFolder, logBytesIn } from './data-folder.js';
 import { migrate } from './migrate.js';
 import { shareCommits } from './shared-commits.js';
+import { LOCK_WAIT, whenFree } from './when-free.js';
 
-const LOCK_WAIT = 4000;
+const PAGE_BYTES = 4096;
 const BEGIN = CompiledQuery.raw('begin immediate');
 
 // A plain `begin` that reads first fails at once, with no wait, if another process then writes.
@@ -26,24 +28,11 @@ class CachingDatabase extends Database {
   }
 }
 
-/**
- * Two servers that start on a new file both try to switch it to WAL mode. SQLite fails the second
- * at once instead of waiting, so this retries.
- */
-async function enterWalMode(database, triesLeft = 100) {
-  try {
-    database.pragma('journal_mode = WAL');
-  } catch (error) {
-    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
-    await sleep(20);
-    await enterWalMode(database, triesLeft - 1);
-  }
-}
-
 async function connect(file) {
   createPrivateFile(file);
   const database = new CachingDatabase(file, { timeout: LOCK_WAIT });
-  await enterWalMode(database);
+  // SQLite does not wait here, when two servers start on a new file.
+  await whenFree(() => database.pragma('journal_mode = WAL'));
   // Anything less acknowledges commits that a power cut can lose. macOS needs fullfsync for it.
   database.pragma('synchronous = FULL');
   database.pragma('fullfsync = ON');
@@ -53,9 +42,10 @@ async function connect(file) {
   database.pragma('temp_store = MEMORY');
   // The system caches the file too, so a larger cache here costs memory and gains nothing.
   database.pragma('cache_size = -4000');
-  // A page that many commits change is then written back once, not many times.
-  database.pragma('wal_autocheckpoint = 8000');
-  database.pragma('journal_size_limit = 67108864');
+  // With a long log, a page that many commits change is written back once, not many times.
+  const logBytes = logBytesIn(path.dirname(file));
+  database.pragma(`wal_autocheckpoint = ${Math.ceil(logBytes / 2 / PAGE_BYTES)}`);
+  database.pragma(`journal_size_limit = ${logBytes}`);
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new ImmediateDriver({ database });
   return new Kysely({ dialect });
@@ -65,32 +55,39 @@ async function connect(file) {
  * A deleted name stays in the write-ahead log until a checkpoint, so this forces one. It gives up
  * at once if a backup is reading the database.
  */
-const dropOldPages = (db) =>
-  db.connection().execute(async (connection) => {
-    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
-    await pragma('busy_timeout = 0');
-    await pragma('wal_checkpoint(truncate)').finally(() => pragma(`busy_timeout = ${LOCK_WAIT}`));
-  });
+const dropOldPages = (db) => sql`pragma wal_checkpoint(truncate)`.execute(db);
 
-export async function openSqlite({ dataDir }, migrations) {
+export async function openSqlite(config, migrations) {
+  const { dataDir } = config;
   const unlock = lockDataFolder(dataDir, { exclusive: false });
-  let db;
+  let db, checkFile;
   const close = async () => {
+    await checkFile?.().catch(({ message }) => console.error(message));
     await db?.destroy();
     unlock();
   };
   // SQLite needs no named locks, as it runs one write transaction at a time.
   const advisoryLock = async () => {};
   try {
+    await refuseLostDatabase(config);
     db = await connect(databaseFile(dataDir));
     await migrate(db, migrations, {
       advisoryLock,
       textType: sql`text`,
       backUp: (format) => backUpBeforeUpgrade(dataDir, format),
     });
+    await sql`pragma busy_timeout = 0`.execute(db);
+    checkFile = fileChecker(db, dataDir);
   } catch (error) {
     await close();
     throw error;
   }
-  return { db, write: shareCommits(db), advisoryLock, dropErased: () => dropOldPages(db), close };
+  return {
+    db,
+    write: shareCommits(db),
+    advisoryLock,
+    dropErased: () => dropOldPages(db),
+    checkFile,
+    close,
+  };
 }

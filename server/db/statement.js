@@ -1,5 +1,7 @@
 import { PostgresIntrospector, sql } from 'kysely';
 
+const ROWS_PER_INSERT = 2000;
+
 class Slot {
   constructor(name) {
     this.name = name;
@@ -35,13 +37,14 @@ export const locking = (db, select) =>
   engineOf(db) === PostgresIntrospector ? select.forNoKeyUpdate() : select;
 
 /** Inserts any number of rows that have the same columns. They travel as one JSON value, which both engines unpack. */
-export function insertRows(trx, table, rows) {
+export async function insertRows(trx, table, rows) {
   const names = Object.keys(rows[0]);
   const columns = sql.join(names.map((name) => sql.ref(name)));
-  const json = JSON.stringify(rows);
+  const json = JSON.stringify(rows.slice(0, ROWS_PER_INSERT));
   const values =
     engineOf(trx) === PostgresIntrospector
       ? sql`${columns} from json_populate_recordset(null::${sql.table(table)}, ${json})`
       : sql`${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from json_each(${json})`;
-  return sql`insert into ${sql.table(table)} (${columns}) select ${values}`.execute(trx);
+  await sql`insert into ${sql.table(table)} (${columns}) select ${values}`.execute(trx);
+  if (rows.length > ROWS_PER_INSERT) await insertRows(trx, table, rows.slice(ROWS_PER_INSERT));
 }

@@ -18,9 +18,9 @@ const noteOnDevice = (database, id, changes) =>
     });
 
 /** Writes at most once a minute, so that most calls need no commit for it. */
-export async function markSeen(database, { deviceId, lastSeenAt }) {
+export async function markSeen(database, { deviceId, lastSeenAt }, address) {
   if (Math.abs(Date.now() - Date.parse(lastSeenAt)) < MINUTE) return;
-  await noteOnDevice(database, deviceId, { lastSeenAt: timestamp() });
+  await noteOnDevice(database, deviceId, { lastSeenAt: timestamp(), address });
 }
 
 /** Takes a device's report of itself, and gives all that it needs in order to stay current. */

@@ -1,5 +1,5 @@
 import { pairingUrl } from '../../domain/pairing.js';
-import { addressOf } from '../auth/guard.js';
+import { addressOf, rateKeyOf } from '../auth/guard.js';
 import { booleanField, idField, nameField, object, plainText } from '../http/fields.js';
 import { HttpError } from '../http/http-error.js';
 import { clubRecord, flag, instant, record, responses, text } from '../http/records.js';
@@ -12,7 +12,7 @@ export async function pairingRoutes(app, { database }) {
   const countWrongCodes = app.createRateLimit({
     max: WRONG_CODES_A_MINUTE,
     timeWindow: MINUTE,
-    keyGenerator: addressOf,
+    keyGenerator: rateKeyOf,
   });
 
   app.post('/devices/invites', {
@@ -48,7 +48,7 @@ export async function pairingRoutes(app, { database }) {
       const { isExceeded } = await countWrongCodes(request, { increment: false });
       if (isExceeded) throw new HttpError('rate_limited');
       try {
-        return await database.write((trx) => pairDevice(trx, request.body));
+        return await database.write((trx) => pairDevice(trx, request.body, addressOf(request)));
       } catch (error) {
         if (error.body?.error === 'code_incorrect') await countWrongCodes(request);
         throw error;

@@ -29,7 +29,7 @@ export async function createInvite(trx, { operatorId, deviceId }, { name, kiosk 
 }
 
 /** Trades a pairing code for a staff device's tokens. With a `clubId`, another club's code is left unspent. */
-export async function pairDevice(trx, { code, clubId }) {
+export async function pairDevice(trx, { code, clubId }, address) {
   const invite = await trx
     .deleteFrom('invites')
     .where('codeHash', '=', digest(readPairingCode(code) ?? ''))
@@ -49,6 +49,7 @@ export async function pairDevice(trx, { code, clubId }) {
   const tokens = await startSession(trx, {
     operatorId,
     name,
+    address,
     role: 'staff',
     report: JSON.stringify({ kiosk }),
   });

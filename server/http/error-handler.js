@@ -31,6 +31,8 @@ function asHttpError(error, request) {
       `The body is over this route's limit of ${most} KB. Send a smaller one, or split it.`,
     );
   }
+  if (error.statusCode === 412) return new HttpError('precondition_failed');
+  if (error.statusCode === 416) return new HttpError('bad_range');
   if (error.code === 'FST_ERR_BAD_URL') return invalidInput({ url: 'must be correctly encoded' });
   if ([403, 404, 414].includes(error.statusCode)) return new HttpError('not_found');
   if (error.statusCode < 500) return invalidInput({ body: 'must be JSON, as application/json' });
@@ -48,5 +50,9 @@ export function httpErrorFor(error, request) {
 
 export function sendError(error, request, reply) {
   const { statusCode, body } = httpErrorFor(error, request);
-  reply.code(statusCode).header('cache-control', 'no-store').send(body);
+  reply
+    .code(statusCode)
+    .headers(error.headers ?? {})
+    .header('cache-control', 'no-store')
+    .send(body);
 }

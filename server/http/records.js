@@ -147,6 +147,7 @@ export const errorRecord = {
       removed: flag,
       wait: oneOf('hour', 'day'),
       needsNewCode: flag,
+      mayArrive: flag,
       problem: oneOf('otherKind', 'damaged', 'strayQuote', 'empty'),
       row: count,
       example: text,

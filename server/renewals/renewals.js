@@ -110,10 +110,10 @@ export async function forgetMemberRenewals(trx, memberId) {
     .execute();
 }
 
-export const expireOldRenewals = (trx) =>
+export const expireOldRenewals = (trx, now) =>
   trx
     .updateTable('renewals')
     .set({ status: 'expired' })
     .where('status', '=', PENDING)
-    .where('expiresAt', '<=', timestamp())
+    .where('expiresAt', '<=', timestamp(0, now))
     .execute();

@@ -146,9 +146,9 @@ export async function listRequests(db, clubId) {
   return { requests };
 }
 
-export const forgetOldRequests = (trx) =>
+export const forgetOldRequests = (trx, now) =>
   trx
     .deleteFrom('requests')
-    .where('at', '<', timestamp(-REQUEST_LIFE))
+    .where('at', '<', timestamp(-REQUEST_LIFE, now))
     .where((eb) => eb('kind', '!=', 'payment').or('endedAt', 'is not', null))
     .execute();

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { housekeepingJobs } from '../housekeeping.js';
 import { DAY } from '../time.js';
 import { expectError, newNumber, sendPayment, signIn } from './support/client.js';
-import { clubTest, WEDNESDAY } from './support/in-process.js';
+import { clubTest, WEDNESDAY, keepHouse } from './support/in-process.js';
 
 /** Checks the member in at midday, club time, on each date, and gives the last answer. */
 async function visitOn({ club, at }, member, dates) {
@@ -136,11 +135,12 @@ attemptTest('a repeated id gets its first answer for 30 days', async (world) => 
 
   const tidyAfter = async (span) => {
     await at(Date.now() + span);
-    for (const { run } of housekeepingJobs(server.app.database, server.config)) await run();
+    await keepHouse(server);
   };
   await tidyAfter(30 * DAY);
   assert.deepEqual(await club.checkIn(member, first), answer);
-  await tidyAfter(2 * DAY);
+  // The jump is believed once it has held for a week.
+  for (const days of [6, 1]) await tidyAfter(days * DAY);
   for (const table of ['attempts', 'codes']) {
     assert.deepEqual(await server.db.selectFrom(table).selectAll().execute(), []);
   }

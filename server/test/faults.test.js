@@ -6,13 +6,14 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { clientOf, deviceOf, expectError, expectStatus, openClub } from './support/client.js';
+import { deviceOf, expectError, expectStatus, openClub } from './support/client.js';
 import { startCluster } from './support/cluster.js';
 import { onEachEngine, POSTGRES, SQLITE } from './support/engines.js';
-import { middayZone, raceRun } from './support/fault-runs.js';
 import { holdClock, startServer } from './support/in-process.js';
+import { middayZone } from './support/load.js';
 import { spawnFor } from './support/processes.js';
 import { eventually, findProgram, needing } from './support/programs.js';
+import { raceRun } from './support/race-run.js';
 
 const PRLIMIT = findProgram('prlimit');
 
@@ -32,8 +33,10 @@ async function surviveOutage(server, { fail, mend }) {
   const refused = replies.filter(({ status }) => status !== 200);
   assert.ok(refused.length > 0);
   for (const reply of refused) expectError(reply, 503, 'unavailable');
+  expectError(await club.get('/health'), 503, 'unavailable');
 
   await mend();
+  await eventually(async () => (await club.get('/health')).status === 200);
   for (const [n, member] of members.entries()) {
     if (replies[n].status === 200) assert.deepEqual(await club.account(member), [4, 1]);
     assert.equal(expectStatus(await send(attempts[n]), 200).outcome, 'ok');
@@ -62,15 +65,7 @@ test(
 test('a PostgreSQL that crashes gives 503, and is found again', POSTGRES.options, async (t) => {
   const cluster = await startCluster();
   const server = await spawnFor(t, { DATABASE_URL: await cluster.newDatabase() });
-  const health = () => clientOf(server).get('/health');
-  await surviveOutage(server, {
-    fail: cluster.stop,
-    async mend() {
-      expectError(await health(), 503, 'unavailable');
-      await cluster.start();
-      expectStatus(await health(), 200);
-    },
-  });
+  await surviveOutage(server, { fail: cluster.stop, mend: cluster.start });
 });
 
 onEachEngine('SIGTERM finishes the call in flight, then exits cleanly', async (t, store) => {

@@ -55,6 +55,16 @@ test('the web app is served precompressed, and only hashed files are cached', as
   }
 });
 
+test('a Range that cannot be met is a 416', async (t) => {
+  const reply = await (
+    await startWithWebApp(t)
+  ).get('/', { range: 'bytes=9999-', 'accept-encoding': 'identity' });
+  assert.deepEqual(
+    [reply.status, reply.body.error, reply.headers.get('content-range')],
+    [416, 'bad_range', 'bytes */10'],
+  );
+});
+
 test('security headers are set, and HTTPS is demanded only where there is HTTPS', async (t) => {
   for (const PUBLIC_URL of ['http://192.0.2.1:3000', 'https://kiosk.example']) {
     const server = await startWithWebApp(t, { PUBLIC_URL });

@@ -5,12 +5,8 @@ import { test } from 'node:test';
 import { stripVTControlCharacters } from 'node:util';
 import jsQR from 'jsqr';
 import { SQLITE } from './support/engines.js';
-import { CLI, spawnFor } from './support/processes.js';
-import { findProgram, needing } from './support/programs.js';
-
-const IP = findProgram('ip', ['/usr/sbin', '/sbin']);
-const canIsolate = IP && spawnSync('unshare', ['--map-root-user', '--net', 'true']).status === 0;
-const ON_LINUX = needing(canIsolate, 'iproute2, with user namespaces,');
+import { IN_NAMESPACES, inNamespace, IP } from './support/namespaces.js';
+import { spawnFor } from './support/processes.js';
 
 const link = (name, address) =>
   `${IP} link add ${name} type veth peer name ${name}p; ${IP} address add ${address}/24 dev ${name}; ` +
@@ -22,10 +18,8 @@ async function spawnOn(t, interfaces, ...args) {
     `${IP} link set lo up`,
     ...Object.entries(interfaces).map((each) => link(...each)),
     `while ${IP} link show up | grep -q 'state DOWN\\|NO-CARRIER'; do sleep 0.1; done`,
-    'exec "$@"',
   ].join('; ');
-  const isolated = ['unshare', '--map-root-user', '--net', 'sh', '-ec', script, 'sh'];
-  return spawnFor(t, await SQLITE.newStore(), [...isolated, process.execPath, CLI, ...args]);
+  return spawnFor(t, await SQLITE.newStore(), [...inNamespace('--net', script), ...args]);
 }
 
 /** Whether `url` answers a call from inside the server's namespace. */
@@ -56,7 +50,7 @@ const urlOnWifi = (server) => `http://${COMPUTER.wlan0}:${new URL(server.url).po
 for (const flags of [['--lan'], ['--lan', '--demo']]) {
   test(
     `${flags.join(' ')} serves the club's network, and prints its address as a QR code`,
-    ON_LINUX,
+    IN_NAMESPACES,
     async (t) => {
       const server = await spawnOn(t, COMPUTER, ...flags);
       assert.equal(scan(server.output()), urlOnWifi(server));
@@ -69,16 +63,20 @@ for (const flags of [['--lan'], ['--lan', '--demo']]) {
   );
 }
 
-test('by default the network gets no answer, and the start names --lan', ON_LINUX, async (t) => {
-  const server = await spawnOn(t, COMPUTER);
-  assert.deepEqual(
-    [answers(server, server.url), answers(server, urlOnWifi(server))],
-    [true, false],
-  );
-  assert.match(server.output(), /npm start -- --lan/);
-});
+test(
+  'by default the network gets no answer, and the start names --lan',
+  IN_NAMESPACES,
+  async (t) => {
+    const server = await spawnOn(t, COMPUTER);
+    assert.deepEqual(
+      [answers(server, server.url), answers(server, urlOnWifi(server))],
+      [true, false],
+    );
+    assert.match(server.output(), /npm start -- --lan/);
+  },
+);
 
-test('--lan on a computer with no network says so', ON_LINUX, async (t) => {
+test('--lan on a computer with no network says so', IN_NAMESPACES, async (t) => {
   assert.match(
     (await spawnOn(t, {}, '--lan')).output(),
     /Connect this computer to the club's network/,

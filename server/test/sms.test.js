@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { smsSender } from '../auth/sms.js';
 import { readConfig } from '../config.js';
 import { expectError, expectStatus } from './support/client.js';
-import { onEachEngine } from './support/engines.js';
+import { onEachEngine, SQLITE } from './support/engines.js';
 import { startServer } from './support/in-process.js';
 
 const SMS = { to: '+12015550123', text: 'a "b" & <c> {to} 100%' };
@@ -17,7 +17,8 @@ async function startGateway(t) {
     const { method, headers } = request;
     const { searchParams: query } = new URL(request.url, gateway.url);
     gateway.calls.push({ method, headers, query, body: await readText(request) });
-    if (gateway.status) response.writeHead(gateway.status, { location: '/elsewhere' }).end();
+    await gateway.delay;
+    response.writeHead(gateway.status, { location: '/elsewhere' }).end(gateway.answer);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   t.after(() => server.close().closeAllConnections());
@@ -54,10 +55,31 @@ test('an XML body is escaped as XML', async (t) => {
   assert.equal(body, '<m>a &#34;b&#34; &#38; &#60;c&#62; {to} 100%</m>');
 });
 
-test('a gateway that never answers is given up on', async (t) => {
-  const gateway = Object.assign(await startGateway(t), { status: null });
-  const send = smsSender(readConfig({ SMS_URL: `${gateway.url}?{to}{text}` }).sms);
-  await assert.rejects(send(SMS), { name: 'TimeoutError' });
+test('a slow gateway is not waited for, but the code that it delivers works', async (t) => {
+  const gateway = await startGateway(t);
+  let answer;
+  gateway.delay = new Promise((resolve) => (answer = resolve));
+  const env = { ...(await SQLITE.newStore()), SMS_URL: `${gateway.url}?to={to}&text={text}` };
+  const server = await startServer(t, env, { sendSms: undefined });
+  const phoneE164 = SMS.to;
+  assert.equal(
+    expectError(await server.post('/auth/code', { phoneE164 }), 502, 'sms_failed').mayArrive,
+    true,
+  );
+  answer();
+  const code = gateway.calls[0].query.get('text').slice(0, 6);
+  expectStatus(await server.post('/auth/verify', { phoneE164, code }), 200);
+});
+
+test('SMS_SUCCESS tells a success from an error that comes with a 200', async (t) => {
+  const gateway = await startGateway(t);
+  const send = smsSender(
+    readConfig({ SMS_URL: `${gateway.url}?{to}{text}`, SMS_SUCCESS: '"status": ?"queued"' }).sms,
+  );
+  gateway.answer = '{"status": "no credit"}';
+  await assert.rejects(send(SMS), { code: 'NOT_SMS_SUCCESS' });
+  gateway.answer = '{"status": "queued"}';
+  await send(SMS);
 });
 
 onEachEngine('a refusal is a 502 that leaks nothing and uses up no code', async (t, store) => {

@@ -88,7 +88,7 @@ export async function withdrawAttempt(trx, clubId, id) {
   }
 }
 
-export async function forgetOldAttempts(database, signal) {
+export async function forgetOldAttempts(database, now, signal) {
   const forgetSome = (trx) =>
     trx
       .deleteFrom('attempts')
@@ -98,7 +98,7 @@ export async function forgetOldAttempts(database, signal) {
           'in',
           selectFrom('attempts')
             .select(['clubId', 'id'])
-            .where('createdAt', '<', timestamp(-REMEMBERED_FOR))
+            .where('createdAt', '<', timestamp(-REMEMBERED_FOR, now))
             .limit(FORGOTTEN_PER_COMMIT),
         ),
       )

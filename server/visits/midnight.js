@@ -59,10 +59,10 @@ async function sweepZone(database, timeZone, today) {
  */
 export function midnightSweeper(database) {
   const sweptOn = new Map();
-  return async function sweepMidnight() {
+  return async function sweepMidnight(now = Date.now()) {
     const zones = await database.db.selectFrom('clubs').select('timeZone').distinct().execute();
     for (const { timeZone } of zones) {
-      const today = clubDate(Date.now(), timeZone);
+      const today = clubDate(now, timeZone);
       if (sweptOn.get(timeZone) === today) continue;
       await sweepZone(database, timeZone, today);
       sweptOn.set(timeZone, today);

@@ -127,8 +127,6 @@ const addPairing = (text) => [
   sql`alter table devices add column "removedAt" ${text}`,
   // What the device last said of itself, as JSON.
   sql`alter table devices add column "report" ${text} not null default '{}'`,
-  // The device that a used code signed in, so that a repeat of that call replaces it.
-  sql`alter table codes add column "deviceId" ${text}`,
   sql`create index devices_by_operator on devices ("operatorId")`,
   sql`create table invites (
     "codeHash" ${text} not null primary key,
@@ -155,6 +153,27 @@ const addLook = (text) => [
     "height" integer not null,
     "base64" ${text} not null
   )`,
+];
+
+const countCodesByAddress = (text) => [
+  sql`alter table devices add column "address" ${text}`,
+  // "isKnown" says that one of the number's own devices uses the address.
+  sql`alter table codes rename column "hasClub" to "isKnown"`,
+  sql`alter table codes drop column "misses"`,
+  // The device that a used code signed in, so that a repeat of that call replaces it.
+  sql`alter table codes add column "deviceId" ${text}`,
+  sql`create table guesses (
+    "phoneE164" ${text} not null,
+    "serial" integer not null,
+    "address" ${text} not null,
+    "isKnown" integer not null,
+    "createdAt" ${text} not null
+  )`,
+  sql`create index guesses_by_number on guesses ("phoneE164")`,
+];
+
+const addNotes = (text) => [
+  sql`create table notes ("name" ${text} not null primary key, "value" ${text} not null)`,
 ];
 
 /**
@@ -203,6 +222,8 @@ export async function addHistoryTables(trx, text) {
     addRequests,
     addPairing,
     addLook,
+    countCodesByAddress,
+    addNotes,
   ].flatMap((part) => part(text));
   for (const step of steps) await step.execute(trx);
   await convertPayments(trx);

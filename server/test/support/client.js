@@ -165,3 +165,5 @@ export async function pairDevice(server, owner, fields) {
   const { code } = await owner.invite(fields);
   return deviceOf(server, expectStatus(await clientOf(server).post('/auth/pair', { code }), 200));
 }
+
+export const wrongCode = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');

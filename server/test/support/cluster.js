@@ -22,11 +22,16 @@ function clusterOwner() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
+/** A new `folder`, and the `owner` to run PostgreSQL's programs as. */
+export function ownedFolder() {
+  const [folder, owner] = [scratchFolder(), clusterOwner()];
+  if (owner.uid) chownSync(folder, owner.uid, owner.gid);
+  return { folder, owner };
+}
+
 /** A private PostgreSQL on loopback. Unless `durable`, it skips syncing, which only a power cut tests. */
 export async function startCluster({ durable = false } = {}) {
-  const folder = scratchFolder();
-  const owner = clusterOwner();
-  if (owner.uid) chownSync(folder, owner.uid, owner.gid);
+  const { folder, owner } = ownedFolder();
   const data = path.join(folder, 'data');
   const options = { ...owner, cwd: folder };
   const run = (name, ...args) => promisify(execFile)(postgresProgram(name), args, options);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { buildApp, listeningUrl } from '../../app.js';
 import { readConfig } from '../../config.js';
+import { housekeepingJobs } from '../../housekeeping.js';
 import { clientOf, deviceOf, expectStatus, openClub, WEBHOOK_SECRET } from './client.js';
 import { onEachEngine } from './engines.js';
 
@@ -29,6 +30,11 @@ export async function startServer(t, env, options) {
     codeFor: (number) => texts.findLast(({ to }) => to === number).text.match(/\d{6}/)[0],
   };
   return { ...server, ...clientOf(server) };
+}
+
+/** Runs each of the server's timed jobs once. */
+export async function keepHouse({ app, config }) {
+  for (const { run } of housekeepingJobs(app.database, config)) await run();
 }
 
 /** Stops the clock at `start`, and gives a way to move it. */
