@@ -1,6 +1,5 @@
 import { LIMITS } from '../../domain/limits.js';
-import { LANGUAGES } from '../../locales/translators.js';
-import { choiceField, object, phoneField, storedPhone, uuidField } from '../http/fields.js';
+import { languageField, object, phoneField, storedPhone, uuidField } from '../http/fields.js';
 import { checkInAnswer, listOf, noContent, responses } from '../http/records.js';
 import { withdrawAttempt } from './attempts.js';
 import { checkIn } from './check-in.js';
@@ -14,7 +13,7 @@ const checkInFields = object(
       maxItems: LIMITS.withdrawalsPerCheckIn,
       description: `a list of up to ${LIMITS.withdrawalsPerCheckIn} attempt ids`,
     },
-    language: choiceField(LANGUAGES),
+    language: languageField,
   },
   ['phoneE164'],
 );
