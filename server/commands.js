@@ -64,7 +64,9 @@ const COMMANDS = {
     async run(config) {
       sqliteFolder(config);
       const { startAfresh } = await import('./backups/lost-database.js');
-      const kept = startAfresh(config).map((folder) => `The old backups are in ${folder}\n`);
+      const kept = (await startAfresh(config)).map(
+        (folder) => `The old backups are in ${folder}\n`,
+      );
       return `${kept.join('')}The server will now start with no clubs.`;
     },
   },

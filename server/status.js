@@ -23,7 +23,7 @@ async function openAsItIs(config) {
   const isNew =
     !config.databaseUrl &&
     sizeOf(databaseFile(config.dataDir)) === 0 &&
-    listBackups(config).length === 0;
+    (await listBackups(config)).length === 0;
   if (isNew) fail(`There is no database in ${config.dataDir} (DATA_DIR).`);
   const database = await openOrExplain((each) => openDatabase(each, null), config);
   try {
@@ -58,7 +58,7 @@ const CHECKS = {
     const { date, file } =
       (await newestGoodBackup(config)) ??
       fail('There is no good backup. A running server makes one each day.');
-    const [newest] = listBackups(config);
+    const [newest] = await listBackups(config);
     if (newest.file !== file)
       fail(`${newest.file} is damaged. The newest good one is from ${date}.`);
     if (date < timestamp(-OLDEST_BACKUP).slice(0, 10))
@@ -68,7 +68,7 @@ const CHECKS = {
 
   async Disk({ databaseUrl, dataDir }) {
     if (databaseUrl) return "Not checked: it is PostgreSQL's.";
-    const { free, reserved } = roomIn(dataDir, dataDir);
+    const { free, reserved } = await roomIn(dataDir, dataDir);
     return free >= reserved
       ? `${megabytes(free)} free`
       : fail(`Only ${megabytes(free)} free. The database needs ${megabytes(reserved)}.`);

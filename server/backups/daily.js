@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { weekOf } from '../../domain/calendar.js';
 import { backupFolder, databaseFile } from '../db/data-folder.js';
@@ -17,25 +17,27 @@ const KEPT = [
 /** A backup needs room for a plain copy and its compressed form. */
 const WORKING_ROOM = 1.5;
 
-const dailiesIn = (folder, config) =>
-  listBackups(config).filter(({ file, isDaily }) => isDaily && path.dirname(file) === folder);
+const dailiesIn = async (folder, config) =>
+  (await listBackups(config)).filter(
+    ({ file, isDaily }) => isDaily && path.dirname(file) === folder,
+  );
 
 /** Deletes the oldest backups but the last until `bytes` are spare, if that is enough. It gives whether they are. */
-function makeRoom(folder, config, bytes) {
-  const { free, reserved } = roomIn(folder, config.dataDir);
+async function makeRoom(folder, config, bytes) {
+  const { free, reserved } = await roomIn(folder, config.dataDir);
   let lacking = reserved + bytes - free;
-  const spare = dailiesIn(folder, config).slice(1);
+  const spare = (await dailiesIn(folder, config)).slice(1);
   if (lacking > spare.reduce((sum, { size }) => sum + size, 0)) return false;
   while (lacking > 0) {
     const { file, size } = spare.pop();
-    rmSync(file);
+    await rm(file);
     lacking -= size;
   }
   return true;
 }
 
-function thinOut(folder, config) {
-  const dated = dailiesIn(folder, config).filter(({ date }) => date <= timestamp());
+async function thinOut(folder, config) {
+  const dated = (await dailiesIn(folder, config)).filter(({ date }) => date <= timestamp());
   const kept = KEPT.flatMap(([count, periodOf]) =>
     dated
       .filter(
@@ -43,41 +45,40 @@ function thinOut(folder, config) {
       )
       .slice(0, count),
   );
-  for (const backup of dated) if (!kept.includes(backup)) rmSync(backup.file);
+  for (const backup of dated) if (!kept.includes(backup)) await rm(backup.file);
 }
 
-/** What a backup that was killed has left. */
-function clearPartials(folder) {
-  for (const name of readdirSync(folder).filter((each) =>
-    new RegExp(`^${PARTIAL}\\w{6}$`).test(each),
-  )) {
+/** Removes what a backup that was killed has left. */
+async function clearPartials(folder, names) {
+  for (const name of names.filter((each) => new RegExp(`^${PARTIAL}\\w{6}$`).test(each))) {
     const partial = path.join(folder, name);
-    if (statSync(partial).mtimeMs < Date.now() - DAY)
-      rmSync(partial, { recursive: true, force: true });
+    if ((await stat(partial)).mtimeMs < Date.now() - DAY)
+      await rm(partial, { recursive: true, force: true });
   }
 }
 
 async function keepCopiesIn(folder, config, trustedNow, signal) {
   const live = databaseFile(config.dataDir);
-  const today = path.join(folder, `daily-${timestamp().slice(0, 10)}.sqlite.gz`);
-  clearPartials(folder);
-  if (existsSync(today)) return void makeRoom(folder, config, 0);
+  const today = `daily-${timestamp().slice(0, 10)}.sqlite.gz`;
+  const names = await readdir(folder);
+  await clearPartials(folder, names);
+  if (names.includes(today)) return void (await makeRoom(folder, config, 0));
   const needed = WORKING_ROOM * sizeOf(live);
-  if (!makeRoom(folder, config, needed)) {
-    makeRoom(folder, config, 0);
+  if (!(await makeRoom(folder, config, needed))) {
+    await makeRoom(folder, config, 0);
     throw new SetupError(
       `No backup was made, as ${folder} cannot spare ${megabytes(needed)}. Free some room, or set BACKUP_DIR.`,
     );
   }
-  await copyDatabase(live, today, signal);
-  if (Date.now() - trustedNow < DAY) thinOut(folder, config);
+  await copyDatabase(live, path.join(folder, today), signal);
+  if (Date.now() - trustedNow < DAY) await thinOut(folder, config);
 }
 
 /** Makes today's backup if there is none. If BACKUP_DIR fails, it is made beside the database, and this then throws why. */
 export async function keepDailyCopies(config, trustedNow, signal) {
   const { backupDir, dataDir } = config;
-  function keepBesideDatabase() {
-    mkdirSync(backupFolder(dataDir), { recursive: true, mode: 0o700 });
+  async function keepBesideDatabase() {
+    await mkdir(backupFolder(dataDir), { recursive: true, mode: 0o700 });
     return keepCopiesIn(backupFolder(dataDir), config, trustedNow, signal);
   }
   if (!backupDir) return keepBesideDatabase();

@@ -1,11 +1,9 @@
-import { existsSync } from 'node:fs';
-import { mkdtemp, rename } from 'node:fs/promises';
-import path from 'node:path';
+import { rename } from 'node:fs/promises';
 import Database from 'better-sqlite3';
-import { databaseFile, lockDataFolder } from '../db/data-folder.js';
+import { databaseFile, lockDataFolder, moveDatabaseAside } from '../db/data-folder.js';
+import { isDamage } from '../db/failures.js';
 import { MIGRATIONS, refuseNewerFormat } from '../db/migrate.js';
 import { SetupError } from '../setup-error.js';
-import { timestamp } from '../time.js';
 import { carryOverSignOuts, describeContents, describeLosses } from './compare.js';
 import { withScratchFile } from './copies.js';
 import { readBackup } from './file-format.js';
@@ -24,26 +22,13 @@ function reconcile(incoming, live) {
     carryOverSignOuts(database);
     return [...lines, ...describeLosses(database)];
   } catch (error) {
-    if (
-      !/^SQLITE_(CORRUPT|NOTADB|IOERR)/.test(error.code) &&
-      !error.message.includes('table: live.')
-    )
-      throw error;
+    const isUnreadable =
+      isDamage(error) || /^SQLITE_IOERR/.test(error.code) || error.message.includes('table: live.');
+    if (!isUnreadable) throw error;
     return [...lines, NOT_COMPARED];
   } finally {
     database.close();
   }
-}
-
-/** The write-ahead log moves with its database. It holds the newest commits, and would corrupt the restored one. */
-async function moveAside(live) {
-  const files = ['-wal', '-shm', ''].map((end) => live + end).filter(existsSync);
-  if (files.length === 0) return [];
-  const kept = await mkdtemp(
-    path.join(path.dirname(live), `replaced-${timestamp().slice(0, 10)}-`),
-  );
-  for (const file of files) await rename(file, path.join(kept, path.basename(file)));
-  return [`The data it replaced is in ${kept}`];
 }
 
 /** Puts a backup in place, unless this is a `dryRun`. It resolves to the lines to print. */
@@ -57,8 +42,8 @@ export async function restoreFrom(dataDir, file, { dryRun }) {
     refuseNewerFormat(format, MIGRATIONS.length);
     const lines = reconcile(incoming, live);
     if (dryRun) return [...lines, 'Nothing was changed.'];
-    const kept = await moveAside(live);
+    const kept = await moveDatabaseAside(dataDir);
     await rename(incoming, live);
-    return [...lines, `Restored ${file}`, ...kept];
+    return [...lines, `Restored ${file}`, ...(kept ? [`The data it replaced is in ${kept}`] : [])];
   }).finally(unlock);
 }

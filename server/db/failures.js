@@ -14,3 +14,6 @@ export function isOutage({ code = '', message }) {
 }
 
 export const isDuplicate = ({ code }) => code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
+
+/** Whether SQLite cannot read a file as a database. */
+export const isDamage = ({ code }) => /^SQLITE_(CORRUPT|NOTADB)/.test(code);

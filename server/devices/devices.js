@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { cleanName } from '../../domain/names.js';
 import { findClub } from '../clubs/clubs.js';
 import { isOutage } from '../db/failures.js';
@@ -9,13 +10,17 @@ import { roster, rosterTag } from '../visits/visits.js';
 export const updateDevice = (trx, id, changes) =>
   trx.updateTable('devices').set(changes).where('id', '=', id).execute();
 
-/** Stores what is only nice to know of a device. A full disk must not fail the call that brought it. */
-const noteOnDevice = (database, id, changes) =>
-  database
+const NOTE_WAIT = 250;
+
+/** Stores what is only nice to know of a device. A full or locked database must not fail or hold up the call that brought it. */
+function noteOnDevice(database, id, changes) {
+  const writing = database
     .write((trx) => updateDevice(trx, id, changes))
     .catch((error) => {
       if (!isOutage(error)) throw error;
     });
+  return Promise.race([writing, sleep(NOTE_WAIT)]);
+}
 
 /** Writes at most once a minute, so that most calls need no commit for it. */
 export async function markSeen(database, { deviceId, lastSeenAt }, address) {

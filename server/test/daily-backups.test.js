@@ -20,7 +20,9 @@ import { eventually, scratchFolder } from './support/programs.js';
 const dailyName = (daysAgo) => `daily-${timestamp(-daysAgo * DAY).slice(0, 10)}.sqlite.gz`;
 
 const untilBackedUp = (env) =>
-  eventually(() => listBackups(readConfig(env)).find(({ file }) => file.endsWith(dailyName(0))));
+  eventually(async () =>
+    (await listBackups(readConfig(env))).find(({ file }) => file.endsWith(dailyName(0))),
+  );
 
 async function clubWithBackup(t) {
   const store = await SQLITE.newStore();
@@ -60,7 +62,14 @@ test('copies thin out to days, weeks and months, and no other file is touched', 
   );
 });
 
-for (const [loss, lose] of Object.entries({ deleted: rmSync, emptied: truncateSync })) {
+const LOSSES = {
+  deleted: rmSync,
+  emptied: truncateSync,
+  'cut short': (file) => truncateSync(file, 4096),
+  overwritten: (file) => writeFileSync(file, Buffer.alloc(8192)),
+};
+
+for (const [loss, lose] of Object.entries(LOSSES)) {
   test(`a server whose database was ${loss} does not start, and names the newest good backup`, async (t) => {
     const { store, server, club, member, file } = await clubWithBackup(t);
     await server.app.close();
@@ -69,23 +78,23 @@ for (const [loss, lose] of Object.entries({ deleted: rmSync, emptied: truncateSy
     const [, named] = await refuse(
       [],
       store,
-      /missing or empty[^]*club-kiosk restore "(.*daily.*)"[^]*club-kiosk start-afresh/,
+      /missing, empty or damaged[^]*club-kiosk restore "(.*daily.*)"[^]*club-kiosk start-afresh/,
     );
     await succeed(['restore', named], store);
     assert.deepEqual(await deviceOf(await spawnFor(t, store), club).account(member), [5, 0]);
   });
-}
 
-test('starting afresh puts the old backups where nothing deletes them', async (t) => {
-  const { store, server, file } = await clubWithBackup(t);
-  await server.app.close();
-  await refuse(['start-afresh'], store, /There is a database/);
-  rmSync(file);
-  const [, kept] = /are in (.*)/.exec(await succeed(['start-afresh'], store));
-  await spawnFor(t, store);
-  await untilBackedUp(store);
-  assert.deepEqual(readdirSync(kept), [dailyName(0)]);
-});
+  test(`starting afresh after it was ${loss} puts the old backups where nothing deletes them`, async (t) => {
+    const { store, server, file } = await clubWithBackup(t);
+    await server.app.close();
+    await refuse(['start-afresh'], store, /There is a database/);
+    lose(file);
+    const [, kept] = /are in (.*)/.exec(await succeed(['start-afresh'], store));
+    await spawnFor(t, store);
+    await untilBackedUp(store);
+    assert.deepEqual(readdirSync(kept), [dailyName(0)]);
+  });
+}
 
 test('a database that is deleted under a running server is saved whole', async (t) => {
   const { store, server, club, member, file } = await clubWithBackup(t);
@@ -116,6 +125,14 @@ test('BACKUP_DIR takes the copies, and without it check-ins and backups go on', 
   await refuse(['status'], env, /^Backup +PROBLEM +BACKUP_DIR/m);
 });
 
+test('a BACKUP_DIR that cannot be read stops neither the start nor the backups', async (t) => {
+  const BACKUP_DIR = path.join(scratchFolder(), 'a-file');
+  createPrivateFile(BACKUP_DIR);
+  const env = { ...(await SQLITE.newStore()), BACKUP_DIR };
+  await spawnFor(t, env);
+  assert.equal(path.dirname((await untilBackedUp(env)).file), backupFolder(env.DATA_DIR));
+});
+
 test('on a small disk old backups make room for the database', IN_NAMESPACES, async (t) => {
   const [DATA_DIR, old] = [scratchFolder(), scratchFolder()];
   await loadFixture({ DATA_DIR: old });
@@ -128,7 +145,7 @@ test('on a small disk old backups make room for the database', IN_NAMESPACES, as
   const seen = { DATA_DIR: `/proc/${server.pid}/root${DATA_DIR}` };
   await untilBackedUp(seen);
   assert.deepEqual(
-    listBackups(readConfig(seen))
+    (await listBackups(readConfig(seen)))
       .filter(({ isDaily }) => isDaily)
       .map(({ file }) => path.basename(file)),
     [0, 1, 2, 3, 4].map(dailyName),

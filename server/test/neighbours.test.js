@@ -20,7 +20,9 @@ test("while another program holds SQLite's write lock, reads are answered and a 
   const store = await SQLITE.newStore();
   const club = await openClub(await spawnFor(t, store));
   const { phoneE164 } = await club.addMember();
-  const other = new Database(databaseFile(store.DATA_DIR)).exec('begin immediate');
+  const other = new Database(databaseFile(store.DATA_DIR));
+  // A call from a device that has not been seen for a while would note that it was.
+  other.exec("update devices set lastSeenAt = '2020-01-01T00:00:00.000Z'; begin immediate");
   const waiting = club.post('/kiosk/checkin', { phoneE164 });
   for (const route of ['/members', '/health', '/visits/open'])
     expectStatus(await club.get(route), 200);

@@ -19,11 +19,13 @@ clubTest(
     await club.leaveNumber({ phoneE164: newNumber() });
     await club.startRenewal(await club.addMember({ visitsRemaining: 0 }));
     await keepHouse(server);
-    const backups = () =>
-      store.DATA_DIR ? listBackups(server.config).filter(({ date }) => date < '2028').length : 0;
+    const backups = async () =>
+      store.DATA_DIR
+        ? (await listBackups(server.config)).filter(({ date }) => date < '2028').length
+        : 0;
     for (let day = 10; store.DATA_DIR && day < 30; day += 1)
       createPrivateFile(path.join(backupFolder(store.DATA_DIR), `daily-2026-12-${day}.sqlite`));
-    const before = [await withoutNotes(server), backups()];
+    const before = [await withoutNotes(server), await backups()];
 
     for (const jump of [365 * DAY, 3 * DAY]) {
       clock.pass(jump);
@@ -31,7 +33,7 @@ clubTest(
     }
     assert.match((await checkStatus(server.config)).lines.join('\n'), /^Clock +PROBLEM/m);
     clock.set(WEDNESDAY);
-    assert.deepEqual([await withoutNotes(server), backups()], before);
+    assert.deepEqual([await withoutNotes(server), await backups()], before);
     await keepHouse(server);
     assert.equal((await club.read('/visits/open')).visits.length, 1);
 
