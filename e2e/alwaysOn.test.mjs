@@ -101,7 +101,9 @@ test('damaged storage never blanks the app or opens the operator’s side', asyn
     );
   await eventually(
     keys,
-    ['club', 'link', 'lock', 'outbox', 'roster'].map((name) => `club-kiosk.${name}`),
+    ['club', 'link', 'lock', 'logo', 'outbox', 'preferences', 'roster'].map(
+      (name) => `club-kiosk.${name}`,
+    ),
   );
   await page.addInitScript(
     (names) => names.forEach((name) => localStorage.setItem(name, '{"mode":')),

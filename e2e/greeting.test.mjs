@@ -95,7 +95,8 @@ test('a tablet in Tokyo, a day off, shows the Los Angeles club’s Sunday', asyn
     members: [ana({ visits: [MONDAY], expiresOn: '2027-01-10' })],
     tablet: { timezoneId: 'Asia/Tokyo', ...withClock('2027-01-12T03:30Z') },
   });
-  await see(page, /^Sunday, January 10 · 7:3\d\sPM$/);
+  await see(page, 'Sunday, January 10');
+  await see(page, /^7:3\d\sPM$/);
   await checkIn(page, ANA);
   await see(page, 'Expires January 10, 2027');
   await page.getByRole('img', { name: 'Visited on Mon, Sun' }).waitFor();

@@ -48,7 +48,8 @@ test('the PIN works offline, and the operator’s side goes back after five idle
 });
 
 test('the finger that types the PIN’s last digit presses nothing behind it', async (t) => {
-  const { page, api } = await openOperator(t);
+  // At this size Start kiosk lies under the 5.
+  const { page, api } = await openOperator(t, { tablet: { size: [930, 820] } });
   const behind = await centreOf(button(page, 'Start kiosk'));
   await api.put('/club', { kioskPin: '0045' });
   await startKiosk(page);

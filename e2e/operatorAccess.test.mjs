@@ -14,6 +14,7 @@ const members = [{ firstName: 'W'.repeat(100), phoneE164: '+12015550123', checke
 /** Runs in the page. The controls that stick out at the side, or are too small for a thumb. */
 const awkwardControls = () =>
   [...document.querySelectorAll('button, [role=combobox], input:not([type=date])')]
+    .filter((control) => !control.closest('[inert]'))
     .filter((control) => {
       const { left, right, width, height } = control.getBoundingClientRect();
       return width > 0 && (left < 0 || right > innerWidth || Math.min(width, height) < 44);

@@ -74,7 +74,7 @@ test('Settings refuses each value out of range at its field, and takes the limit
     ['Weekly goal', '8', 'from 1 to 7', '7'],
     ['Visits', '201', 'from 1 to 200', ' 200 '],
     ['Valid for (days)', '1.5', 'from 1 to 730', '730'],
-    ['Price', '1,500', 'thousands or decimals', '$1,500.00'],
+    ['Price', '1.500', 'thousands or decimals', '$1,500.00'],
     ['Idle timeout (seconds)', '14', 'whole number from 15 to 120', '15'],
     ['New PIN', '123', 'exactly 4 digits', '0007'],
   ];

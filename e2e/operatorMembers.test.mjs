@@ -176,7 +176,11 @@ test('the form reads every spelling of a number, and refuses one that the club h
         await api.post('/members', { firstName: 'Owner', phoneE164 });
       }
       await fillIn(page, { 'First name': 'Second', 'Mobile number': typed });
-      const sent = phoneE164 && page.waitForRequest((request) => request.method() === 'POST');
+      const sent =
+        phoneE164 &&
+        page.waitForRequest(
+          (request) => request.method() === 'POST' && request.url().endsWith('/members'),
+        );
       await tap(page, 'Save');
       if (sent) assert.equal((await sent).postDataJSON().phoneE164, phoneE164, typed);
       await seeAtField(page, 'Mobile number', sent ? 'already has this number' : 'Enter a full');

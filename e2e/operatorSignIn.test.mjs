@@ -52,8 +52,9 @@ test('Resend code replaces a code that has run out', async (t) => {
   await server.setClock(+server.now() + 11 * 60_000);
   await verify(page, await server.codeFor(OPERATOR_PHONE));
   await see(page, 'Code incorrect');
+  await see(page, /expired or has been used/);
   await tap(page, 'Resend code');
-  await see(page, /^A code is on its way/);
+  await see(page, /^A new code is on its way/);
   await verify(page, await server.codeFor(OPERATOR_PHONE));
   await see(page, 'Club setup');
 });

@@ -77,7 +77,8 @@ test('a jump of the tablet’s clock neither empties the list nor shortens a vis
   ]) {
     await page.clock.setSystemTime(moment);
     await page.clock.runFor(1000);
-    await see(page, /^Wednesday, January 6 · 10:3\d/);
+    await see(page, 'Wednesday, January 6');
+    await see(page, /^10:3\d\sAM$/);
     await tap(page, 'Sign Out');
     await see(page, 'Ana M.');
     await tap(page, name);

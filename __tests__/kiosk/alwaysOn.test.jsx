@@ -91,7 +91,7 @@ test('a zone that this tablet does not know still gives the club’s time, also 
   tablet.network.fail();
   await launchApp(tablet);
   expect(tablet.storage['club-kiosk.club']).toContain('Newer_Than');
-  ['Sunrise Nutrition', /Wednesday, January 6 · 9:00/].forEach(expectText);
+  ['Sunrise Nutrition', 'Wednesday, January 6', /^9:00\sAM$/].forEach(expectText);
 });
 
 test('the screen is held awake across kiosk screens, and behind the PIN until signing out', async () => {

@@ -104,7 +104,7 @@ test.each([
   jest.setSystemTime(Date.now() + jump);
   server.clockAheadMs = -jump;
   await wait(SECOND);
-  expectText(/Wednesday, January 6 · 9:00/);
+  ['Wednesday, January 6', /^9:00\sAM$/].forEach(expectText);
   await press('Sign Out');
   await wait(SECOND);
   await press('Ana M.');

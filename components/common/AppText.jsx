@@ -60,6 +60,8 @@ export function textStyleOf(role, theme) {
 
 const useStyles = themedStyles((theme) => ({
   ...Object.fromEntries(Object.keys(TEXT_ROLES).map((role) => [role, textStyleOf(role, theme)])),
+  // In a browser one long word would otherwise widen its row past the screen.
+  narrowable: { minWidth: 0 },
   soft: { color: theme.palette.softText },
   tabular: { fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
@@ -76,6 +78,7 @@ export function AppText({ as = 'plain', soft, centred, tabular, color, heading, 
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles[as],
+        styles.narrowable,
         typeof rest.children === 'string' && OTHER_SCRIPT.test(rest.children) && systemFontOf(as),
         soft && styles.soft,
         tabular && styles.tabular,

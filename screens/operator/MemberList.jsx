@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { EmptyMessage } from '../../components/common/EmptyMessage';
@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: GAP.small },
   search: { flex: 1 },
   import: { paddingHorizontal: GAP.base },
-  filters: { flexGrow: 0, flexShrink: 0 },
 });
 
 /** With the route's `leftNumber`, tapping a member gives them that number instead of opening them. */
@@ -89,15 +88,13 @@ export function MemberList({ navigation, route }) {
         />
         {!isEmptyClub && importButton}
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filters}>
-        <ChoiceButtons
-          label={t('members.show')}
-          values={FILTERS}
-          value={filter}
-          nameOf={(name = 'all') => t(`members.filters.${name}`, { days: LIMITS.awayDays })}
-          onChange={setFilter}
-        />
-      </ScrollView>
+      <ChoiceButtons
+        label={t('members.show')}
+        values={FILTERS}
+        value={filter}
+        nameOf={(name = 'all') => t(`members.filters.${name}`, { days: LIMITS.awayDays })}
+        onChange={setFilter}
+      />
       <RowList
         key={listKey}
         list={members}
