@@ -1,6 +1,6 @@
 // The only code that writes a member's visits and expiry, and the only code that writes history.
 import { needsRenewal } from '../../domain/membership.js';
-import { insertRows, slotsFor, statement } from '../db/statement.js';
+import { bothStatements, insertRows, slotsFor } from '../db/statement.js';
 import { endPendingLink } from '../renewals/pending-link.js';
 import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
@@ -19,11 +19,9 @@ const ENTRY_COLUMNS = [
   ...Object.keys(NO_DETAILS),
 ];
 
-const insertEntry = statement((db, $) =>
-  db.insertInto('entries').values(slotsFor($, ENTRY_COLUMNS)),
-);
+const insertEntry = (db, $) => db.insertInto('entries').values(slotsFor($, ENTRY_COLUMNS));
 
-const updateMember = statement((db, $) =>
+const updateMember = (db, $) =>
   db
     .updateTable('members')
     .set({
@@ -32,8 +30,9 @@ const updateMember = statement((db, $) =>
       entryCount: $.serial,
       updatedAt: $.at,
     })
-    .where('id', '=', $.memberId),
-);
+    .where('id', '=', $.memberId);
+
+const applyEntry = bothStatements(updateMember, insertEntry);
 
 /** Inserts new members' rows, each with its `opening` entry. */
 export async function insertWithOpening(trx, members, by) {
@@ -80,8 +79,7 @@ export async function changeBalance(trx, member, { change, expiresOn = member.ex
     visitsLeft: after.visitsRemaining,
     expiresOn,
   };
-  await updateMember(trx, entry);
-  await insertEntry(trx, entry);
+  await applyEntry(trx, entry);
 
   // However the need for renewal ended, the member's link must not take their money any more.
   const today = clubToday(member);

@@ -8,8 +8,13 @@ class Slot {
   }
 }
 
-/** Kysely does not name its dialect, but each dialect has an introspector class of its own. */
-const engineOf = (db) => db.introspection.constructor;
+const engines = new WeakMap();
+
+/** Kysely does not name its dialect, but each dialect has an introspector class of its own. One is slow to make. */
+function engineOf(db) {
+  if (!engines.has(db)) engines.set(db, db.introspection.constructor);
+  return engines.get(db);
+}
 
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
@@ -26,6 +31,23 @@ export function statement(build) {
     const { sql, query, queryId, parameters: template } = compiledFor.get(engine);
     const parameters = template.map((it) => (it instanceof Slot ? values[it.name] : it));
     return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
+  };
+}
+
+/** Two statements that write to different tables and share their values. PostgreSQL gets them in one round trip. */
+export function bothStatements(first, second) {
+  const apart = [first, second].map(statement);
+  const together = [
+    statement((db, $) =>
+      second(
+        db.with('first', () => first(db, $)),
+        $,
+      ),
+    ),
+  ];
+  return async (trx, values) => {
+    for (const run of engineOf(trx) === PostgresIntrospector ? together : apart)
+      await run(trx, values);
   };
 }
 

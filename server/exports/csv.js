@@ -1,6 +1,6 @@
-import { pipeline } from 'node:stream';
+import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { clubWallClock } from '../../domain/calendar.js';
 import { decimalMarkOf } from '../../domain/countryHabits.js';
@@ -25,33 +25,45 @@ function formatsFor({ timeZone }, t) {
   };
 }
 
-/** A stream of one of TABLES as CSV. It holds one query's rows at a time, however large the club is. */
-export function csvStream(db, club, { rowsAfter, cells }, t) {
-  const as = formatsFor(club, t);
-  async function* lines() {
-    yield Object.keys(cells({}, as)).map((heading) => t(`headings.${heading}`));
-    for (let last = {}; last; await nextTurn()) {
-      const rows = await rowsAfter(db, club.id, last).limit(ROWS_PER_QUERY).execute();
-      for (const row of rows) yield Object.values(cells(row, as));
-      last = rows[ROWS_PER_QUERY - 1];
-    }
-  }
+function csvOptions(region) {
   // Where the comma is the decimal mark, spreadsheets expect semicolons between cells.
-  const mark = decimalMarkOf(club.region);
-  const csv = stringify({
-    bom: true,
+  const mark = decimalMarkOf(region);
+  return {
     delimiter: mark === ',' ? ';' : ',',
     record_delimiter: 'windows',
     escape_formulas: true,
     quoted_match: /[,;]/,
     cast: {
-      number: (number) => ({
-        value: String(number).replace('.', mark),
-        escape_formulas: false,
-        quoted_match: null,
-      }),
+      // A cell with options of its own is slow to write, so only one with a sign or a fraction has them.
+      number: (number) =>
+        Number.isInteger(number) && number >= 0
+          ? String(number)
+          : {
+              value: String(number).replace('.', mark),
+              escape_formulas: false,
+              quoted_match: null,
+            },
     },
-  });
-  // A failure destroys the stream, which Fastify logs, and the download breaks off.
-  return pipeline(lines, csv, () => {});
+  };
+}
+
+/**
+ * A stream of one of TABLES as CSV. It holds one query's rows at a time, however large the club is.
+ * A failure destroys the stream, which Fastify logs, and the download breaks off.
+ */
+export function csvStream(db, club, { rowsAfter, cells }, t) {
+  const [as, options] = [formatsFor(club, t), csvOptions(club.region)];
+  async function* chunks() {
+    const headings = Object.keys(cells({}, as)).map((heading) => t(`headings.${heading}`));
+    yield stringify([headings], { ...options, bom: true });
+    for (let last = {}; last; await nextTurn()) {
+      const rows = await rowsAfter(db, club.id, last).limit(ROWS_PER_QUERY).execute();
+      yield stringify(
+        rows.map((row) => Object.values(cells(row, as))),
+        options,
+      );
+      last = rows[ROWS_PER_QUERY - 1];
+    }
+  }
+  return Readable.from(chunks(), { objectMode: false });
 }

@@ -1,7 +1,7 @@
 // A request is something that the door asks of staff. It never changes a balance by itself.
 import { LIMITS } from '../../domain/limits.js';
 import { needsRenewal } from '../../domain/membership.js';
-import { locking, statement } from '../db/statement.js';
+import { locking } from '../db/statement.js';
 import { HttpError, invalidInput, orNotFound } from '../http/http-error.js';
 import { newId } from '../ids.js';
 import { clubToday, DAY, timestamp } from '../time.js';
@@ -25,12 +25,11 @@ const ending = (db, endedAt) => db.updateTable('requests').set({ endedAt, phoneE
 export const endRequests = (trx, clubId, columns) =>
   ending(trx, timestamp()).where(openWith(clubId, columns)).execute();
 
-/** The same for a member's `missed` request of one day, compiled once because every visit runs it. */
-export const endMissedRequest = statement((db, $) =>
+/** The same for a member's `missed` request of one day, as part of the statement that adds their visit. */
+export const endMissedRequest = (db, $) =>
   ending(db, $.endedAt).where(
-    openWith($.clubId, { memberId: $.memberId, kind: 'missed', date: $.date }),
-  ),
-);
+    openWith($.clubId, { memberId: $.memberId, kind: 'missed', date: $.localDate }),
+  );
 
 const aboutMember = (member) => ({
   clubId: member.clubId,

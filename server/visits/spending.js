@@ -1,17 +1,18 @@
 // Spending a visit and giving it back. The caller holds the member's lock.
 import { changeBalance } from '../balances/balance.js';
-import { slotsFor, statement } from '../db/statement.js';
+import { bothStatements, slotsFor, statement } from '../db/statement.js';
 import { endMissedRequest } from '../requests/requests.js';
 import { timestamp } from '../time.js';
 
 const RECORDED_BY = { kiosk: 'kiosk', renewal: 'payment', staff: 'staff' };
 
-const insertVisit = statement((db, $) =>
+const insertVisit = (db, $) =>
   db.insertInto('visits').values({
     ...slotsFor($, ['id', 'clubId', 'memberId', 'localDate', 'signedInAt', 'source', 'status']),
     holders: 1,
-  }),
-);
+  });
+
+const addVisit = bothStatements(endMissedRequest, insertVisit);
 
 /** Adds the visit `{ id, localDate, source }` and spends one for it. Resolves to `{ visit, member }`. */
 export async function recordVisit(trx, member, fields) {
@@ -23,8 +24,7 @@ export async function recordVisit(trx, member, fields) {
     status: 'open',
     ...fields,
   };
-  await insertVisit(trx, visit);
-  await endMissedRequest(trx, { ...visit, date: visit.localDate, endedAt: timestamp() });
+  await addVisit(trx, { ...visit, endedAt: timestamp() });
   const entry = {
     kind: 'visit',
     by: RECORDED_BY[visit.source],
