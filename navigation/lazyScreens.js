@@ -1,6 +1,8 @@
-import { lazyScreen } from '../components/common/lazyScreen';
+import { preloadAnimations } from '../components/common/AnimatedView';
+import { lazyComponent } from '../components/common/lazyComponent';
+import { preloadLongList } from '../components/roster/NameGrid';
 
-const later = (name) => lazyScreen(() => import('./laterScreens'), name);
+const later = (name) => lazyComponent(() => import('./laterScreens'), name);
 
 export const LAZY_SCREENS = {
   OperatorNavigator: later('OperatorNavigator'),
@@ -11,4 +13,8 @@ export const LAZY_SCREENS = {
   SignInNavigator: later('SignInNavigator'),
 };
 
-export const preloadScreens = () => Object.values(LAZY_SCREENS).forEach(({ preload }) => preload());
+export function preloadScreens() {
+  preloadAnimations();
+  preloadLongList();
+  Object.values(LAZY_SCREENS).forEach(({ preload }) => preload());
+}

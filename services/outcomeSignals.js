@@ -1,5 +1,6 @@
 import { selectLook } from '../redux/slices/club';
 import { store } from '../redux/store';
+import { afterPaint } from '../utils/afterPaint';
 import { outcomeHaptic, outcomeSound } from './device/feedback';
 
 const SIGNALS = {
@@ -15,7 +16,5 @@ const SIGNALS = {
 export function signalOutcome(outcome) {
   const { sound, haptic } = SIGNALS[outcome] ?? {};
   if (haptic) outcomeHaptic(haptic);
-  if (sound && selectLook(store.getState()).sound) {
-    requestAnimationFrame(() => setTimeout(outcomeSound, 0, sound));
-  }
+  if (sound && selectLook(store.getState()).sound) afterPaint(() => outcomeSound(sound));
 }

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css, cubicBezier } from 'react-native-reanimated';
 import { CONFETTI_COLORS } from '../../constants/tokens';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useTheme } from '../../hooks/useTheme';
+import { AnimatedView } from '../common/AnimatedView';
 
 const BURSTS = 6;
 const PIECES_IN_BURST = 11;
@@ -34,11 +34,11 @@ function burst(index) {
   return {
     corner: side > 0 ? 'left' : 'right',
     flight: {
-      animationName: css.keyframes({
-        from: { ...at(0, 0, 0, 0.2), animationTimingFunction: cubicBezier(0.1, 0.7, 0.3, 1) },
-        '25%': { ...at(across, up, 90, 1), animationTimingFunction: cubicBezier(0.5, 0, 0.8, 0.7) },
+      keyframes: {
+        from: { ...at(0, 0, 0, 0.2), easing: [0.1, 0.7, 0.3, 1] },
+        '25%': { ...at(across, up, 90, 1), easing: [0.5, 0, 0.8, 0.7] },
         to: at(across * 1.25, 60, 280, 1.3),
-      }),
+      },
       animationDuration: FLIGHT_MS + 900 * scatter(index, 5),
       animationDelay: Math.floor(index / 2) * BURST_INTERVAL_MS,
     },
@@ -70,14 +70,15 @@ export const Confetti = memo(function Confetti() {
   return (
     <View aria-hidden testID="confetti" style={styles.layer}>
       {ALL_BURSTS.map(({ corner, flight, pieces }, index) => (
-        <Animated.View
+        <AnimatedView
           key={index}
-          style={[styles.burst, { [corner]: -size / 2, width: size, height: size }, flight]}
+          animation={flight}
+          style={[styles.burst, { [corner]: -size / 2, width: size, height: size }]}
         >
           {pieces.map((piece, place) => (
             <View key={place} style={[styles.piece, piece]} />
           ))}
-        </Animated.View>
+        </AnimatedView>
       ))}
     </View>
   );

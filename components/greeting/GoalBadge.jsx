@@ -1,15 +1,15 @@
-import Animated, { css } from 'react-native-reanimated';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AnimatedView } from '../common/AnimatedView';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { tonedSurface } from '../common/Panel';
 
 const POP = {
-  animationName: css.keyframes({
+  keyframes: {
     from: { transform: [{ scale: 0.4 }] },
     '60%': { transform: [{ scale: 1.08 }] },
     to: { transform: [{ scale: 1 }] },
-  }),
+  },
   animationDuration: 550,
   animationTimingFunction: 'ease-out',
 };
@@ -31,12 +31,12 @@ const useStyles = themedStyles((theme) => ({
   line: { flexShrink: 1 },
 }));
 
-/** `praise` is the goal's line, then the streak's if there is one. */
+/** `goalLines` is the goal's line, then the streak's if there is one. */
 export function GoalBadge({ goalLines }) {
   const styles = useStyles();
-  const { palette, scale, prefersReducedMotion } = useTheme();
+  const { palette, scale } = useTheme();
   return (
-    <Animated.View style={[styles.badge, !prefersReducedMotion && POP]}>
+    <AnimatedView animation={POP} style={styles.badge}>
       <AppIcon
         name={goalLines.length > 1 ? 'flame' : 'trophy'}
         size={scale(40)}
@@ -47,6 +47,6 @@ export function GoalBadge({ goalLines }) {
           {line}
         </AppText>
       ))}
-    </Animated.View>
+    </AnimatedView>
   );
 }

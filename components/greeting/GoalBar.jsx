@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 import { CORNER } from '../../constants/tokens';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
+import { AnimatedView } from '../common/AnimatedView';
 
 const useStyles = themedStyles(({ scale, palette }) => ({
   track: {
@@ -19,10 +19,10 @@ const growths = new Map();
 function growthTo(filled) {
   if (!growths.has(filled)) {
     const from = { transform: [{ translateX: `${-100 / filled}%` }] };
-    growths.set(filled, css.keyframes({ from, to: { transform: [{ translateX: '0%' }] } }));
+    growths.set(filled, { from, to: { transform: [{ translateX: '0%' }] } });
   }
   return {
-    animationName: growths.get(filled),
+    keyframes: growths.get(filled),
     animationDuration: 700,
     animationDelay: 150,
     animationTimingFunction: 'ease-out',
@@ -34,7 +34,7 @@ function growthTo(filled) {
 export function GoalBar({ count, goal, label }) {
   const styles = useStyles();
   const filled = Math.min(count, goal);
-  const grows = !useTheme().prefersReducedMotion && count > 0 && count <= goal;
+  const grows = count > 0 && count <= goal;
   return (
     <View
       accessible
@@ -45,8 +45,9 @@ export function GoalBar({ count, goal, label }) {
       aria-valuenow={filled}
       style={styles.track}
     >
-      <Animated.View
-        style={[styles.fill, { width: `${(100 * filled) / goal}%` }, grows && growthTo(filled)]}
+      <AnimatedView
+        animation={grows && growthTo(filled)}
+        style={[styles.fill, { width: `${(100 * filled) / goal}%` }]}
       />
     </View>
   );

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 import { GAP } from '../../constants/tokens';
 import { TOUCH_RULES } from '../../domain/touchRules.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -7,15 +6,16 @@ import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTimeout } from '../../hooks/useTimeout';
+import { AnimatedView } from '../common/AnimatedView';
 import { AppText } from '../common/AppText';
 import { KioskPressable } from '../common/KioskPressable';
 import { HardwareKeys } from '../pad/HardwareKeys';
 import { KioskLayout } from './KioskLayout';
 
-const SHRINK = css.keyframes({
+const SHRINK = {
   from: { transform: [{ scaleX: 1 }] },
   to: { transform: [{ scaleX: 0 }] },
-});
+};
 
 const useStyles = themedStyles(({ scale, palette }) => ({
   screen: { flex: 1 },
@@ -55,7 +55,7 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) 
   useTimeout(ms, onDone);
   useAnnouncement(spoken);
   const countdown = {
-    animationName: SHRINK,
+    keyframes: SHRINK,
     animationDuration: ms,
     animationTimingFunction: 'linear',
     animationFillMode: 'forwards',
@@ -82,7 +82,7 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) 
         </KioskPressable>
       </KioskLayout>
 
-      {!prefersReducedMotion && <Animated.View style={[styles.timerBar, countdown]} />}
+      {!prefersReducedMotion && <AnimatedView animation={countdown} style={styles.timerBar} />}
       <ResultKeys onDone={onDone} />
     </KioskPressable>
   );

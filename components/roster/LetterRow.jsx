@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { foldText, initialOf } from '../../domain/names.js';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -49,22 +50,29 @@ export const LetterRow = memo(function LetterRow({ visits, onJump }) {
   const { palette, width } = useTheme();
   const letters = useMemo(() => lettersOf(visits), [visits]);
   const rows = Math.ceil(letters.length / Math.floor((width - 2 * GAP.huge) / PITCH));
+  const room = {
+    maxWidth: Math.ceil(letters.length / rows) * PITCH,
+    minHeight: rows * PITCH - GAP.tiny + GAP.small,
+  };
+  // The names are painted first.
+  const hasPainted = useHasPainted();
   return (
-    <View style={[styles.row, { maxWidth: Math.ceil(letters.length / rows) * PITCH }]}>
-      {letters.map(([letter, place]) => (
-        <KioskPressable
-          effect="harmless"
-          key={letter}
-          aria-label={letter}
-          accessibilityHint={t('roster.jumpTo', { letter })}
-          onPress={() => onJump(place)}
-          style={styles.letter}
-        >
-          <AppText as="label" color={palette.brand}>
-            {letter}
-          </AppText>
-        </KioskPressable>
-      ))}
+    <View style={[styles.row, room]}>
+      {hasPainted &&
+        letters.map(([letter, place]) => (
+          <KioskPressable
+            effect="harmless"
+            key={letter}
+            aria-label={letter}
+            accessibilityHint={t('roster.jumpTo', { letter })}
+            onPress={() => onJump(place)}
+            style={styles.letter}
+          >
+            <AppText as="label" color={palette.brand}>
+              {letter}
+            </AppText>
+          </KioskPressable>
+        ))}
     </View>
   );
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
@@ -8,16 +7,15 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppIcon } from '../common/AppIcon';
 import { AppText, textSizeOf } from '../common/AppText';
 import { EmptyMessage } from '../common/EmptyMessage';
+import { lazyAfterPaint } from '../common/lazyComponent';
 import { LetterRow } from './LetterRow';
 import { cellHeightOf, NameTile } from './NameTile';
 
 const LETTERS_IN_TILE = 9.5;
-const STAY_PUT = { disabled: true };
-/** FlashList would draw two rows, measure them, and repeat. Tiles have one height, so once will do. */
-const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 };
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
+  screenful: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   more: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -28,7 +26,20 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
 });
 
-const idOf = ({ id }) => id;
+function Screenful({ visits, columns, cellHeight, drawTile }) {
+  const rows = Math.ceil(useTheme().height / cellHeight) - 1;
+  return (
+    <View style={styles.screenful}>
+      {visits
+        .slice(0, rows * columns)
+        .map((visit) => drawTile(visit, visit.id, { width: `${100 / columns}%` }))}
+    </View>
+  );
+}
+
+const LongList = lazyAfterPaint(() => import('./ScrollingNames'), 'ScrollingNames', Screenful);
+
+export const preloadLongList = LongList.preload;
 
 /** The tiles. If they overflow a box of `height`, letters stand above them and a hint below. */
 export function NameGrid({ visits, height, onPick }) {
@@ -45,17 +56,27 @@ export function NameGrid({ visits, height, onPick }) {
     Math.floor(theme.width / (LETTERS_IN_TILE * textSizeOf('subheading', theme))),
   );
   const overflows = Math.ceil(shown.length / columns) * cellHeight > height;
+  const Names = overflows ? LongList : Screenful;
 
   const jumpTo = useCallback(
     (place) =>
-      list.current.scrollToOffset({
+      list.current?.scrollToOffset({
         offset: Math.floor(place / columns) * cellHeight,
         animated: false,
       }),
     [columns, cellHeight],
   );
   const drawTile = useCallback(
-    ({ item }) => <NameTile visit={item} columns={columns} disabled={settling} onPress={onPick} />,
+    (visit, key, style) => (
+      <NameTile
+        key={key}
+        style={style}
+        visit={visit}
+        columns={columns}
+        disabled={settling}
+        onPress={onPick}
+      />
+    ),
     [columns, settling, onPick],
   );
 
@@ -69,16 +90,12 @@ export function NameGrid({ visits, height, onPick }) {
   return (
     <View style={styles.grid} {...touchProps}>
       {overflows && <LetterRow visits={shown} onJump={jumpTo} />}
-      <FlashList
-        ref={list}
-        data={shown}
-        numColumns={columns}
-        keyExtractor={idOf}
-        renderItem={drawTile}
-        drawDistance={cellHeight}
-        maintainVisibleContentPosition={STAY_PUT}
-        overrideProps={SCREENFUL_AT_ONCE}
-        scrollEnabled={overflows}
+      <Names
+        listRef={list}
+        visits={shown}
+        columns={columns}
+        cellHeight={cellHeight}
+        drawTile={drawTile}
         onScroll={followScroll}
       />
       {overflows && (

@@ -32,7 +32,7 @@ const ROLES = ['subheading', 'label'];
 /** What of a cell's width is not the name's: its share of the margins, the padding and the avatar. */
 const AROUND_NAME = 172;
 
-export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress }) {
+export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress, style }) {
   const styles = useStyles();
   const theme = useTheme();
   const { firstName } = visit;
@@ -48,7 +48,7 @@ export const NameTile = memo(function NameTile({ visit, columns, disabled, onPre
     theme,
   );
   return (
-    <View style={[styles.cell, disabled && styles.disabled]}>
+    <View style={[styles.cell, disabled && styles.disabled, style]}>
       <KioskPressable
         effect="signsOut"
         // A browser joins the two texts into a name by itself.

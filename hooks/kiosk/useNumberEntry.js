@@ -6,23 +6,29 @@ import { selectClub } from '../../redux/slices/club';
 import { selectOnline } from '../../redux/slices/connection';
 import { useDelayedFlag } from '../useDelayedFlag';
 import { useTexts } from '../useTexts';
+import { useFlowValue } from './useKioskFlow';
+
+export function useTypedNumber(flow) {
+  const region = useSelector(selectClub)?.region;
+  return formatTypedPhone(useFlowValue(flow, typedNumber), region);
+}
 
 /**
- * The pad's number and notice. While offline the notice shows before the member types, but Submit
- * still works, because the server may be back.
+ * The pad's notice. While offline it shows before the member types, but Submit still works, because
+ * the server may be back.
  */
-export function useNumberEntry(flow) {
+export function usePadNotice(flow) {
   const t = useTexts();
   const region = useSelector(selectClub)?.region;
   const online = useSelector(selectOnline);
-  const { notice, busy } = flow;
-  const typed = typedNumber(flow);
-  const problem = notice ?? (online || busy ? null : 'offline');
+  const notice = useFlowValue(flow, (state) => state.notice);
+  const problem = useFlowValue(flow, ({ busy }) => notice ?? (online || busy ? null : 'offline'));
   // The server can be back a moment after a check-in failed. The member must still get to read why.
   const hasBeenRead = useDelayedFlag(notice === 'offline', TIMING.notice);
   return {
-    number: formatTypedPhone(typed, region),
     notice: problem && !(online && hasBeenRead) && t(`notice.${problem}`),
-    canLeaveNumber: Boolean(problem && readPhone(typed, region)),
+    canLeaveNumber: useFlowValue(flow, (state) =>
+      Boolean(problem && readPhone(typedNumber(state), region)),
+    ),
   };
 }

@@ -7,6 +7,7 @@ import { serverTimestamp } from '../../services/clock';
 import { dateText, isSameYear } from '../../utils/dateText';
 import { noticeFor } from '../../utils/noticeFor';
 import { useTexts } from '../useTexts';
+import { useFlowValue } from './useKioskFlow';
 
 /** Nothing of a member's renewal stays in the cache once its screen has gone. */
 const UNCACHED = { gcTime: 0, staleTime: Infinity };
@@ -27,7 +28,9 @@ function reasonFor({ visitsLeft, expiresOn }, t) {
  * A checkout link and its result. A new code is asked for by submitting the number again, so a
  * member who has been credited meanwhile is checked in, not asked to pay twice.
  */
-export function useRenewal({ member, screenKey, busy, submit, greetAfterPayment }) {
+export function useRenewal(flow) {
+  const { member, screenKey, submit, greetAfterPayment } = flow;
+  const busy = useFlowValue(flow, (state) => state.busy);
   const t = useTexts();
   const link = useQuery({
     ...UNCACHED,
@@ -54,6 +57,7 @@ export function useRenewal({ member, screenKey, busy, submit, greetAfterPayment 
   const ended = !credited && (status === 'failed' || status === 'expired');
   const failure = credited ? null : (link.error ?? progress.error);
   return {
+    busy,
     reason: reasonFor(member, t),
     howToPay: t(link.data?.payAtDesk ? 'renewal.payAtDesk' : 'renewal.scan'),
     staffWereNotTold: link.isError && !credited,

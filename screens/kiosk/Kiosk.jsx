@@ -8,6 +8,7 @@ import { AlreadyCheckedIn } from './AlreadyCheckedIn';
 import { AskOwner } from './AskOwner';
 import { Goodbye } from './Goodbye';
 import { Greeting } from './Greeting';
+import { GreetingRehearsal } from './GreetingRehearsal';
 import { NumberEntry } from './NumberEntry';
 import { NumberLeft } from './NumberLeft';
 import { PinPrompt } from './PinPrompt';
@@ -51,21 +52,24 @@ export function Kiosk({ lazyScreens }) {
   const Screen = SCREENS[screen];
 
   return (
-    <InLanguage language={language} style={styles.fill}>
-      <KioskScreen key={flow.screenKey}>
-        <Screen flow={flow} lazyScreens={lazyScreens} />
-      </KioskScreen>
-      <StatusPills forStaff={Screen === StaffSignIn} showsOffline={Screen !== Welcome}>
-        {(flow.screen !== 'welcome' || flow.language) && (
-          <IdlePill
-            key={flow.screenKey}
-            textKey="stillThere"
-            timeoutMs={idleTimeoutMs}
-            warningMs={WITHOUT_COUNTDOWN.includes(flow.screen) ? 0 : TIMING.idleWarning}
-            onIdle={flow.goHome}
-          />
-        )}
-      </StatusPills>
-    </InLanguage>
+    <>
+      <InLanguage language={language} style={styles.fill}>
+        <KioskScreen key={flow.screenKey}>
+          <Screen flow={flow} lazyScreens={lazyScreens} />
+        </KioskScreen>
+        <StatusPills forStaff={Screen === StaffSignIn} showsOffline={Screen !== Welcome}>
+          {(flow.screen !== 'welcome' || flow.language) && (
+            <IdlePill
+              key={flow.screenKey}
+              textKey="stillThere"
+              timeoutMs={idleTimeoutMs}
+              warningMs={WITHOUT_COUNTDOWN.includes(flow.screen) ? 0 : TIMING.idleWarning}
+              onIdle={flow.goHome}
+            />
+          )}
+        </StatusPills>
+      </InLanguage>
+      <GreetingRehearsal />
+    </>
   );
 }

@@ -1,11 +1,11 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { keyGapOf } from '../../components/pad/Keypad';
 import { NumberDisplay } from '../../components/pad/NumberDisplay';
 import { padColumnOf, PadLayout } from '../../components/pad/PadLayout';
 import { CORNER } from '../../constants/tokens';
-import { useNumberEntry } from '../../hooks/kiosk/useNumberEntry';
+import { useFlowValue } from '../../hooks/kiosk/useKioskFlow';
+import { usePadNotice, useTypedNumber } from '../../hooks/kiosk/useNumberEntry';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles } from '../../hooks/useTheme';
 
@@ -22,25 +22,32 @@ const useStyles = themedStyles((theme) => {
   };
 });
 
-/** Apart from the rest, so that a key does not draw it again. */
-const ClearButton = memo(function ClearButton({ onKey }) {
+// These two stand apart from the pad, so that a key or Submit draws nothing else again.
+
+function TypedNumber({ flow }) {
+  return <NumberDisplay number={useTypedNumber(flow)} />;
+}
+
+function SubmitButton({ flow }) {
   const t = useTexts();
+  const styles = useStyles();
+  const busy = useFlowValue(flow, (state) => state.busy);
   return (
     <Button
-      effect="harmless"
-      variant="plain"
-      as="label"
-      label={t('pad.clear')}
-      onPress={() => onKey('clear')}
-      style={useStyles().clear}
+      effect="types"
+      as="subheading"
+      label={t('pad.submit')}
+      busy={busy}
+      onPress={flow.submit}
+      style={styles.submit}
     />
   );
-});
+}
 
 export function NumberEntry({ flow }) {
   const t = useTexts();
   const styles = useStyles();
-  const { number, notice, canLeaveNumber } = useNumberEntry(flow);
+  const { notice, canLeaveNumber } = usePadNotice(flow);
   return (
     <PadLayout
       withPlus
@@ -52,19 +59,19 @@ export function NumberEntry({ flow }) {
       onBack={flow.goBack}
       action={
         <View style={styles.actions}>
-          <ClearButton onKey={flow.pressKey} />
           <Button
-            effect="types"
-            as="subheading"
-            label={t('pad.submit')}
-            busy={flow.busy}
-            onPress={flow.submit}
-            style={styles.submit}
+            effect="harmless"
+            variant="plain"
+            as="label"
+            label={t('pad.clear')}
+            onPress={() => flow.pressKey('clear')}
+            style={styles.clear}
           />
+          <SubmitButton flow={flow} />
         </View>
       }
     >
-      <NumberDisplay number={number} />
+      <TypedNumber flow={flow} />
     </PadLayout>
   );
 }

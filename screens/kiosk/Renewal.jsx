@@ -29,7 +29,7 @@ export function Renewal({ flow }) {
   const t = useTexts();
   const styles = useStyles();
   const theme = useTheme();
-  const { reason, offer, howToPay, checkoutUrl, notice, needsNewCode, staffWereNotTold } =
+  const { reason, offer, howToPay, checkoutUrl, notice, needsNewCode, staffWereNotTold, busy } =
     useRenewal(flow);
   const title = t('renewal.title', { name: flow.member.firstName });
   const callout = notice && <Callout as="label" text={notice} />;
@@ -69,7 +69,7 @@ export function Renewal({ flow }) {
               pill
               icon="refresh"
               label={t('renewal.newCode')}
-              busy={flow.busy}
+              busy={busy}
               onPress={flow.submit}
             />
           )}

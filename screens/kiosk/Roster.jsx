@@ -8,7 +8,7 @@ import { NameGrid } from '../../components/roster/NameGrid';
 import { GAP } from '../../constants/tokens';
 import { useRoster } from '../../hooks/kiosk/useRoster';
 import { useTexts } from '../../hooks/useTexts';
-import { themedStyles } from '../../hooks/useTheme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 
 const useStyles = themedStyles((theme) => ({
   screen: {
@@ -36,7 +36,7 @@ export function Roster({ flow }) {
   const t = useTexts();
   const styles = useStyles();
   const { visits, signOut, failed } = useRoster(flow);
-  const [height, setHeight] = useState(Infinity);
+  const [height, setHeight] = useState(useTheme().height);
   return (
     <View style={styles.screen}>
       <View style={styles.header}>
