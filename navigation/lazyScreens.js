@@ -9,6 +9,7 @@ export const LAZY_SCREENS = {
   OperatorSignIn: later('OperatorSignIn'),
   PairingCode: later('PairingCode'),
   PairingDialog: later('PairingDialog'),
+  PinPrompt: later('PinPrompt'),
   Renewal: later('Renewal'),
   SignInNavigator: later('SignInNavigator'),
 };

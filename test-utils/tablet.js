@@ -84,6 +84,7 @@ export function newTablet(server, { storage = {}, keychain = {} } = {}) {
         ...require('../services/offline/delivery'),
         ...require('../services/offline/outbox'),
         ...require('../services/offline/reachability'),
+        ...require('../services/pinCheck'),
         ...require('../services/roster'),
         ...require('../services/session'),
         ...require('../services/startUp'),

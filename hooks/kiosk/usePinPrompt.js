@@ -3,7 +3,7 @@ import { TIMING } from '../../constants/timing';
 import { ignoreApiError } from '../../services/background';
 import { refreshClub } from '../../services/clubSettings';
 import { outcomeHaptic } from '../../services/device/feedback';
-import { pinWaitLeftMs, unlockIfPinWasChangedTo, unlockWithPin } from '../../services/kioskLock';
+import { pinWaitLeftMs, unlockIfPinWasChangedTo, unlockWithPin } from '../../services/pinCheck';
 import { useBriefFlag } from '../useBriefFlag';
 import { useClockValue } from '../useClockValue';
 import { useTexts } from '../useTexts';

@@ -11,7 +11,6 @@ import { Greeting } from './Greeting';
 import { GreetingRehearsal } from './GreetingRehearsal';
 import { NumberEntry } from './NumberEntry';
 import { NumberLeft } from './NumberLeft';
-import { PinPrompt } from './PinPrompt';
 import { Roster } from './Roster';
 import { StaffNeeded } from './StaffNeeded';
 import { Welcome } from './Welcome';
@@ -30,7 +29,7 @@ const SCREENS = {
   roster: Roster,
   goodbye: Goodbye,
   thanks: NumberLeft,
-  pin: PinPrompt,
+  pin: ({ flow, lazyScreens: { PinPrompt } }) => <PinPrompt flow={flow} />,
   forgotPin: StaffSignIn,
   askOwner: AskOwner,
   staffSignIn: StaffSignIn,
