@@ -6,7 +6,7 @@ import { EXPO_CLI, expoEnv } from './lib/expo.mjs';
 import { installIfMissing, ROOT } from './lib/project.mjs';
 
 installIfMissing();
-const { throwAwayFolder } = await import('../server/demo.js');
+const { throwAwayFolder } = await import('../server/demo/serve.js');
 
 const { PORT = 3000, PUBLIC_URL = `http://127.0.0.1:${PORT}` } = process.env;
 const watched = ['server', 'domain', 'locales', 'constants'].map((name) => `--watch-path=${name}`);

@@ -1,10 +1,11 @@
-// Draws the app's icons from the Ionicons leaf, and synthesises the sounds.
+// Draws the app's icons from the Ionicons leaf and the demo club's logo, and synthesises the sounds.
 import { readFile, writeFile } from 'node:fs/promises';
 import { launchBrowser } from './lib/browser.mjs';
 import { inRoot } from './lib/project.mjs';
 
 const TEAL = '#0A4149';
 const MINT = '#2BDFB1';
+const SUN = '#FFC542';
 
 // `leaf` is its share of the side, small enough for the masks that launchers cut.
 const ICONS = [
@@ -15,20 +16,35 @@ const ICONS = [
   { file: 'public/icons/icon-64.png', side: 64, leaf: 0.75, background: TEAL },
 ];
 
-async function drawIcons() {
+async function drawSquare(browser, file, side, html) {
+  const page = await browser.newPage({ viewport: { width: side, height: side } });
+  await page.setContent(html);
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({ path: inRoot(file), omitBackground: true });
+}
+
+const RAYS = [-72, -36, 0, 36, 72].map(
+  (angle) => `<path d="M50 35v-9" transform="rotate(${angle} 50 62)"/>`,
+);
+const SUNRISE = `<body style="margin: 0"><svg viewBox="0 0 100 100" style="display: block">
+  <circle cx="50" cy="50" r="50" fill="${TEAL}"/><path d="M31 62a19 19 0 0 1 38 0z" fill="${SUN}"/>
+  <g stroke="${SUN}" stroke-width="4" stroke-linecap="round">
+    ${RAYS.join('')}<path d="M22 68h56M36 77h28" stroke="${MINT}"/>
+  </g></svg>`;
+
+async function drawPictures() {
   const font = await readFile(inRoot('assets/fonts/Ionicons.ttf'), 'base64');
   const icons = JSON.parse(await readFile(inRoot('constants/icons.json'), 'utf8'));
   const browser = await launchBrowser();
   for (const { file, side, leaf, background } of ICONS) {
-    const page = await browser.newPage({ viewport: { width: side, height: side } });
-    await page.setContent(`<style>
+    const html = `<style>
       @font-face { font-family: icons; src: url(data:font/ttf;base64,${font}) }
       body { margin: 0; height: 100vh; display: grid; place-items: center;
         background: ${background}; color: ${MINT}; font: ${side * leaf}px/1 icons }
-    </style><body>&#${icons.leaf};`);
-    await page.evaluate(() => document.fonts.ready);
-    await page.screenshot({ path: inRoot(file), omitBackground: true });
+    </style><body>&#${icons.leaf};`;
+    await drawSquare(browser, file, side, html);
   }
+  await drawSquare(browser, 'server/demo/logo.png', 384, SUNRISE);
   await browser.close();
 }
 
@@ -68,5 +84,5 @@ async function writeSound(name) {
   await writeFile(inRoot(`assets/sounds/${name}.wav`), Buffer.concat(wav.flat()));
 }
 
-await drawIcons();
+await drawPictures();
 for (const name of Object.keys(SOUNDS)) await writeSound(name);

@@ -125,7 +125,7 @@ async function main() {
     if (demo || lan) throw misuse('--demo and --lan take no command.');
     return runCommand(positionals, { dryRun });
   }
-  if (demo) return (await import('./demo.js')).serveDemo(process.env, { lan });
+  if (demo) return (await import('./demo/serve.js')).serveDemo(process.env, { lan });
   const config = readConfig(process.env, { lan });
   return (await import('./serve.js')).serve(config);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { seedDemo } from '../demo.js';
+import { seedDemo } from '../demo/club.js';
 import { signIn } from './support/client.js';
 import { docsPage } from './support/docs.js';
 import { SQLITE } from './support/engines.js';
@@ -59,8 +59,15 @@ test("--demo leaves the host's data and gateway alone, and cleans up", async (t)
   const store = await SQLITE.newStore();
   const env = { ...store, DATABASE_URL: 'wrong', SMS_URL: 'wrong', PAYMENT_URL: 'wrong' };
   const server = await spawnFor(t, env, [process.execPath, CLI, '--demo']);
-  const { club } = await signIn(server, /operator with (\+\d+)/.exec(server.output())[1]);
-  assert.equal(club.name, 'Sunrise Nutrition');
+  const owner = await signIn(server, /operator with (\+\d+)/.exec(server.output())[1]);
+  assert.equal(owner.club.name, 'Sunrise Nutrition');
+  assert.ok(owner.club.logoTag);
+  assert.deepEqual(
+    (await owner.requests()).map(({ kind }) => kind),
+    ['missed'],
+  );
+  const [ana] = (await owner.read('/members?search=Ana+Martins')).members;
+  assert.ok((await owner.history(ana)).some(({ kind }) => kind === 'sale'));
   assert.match(server.output(), /Test cards are on/);
   await server.stop('SIGINT');
   assert.deepEqual(readdirSync(store.DATA_DIR), []);
