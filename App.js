@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { CrashBoundary } from './components/layout/CrashBoundary';
 import { RootView } from './components/layout/RootView';
 import { useStartUp } from './hooks/useStartUp';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -23,9 +23,9 @@ export default function App() {
       <Provider store={store}>
         <QueryClientProvider client={queries}>
           <RootView>
-            <ErrorBoundary>
+            <CrashBoundary>
               <RootNavigator />
-            </ErrorBoundary>
+            </CrashBoundary>
           </RootView>
         </QueryClientProvider>
       </Provider>

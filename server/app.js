@@ -16,7 +16,7 @@ import { healthRoute } from './http/health.js';
 import { HttpError } from './http/http-error.js';
 import { LOG_OPTIONS } from './http/logging.js';
 import { watchForProxy } from './http/proxy.js';
-import { errorRecord } from './http/records.js';
+import { errorRecord } from './http/reply-shapes.js';
 import { secureResponses } from './http/security.js';
 import { serveWebApp } from './http/web-app.js';
 import { importRoute } from './imports/routes.js';

@@ -19,7 +19,7 @@ import {
   record,
   responses,
   text,
-} from '../http/records.js';
+} from '../http/reply-shapes.js';
 import { SECOND } from '../time.js';
 import { codeMessage, issueCode, markUnsent } from './codes.js';
 import { addressOf } from './guard.js';

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { addFileRoute } from '../http/bodies.js';
 import { flagField, object } from '../http/fields.js';
-import { count, noContent, record, responses, text } from '../http/records.js';
+import { count, noContent, record, responses, text } from '../http/reply-shapes.js';
 import { findLogo, readLogo, saveLogo, sendLogo } from './logo.js';
 
 const config = { access: 'clubOwner' };

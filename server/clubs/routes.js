@@ -12,7 +12,7 @@ import {
   plainText,
   wholeNumber,
 } from '../http/fields.js';
-import { clubRecord, record, responses } from '../http/records.js';
+import { clubRecord, record, responses } from '../http/reply-shapes.js';
 import { findClub, saveClub } from './clubs.js';
 
 const clubFields = object({

@@ -2,7 +2,7 @@ import { pairingUrl } from '../../domain/pairing.js';
 import { addressOf, rateKeyOf } from '../auth/guard.js';
 import { booleanField, idField, nameField, object, plainText } from '../http/fields.js';
 import { HttpError } from '../http/http-error.js';
-import { clubRecord, flag, instant, record, responses, text } from '../http/records.js';
+import { clubRecord, flag, instant, record, responses, text } from '../http/reply-shapes.js';
 import { MINUTE } from '../time.js';
 import { createInvite, pairDevice } from './pairing.js';
 

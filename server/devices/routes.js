@@ -17,7 +17,7 @@ import {
   record,
   responses,
   text,
-} from '../http/records.js';
+} from '../http/reply-shapes.js';
 import { heartbeat, listDevices, removeDevice, renameDevice } from './devices.js';
 
 const config = { access: 'clubOwner' };

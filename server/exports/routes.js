@@ -1,6 +1,6 @@
 import { exportTexts } from '../../locales/exports/index.js';
 import { languageOf } from '../http/language.js';
-import { responses, text } from '../http/records.js';
+import { responses, text } from '../http/reply-shapes.js';
 import { clubToday } from '../time.js';
 import { csvStream } from './csv.js';
 import { TABLES } from './tables.js';

@@ -4,7 +4,7 @@ import { probeWrites } from '../db/probe.js';
 import { statement } from '../db/statement.js';
 import { timestamp } from '../time.js';
 import { HttpError } from './http-error.js';
-import { instant, record, responses } from './records.js';
+import { instant, record, responses } from './reply-shapes.js';
 
 const PROBE_WAIT = 750;
 

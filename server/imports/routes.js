@@ -2,7 +2,15 @@ import { IMPORT_FIELDS } from '../../domain/importFields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { addFileRoute } from '../http/bodies.js';
 import { choiceField, flagField, object, orNull, plainText } from '../http/fields.js';
-import { count, fieldsOf, listOf, memberRecord, record, responses, text } from '../http/records.js';
+import {
+  count,
+  fieldsOf,
+  listOf,
+  memberRecord,
+  record,
+  responses,
+  text,
+} from '../http/reply-shapes.js';
 import { clubToday } from '../time.js';
 import { importPeople, planImport, readInThread } from './imports.js';
 

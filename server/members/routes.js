@@ -26,7 +26,7 @@ import {
   responses,
   text,
   visitRecord,
-} from '../http/records.js';
+} from '../http/reply-shapes.js';
 import { memberVisits } from '../visits/visits.js';
 import { addMember, deleteMember, editMember, findMember } from './members.js';
 import { FILTERS, searchMembers } from './search.js';

@@ -2,7 +2,7 @@ import { Webhook } from 'standardwebhooks';
 import { LIMITS } from '../../domain/limits.js';
 import { idField, object, orNull, wholeNumber } from '../http/fields.js';
 import { HttpError, invalidInput } from '../http/http-error.js';
-import { noContent, responses } from '../http/records.js';
+import { noContent, responses } from '../http/reply-shapes.js';
 import { receivePayment } from './payments.js';
 
 const eventBody = object(

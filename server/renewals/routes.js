@@ -7,7 +7,7 @@ import {
   record,
   responses,
   text,
-} from '../http/records.js';
+} from '../http/reply-shapes.js';
 import { checkoutUrl } from './checkout-routes.js';
 import { renewalProgress, startRenewal } from './renewals.js';
 

@@ -19,7 +19,7 @@ import {
   record,
   responses,
   text,
-} from '../http/records.js';
+} from '../http/reply-shapes.js';
 import { leaveNumber } from './left-numbers.js';
 import { dismissRequest, listRequests } from './requests.js';
 

@@ -10,7 +10,7 @@ import {
   uuidField,
   wholeNumber,
 } from '../http/fields.js';
-import { memberRecord, noContent, record, responses, saleRecord } from '../http/records.js';
+import { memberRecord, noContent, record, responses, saleRecord } from '../http/reply-shapes.js';
 import { sellAtDesk, undoSale } from './sales.js';
 
 const saleFields = object(

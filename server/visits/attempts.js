@@ -62,7 +62,7 @@ export async function rememberAttempt(trx, { clubId, id, phoneE164, member, visi
   return withNames(JSON.parse(first.answer), first);
 }
 
-export const setLanguage = (trx, { id }, language) =>
+export const saveMemberLanguage = (trx, { id }, language) =>
   trx.updateTable('members').set({ language }).where('id', '=', id).execute();
 
 /** Takes back an attempt, with its visit and its choice of language, which may have been someone else's. */
@@ -84,7 +84,7 @@ export async function withdrawAttempt(trx, clubId, id) {
   if (attempt.visitId) await releaseVisit(trx, member, attempt.visitId);
   const { language, languageBefore } = JSON.parse(attempt.answer);
   if (languageBefore !== undefined && language === member.language) {
-    await setLanguage(trx, member, languageBefore);
+    await saveMemberLanguage(trx, member, languageBefore);
   }
 }
 

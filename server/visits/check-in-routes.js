@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/limits.js';
 import { languageField, object, phoneField, storedPhone, uuidField } from '../http/fields.js';
-import { checkInAnswer, listOf, noContent, responses } from '../http/records.js';
+import { checkInAnswer, listOf, noContent, responses } from '../http/reply-shapes.js';
 import { withdrawAttempt } from './attempts.js';
 import { checkIn } from './check-in.js';
 

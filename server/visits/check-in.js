@@ -1,7 +1,7 @@
 import { checkInOutcome } from '../../domain/membership.js';
 import { lockMemberByPhone } from '../members/lock.js';
 import { answerFor, greetingFor, readArrival, withNames } from './arrival.js';
-import { rememberAttempt, setLanguage } from './attempts.js';
+import { rememberAttempt, saveMemberLanguage } from './attempts.js';
 import { holdVisit, recordVisit } from './spending.js';
 
 async function decide(trx, arrival) {
@@ -33,7 +33,7 @@ export async function checkIn(trx, club, { phoneE164, attemptId, language }) {
     if (firstAnswer) return firstAnswer;
   }
 
-  if (choseAnother) await setLanguage(trx, member, language);
+  if (choseAnother) await saveMemberLanguage(trx, member, language);
   if (answer.outcome === 'ok') {
     await recordVisit(trx, member, {
       id: answer.visitId,

@@ -21,7 +21,7 @@ import {
   saleRecord,
   text,
   visitRecord,
-} from '../http/records.js';
+} from '../http/reply-shapes.js';
 import { closeVisit, reopenVisit } from './sign-out.js';
 import { addStaffVisit, undoVisit } from './staff-visits.js';
 import { clubDay, roster, rosterTag } from './visits.js';

@@ -16,7 +16,7 @@ function CrashMessage() {
  * Starts its children afresh after a render error, which on a kiosk means the welcome screen.
  * An error straight after another shows the staff message for a while, so it cannot spin.
  */
-export class ErrorBoundary extends Component {
+export class CrashBoundary extends Component {
   state = { crashed: false };
   timer = null;
 
