@@ -1,7 +1,11 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
 
 const config = getDefaultConfig(__dirname);
+
+// A web build has the app's version written into a library's file, which Metro would reuse after an upgrade.
+config.cacheVersion = version;
 
 const escaped = (folder) => path.join(__dirname, folder, path.sep).replace(/[^\w]/g, '\\$&');
 config.resolver.blockList = [

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import { readPairingUrl } from '../domain/pairing.js';
 import { pairDevice } from '../server/test/support/client.js';
@@ -12,6 +13,8 @@ import { scanQrCode } from './support/payments.mjs';
 import { ana, ANA, WEDNESDAY } from './support/people.mjs';
 import { checkIn, choosePin, openPinPrompt, startKiosk } from './support/steps.mjs';
 import { PHONE } from './support/tablet.mjs';
+
+const { version } = createRequire(import.meta.url)('../package.json');
 
 /** The owner's phone, on a server that tablets know by a name that is not secure. */
 async function openOwner(t, options) {
@@ -51,7 +54,7 @@ test('from the owner’s QR code to a greeted member over plain HTTP, and then r
   await eventually(isKeptAwake, true);
   await see(await openTablet(t, link), /^Code incorrect. A code works once/);
 
-  await see(phone, /^Staff · in kiosk mode · seen just now · version \d/);
+  await see(phone, `Staff · in kiosk mode · seen just now · version ${version}`);
   await tap(phone, 'Rename: Door tablet');
   await fillIn(phone, { 'Device name': 'Front door' });
   await tapEach(phone, 'Save', 'Remove: Front door', 'Remove device');
