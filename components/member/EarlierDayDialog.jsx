@@ -23,7 +23,7 @@ export function EarlierDayDialog({ onPick, onClose }) {
   });
   return (
     <Dialog tall title={t('checkIn.chooseDay')} onClose={onClose}>
-      <RowList list={{ rows }} rowOf={rowOf} initialNumToRender={rows.length} />
+      <RowList list={{ rows }} rowOf={rowOf} />
       <Button variant="plain" label={t('cancel')} onPress={onClose} />
     </Dialog>
   );

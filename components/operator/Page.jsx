@@ -12,6 +12,9 @@ const WIDEST_WITH_COLUMNS = 1400;
 /** Whether the screen, at the system's text size, has room for things side by side. */
 export const isWide = ({ width, textScale }) => width / textScale >= 560;
 
+/** Ends whatever scrolls on a page, so that its last row clears the status pills. */
+export const PAGE_END = { paddingBottom: STATUS_PILLS_HEIGHT };
+
 const useStyles = themedStyles((theme) => {
   const wide = isWide(theme);
   const column = {
@@ -26,7 +29,7 @@ const useStyles = themedStyles((theme) => {
     bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.base },
     title: { flex: 1 },
     action: { marginLeft: 'auto', flexShrink: 1 },
-    body: { ...column, flexGrow: 1, gap: GAP.base, paddingBottom: STATUS_PILLS_HEIGHT },
+    body: { ...column, flexGrow: 1, gap: GAP.base },
     fixed: { flex: 1 },
     withColumns: { maxWidth: WIDEST_WITH_COLUMNS },
   };
@@ -64,7 +67,7 @@ export function Page({ title, onBack, action, notice, fixed, hasColumns, childre
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, width]}
+            contentContainerStyle={[styles.body, width, PAGE_END]}
           >
             {!isTitleInBar && heading}
             {children}

@@ -21,6 +21,7 @@ export function RowList({
   header,
   empty,
   style,
+  contentStyle,
 }) {
   const [most, setMost] = useState(ROWS_AT_A_TIME);
   const { rows, loading, failure } = list;
@@ -32,7 +33,7 @@ export function RowList({
   return (
     <ScrollView
       style={style}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentStyle]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => hasMore && !failure && isNearEnd(nativeEvent) && showMore()}

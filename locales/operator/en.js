@@ -155,7 +155,7 @@ export const en = {
     orType:
       'Or open %{address} there and tap Use a pairing code. It works once, for %{minutes} minutes.',
     forApp: 'Open it in the installed app, not the browser',
-    unreachable: 'Other devices cannot reach this server yet. Start it with: npm start -- --lan',
+    unreachable: 'Other devices cannot reach this server yet. Start it with:\nnpm start -- --lan',
     expired: 'This code has expired',
     newCode: 'New code',
     paired: '%{name} is paired',

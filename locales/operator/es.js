@@ -160,7 +160,7 @@ export const es = {
       'O abre %{address} ahí y toca Usar un código de enlace. Sirve una vez, por %{minutes} minutos.',
     forApp: 'Abrir en la app instalada, no en el navegador',
     unreachable:
-      'Otros dispositivos aún no pueden llegar a este servidor. Inícialo con: npm start -- --lan',
+      'Otros dispositivos aún no pueden llegar a este servidor. Inícialo con:\nnpm start -- --lan',
     expired: 'Este código ya venció',
     newCode: 'Nuevo código',
     paired: 'Se enlazó %{name}',

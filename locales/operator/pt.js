@@ -161,7 +161,7 @@ export const pt = {
       'Ou abra %{address} nele e toque em Usar um código de pareamento. Vale uma vez, por %{minutes} minutos.',
     forApp: 'Abrir no app instalado, e não no navegador',
     unreachable:
-      'Outros dispositivos ainda não alcançam este servidor. Inicie-o com: npm start -- --lan',
+      'Outros dispositivos ainda não alcançam este servidor. Inicie-o com:\nnpm start -- --lan',
     expired: 'Este código expirou',
     newCode: 'Novo código',
     paired: 'Pareado: %{name}',

@@ -4,7 +4,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyMessage } from '../../components/common/EmptyMessage';
 import { GiveNumberDialog } from '../../components/member/MemberDialogs';
 import { ChoiceButtons } from '../../components/operator/ChoiceButtons';
-import { Page } from '../../components/operator/Page';
+import { Page, PAGE_END } from '../../components/operator/Page';
 import { RowList } from '../../components/operator/RowList';
 import { SearchField } from '../../components/operator/SearchField';
 import { GAP } from '../../constants/tokens';
@@ -96,6 +96,7 @@ export function MemberList({ navigation, route }) {
         onChange={setFilter}
       />
       <RowList
+        contentStyle={PAGE_END}
         key={listKey}
         list={members}
         rowOf={rowOf}

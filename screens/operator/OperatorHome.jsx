@@ -9,7 +9,7 @@ import { VisitRow } from '../../components/home/VisitRow';
 import { ButtonRow } from '../../components/operator/ButtonRow';
 import { fitsColumns } from '../../components/operator/Columns';
 import { ConfirmDialog } from '../../components/operator/ConfirmDialog';
-import { Page } from '../../components/operator/Page';
+import { Page, PAGE_END } from '../../components/operator/Page';
 import { RowList } from '../../components/operator/RowList';
 import { GAP } from '../../constants/tokens';
 import { useDialog } from '../../hooks/operator/useDialog';
@@ -95,8 +95,13 @@ export function OperatorHome() {
   return (
     <Page fixed hasColumns title={home.club.name}>
       <View style={styles.columns}>
-        {hasColumns && <ScrollView style={styles.column}>{overview}</ScrollView>}
+        {hasColumns && (
+          <ScrollView style={styles.column} contentContainerStyle={PAGE_END}>
+            {overview}
+          </ScrollView>
+        )}
         <RowList
+          contentStyle={PAGE_END}
           style={styles.column}
           header={
             <>
