@@ -172,6 +172,7 @@ export const en = {
     goalHint: 'Visits a week, from %{min} to %{max}.',
     renewal: 'Renewal package',
     packageName: 'Package name',
+    packageHint: 'What members buy when their visits run out. For example: 10-visit pass.',
     visits: 'Visits',
     validityDays: 'Valid for (days)',
     price: 'Price',
@@ -242,7 +243,7 @@ export const en = {
     signOut: 'Sign out',
     signedOut: '%{name} is signed out',
     takenBack: '%{time} · Visit taken back at the kiosk',
-    noVisits: 'No visits yet today. Start the kiosk to let members sign in.',
+    noVisits: 'No visits yet today. Members show here as they sign in at the kiosk.',
     formerMember: 'Deleted member',
     mayDim: {
       needsTouch:

@@ -177,6 +177,8 @@ export const es = {
     goalHint: 'Visitas por semana, de %{min} a %{max}.',
     renewal: 'Paquete de renovación',
     packageName: 'Nombre del paquete',
+    packageHint:
+      'Lo que compran los miembros al quedarse sin visitas. Por ejemplo: Pase de 10 visitas.',
     visits: 'Visitas',
     validityDays: 'Vigencia (días)',
     price: 'Precio',
@@ -249,7 +251,7 @@ export const es = {
     signOut: 'Dar salida',
     signedOut: 'Se registró la salida de %{name}',
     takenBack: '%{time} · Visita anulada en el kiosco',
-    noVisits: 'Aún no hay visitas hoy. Inicia el kiosco para que los miembros entren.',
+    noVisits: 'Aún no hay visitas hoy. Los miembros aparecen aquí al entrar por el kiosco.',
     formerMember: 'Miembro eliminado',
     mayDim: {
       needsTouch:

@@ -178,6 +178,8 @@ export const pt = {
     goalHint: 'Visitas por semana, de %{min} a %{max}.',
     renewal: 'Pacote de renovação',
     packageName: 'Nome do pacote',
+    packageHint:
+      'O que os membros compram quando as visitas acabam. Por exemplo: Passe de 10 visitas.',
     visits: 'Visitas',
     validityDays: 'Validade (dias)',
     price: 'Preço',
@@ -250,7 +252,7 @@ export const pt = {
     signOut: 'Dar saída',
     signedOut: 'Saída de %{name} registrada',
     takenBack: '%{time} · Visita desfeita no quiosque',
-    noVisits: 'Ainda não há visitas hoje. Inicie o quiosque para os membros entrarem.',
+    noVisits: 'Ainda não há visitas hoje. Os membros aparecem aqui ao entrar pelo quiosque.',
     formerMember: 'Membro excluído',
     mayDim: {
       needsTouch:

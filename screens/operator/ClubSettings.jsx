@@ -65,7 +65,7 @@ export function ClubSettings({ navigation }) {
       </Section>
       <Section title={t('club.renewal')}>
         <SideBySide>
-          <Field {...field('packageName')} />
+          <Field {...field('packageName')} hint={t('club.packageHint')} />
           <SideBySide>
             <Field {...field('visits')} inputMode="numeric" />
             <Field {...field('validityDays')} inputMode="numeric" />
