@@ -21,13 +21,14 @@ export function padColumnOf(theme) {
 
 const rolesOf = (theme) =>
   hasLargeText(theme)
-    ? { title: 'label', notice: 'smallDetail' }
-    : { title: 'heading', notice: 'label' };
+    ? { titleRole: 'label', noticeRole: 'smallDetail' }
+    : { titleRole: 'heading', noticeRole: 'label' };
 
 const useStyles = themedStyles((theme) => {
   const { scale, landscape } = theme;
   const column = padColumnOf(theme);
-  const noticeHeight = 2 * (textStyleOf(rolesOf(theme).notice, theme).lineHeight + GAP.medium + 1);
+  const noticeHeight =
+    2 * (textStyleOf(rolesOf(theme).noticeRole, theme).lineHeight + GAP.medium + 1);
   const sideBySide = {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
@@ -76,22 +77,22 @@ const useStyles = themedStyles((theme) => {
  */
 export function PadLayout({ title, notice, offer, action, onEnter, onBack, children, ...keypad }) {
   const styles = useStyles();
-  const roles = rolesOf(useTheme());
+  const { titleRole, noticeRole } = rolesOf(useTheme());
   return (
     <View style={styles.screen}>
       <BackButton onPress={onBack} style={styles.back} />
       <View style={styles.prompt}>
-        <AppText as={roles.title} heading={1} centred>
+        <AppText as={titleRole} heading={1} centred>
           {title}
         </AppText>
         {children}
         <View style={styles.notice}>
-          {notice && <Callout as={roles.notice} text={notice} style={styles.callout} />}
+          {notice && <Callout as={noticeRole} text={notice} style={styles.callout} />}
           {offer && (
             <Button
               effect="navigates"
               variant="tinted"
-              as={roles.notice}
+              as={noticeRole}
               {...offer}
               style={styles.offer}
             />
