@@ -10,7 +10,7 @@ const USUAL_PLACES = [
   'C:\\Program Files (x86)\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-export function findBrowser({ CHROME_PATH, PATH = '' } = process.env) {
+function findBrowser({ CHROME_PATH, PATH = '' } = process.env) {
   const onPath = PATH.split(path.delimiter).flatMap((dir) => NAMES.map((n) => path.join(dir, n)));
   const candidates = CHROME_PATH
     ? [CHROME_PATH]

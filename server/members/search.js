@@ -12,7 +12,7 @@ import { clubToday } from '../time.js';
 const KEY_CHARACTERS = 500;
 const MOST_WORDS = 8;
 const PUNCTUATION = /[\p{Pd}\p{Quotation_Mark}`ʻʼ.,()]/gu;
-export const BY_NAME = { columns: ['nameKey', 'id'], direction: 'asc' };
+const BY_NAME = { columns: ['nameKey', 'id'], direction: 'asc' };
 
 // An acute accent that stands for an apostrophe would otherwise fold into a space.
 const searchable = (text) => foldText(text.replaceAll('´', "'"));
