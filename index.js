@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './App';
+import { preloadScreens } from './navigation/lazyScreens';
 import { watchForUpdate } from './services/device/appUpdate';
 import { startCrashReports } from './services/device/crashReports';
 // NetInfo must be configured before Bugsnag subscribes to it, or it would probe Google.
@@ -8,5 +9,5 @@ import './services/offline/reachability';
 
 startCrashReports();
 preventAutoHideAsync();
-watchForUpdate();
+watchForUpdate(preloadScreens);
 registerRootComponent(App);

@@ -14,8 +14,9 @@ export const LAZY_SCREENS = {
   SignInNavigator: later('SignInNavigator'),
 };
 
-export function preloadScreens() {
-  preloadAnimations();
-  preloadLongList();
-  Object.values(LAZY_SCREENS).forEach(({ preload }) => preload());
-}
+export const preloadScreens = () =>
+  Promise.all([
+    preloadAnimations(),
+    preloadLongList(),
+    ...Object.values(LAZY_SCREENS).map(({ preload }) => preload()),
+  ]);

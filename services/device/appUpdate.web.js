@@ -5,11 +5,16 @@ import { tryQuietly } from './tryQuietly';
 const CHECK_EVERY_MS = 15 * 60_000;
 
 let registration;
+let finishLoading;
 let outdated = false;
 let mayReload = false;
 
-/** Installs the offline copy of the app, and keeps fetching new versions beside it. Call once. */
-export async function watchForUpdate() {
+/**
+ * Installs the offline copy of the app, and keeps fetching new versions beside it. Call once.
+ * `loadAllCode` resolves when this version has no more code to fetch.
+ */
+export async function watchForUpdate(loadAllCode) {
+  finishLoading = () => loadAllCode().then(() => document.fonts.ready);
   const workers = navigator.serviceWorker;
   // Browsers offer no service workers over plain HTTP, and the development server has none.
   if (!workers || __DEV__) return;
@@ -41,8 +46,11 @@ export async function watchForUpdate() {
   if (mayReload) activateWaiting();
 }
 
-function activateWaiting() {
-  registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
+/** The new version deletes this one's files, and a fetch during the hand-over can stall it. So loading ends first. */
+async function activateWaiting() {
+  if (!registration?.waiting) return;
+  await finishLoading();
+  registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
 }
 
 /** Reloads into a new version if there is one, unless somebody touches the screen first. */
