@@ -7,11 +7,20 @@ import { buildIfStale, filesUnder, inRoot, installIfMissing, ROOT } from './lib/
 
 const [only, ...picks] = process.argv.slice(2);
 
+// One more than the cores, since these tests also wait for disks, timers and other processes.
+const FILES_AT_ONCE = Math.min(4, availableParallelism() + 1);
+
 function nodeTest(folder, ...flags) {
   const isPicked = (file) => !picks.length || picks.some((pick) => file.includes(pick));
   const files = filesUnder(inRoot(folder)).filter((f) => /\.test\.m?js$/.test(f) && isPicked(f));
   if (!files.length) throw new Error(`No test file in ${folder}/ matches.`);
-  return ['--test', '--test-reporter=spec', ...flags, ...files];
+  return [
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${FILES_AT_ONCE}`,
+    ...flags,
+    ...files,
+  ];
 }
 
 const SUITES = {
@@ -19,19 +28,12 @@ const SUITES = {
   format: () => ['node_modules/prettier/bin/prettier.cjs', '--check', '.'],
   domain: () => nodeTest('domain/test'),
   // Node 20 warns in every file that its mock clock is experimental.
-  server: () =>
-    nodeTest(
-      'server/test',
-      `--test-concurrency=${Math.min(4, availableParallelism())}`,
-      '--disable-warning=ExperimentalWarning',
-    ),
+  server: () => nodeTest('server/test', '--disable-warning=ExperimentalWarning'),
   app: () => ['node_modules/jest/bin/jest.js', ...picks],
   tooling: () => nodeTest('scripts/test'),
   e2e() {
     buildIfStale();
-    // These tests spend most of their time waiting.
-    const browsers = Math.min(4, availableParallelism() + 1);
-    return nodeTest('e2e', `--test-concurrency=${browsers}`);
+    return nodeTest('e2e');
   },
 };
 

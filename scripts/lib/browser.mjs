@@ -23,5 +23,16 @@ function findBrowser({ CHROME_PATH, PATH = '' } = process.env) {
   );
 }
 
+// This replaces Playwright's own list. It keeps what stops Chromium calling out or getting in a test's way, and
+// adds the address bar's pop-ups, which cost over a second of processor time in every new window.
+const UNWANTED_FEATURES = `
+  AimEnabled LensOverlay MediaRouter NetworkTimeServiceQuerying OptimizationHints PreconnectToSearch
+  AvoidCorsURLLoaderRestartOnRedirect AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose
+  HttpsFirstBalancedModeAutoEnable HttpsUpgrades PaintHolding SuppressFullscreenFromUnfocusedView
+  WebUIOmniboxAimPopup WebUIOmniboxPopup`.match(/\w+/g);
+
 export const launchBrowser = (args = []) =>
-  chromium.launch({ executablePath: findBrowser(), args: ['--disable-quic', ...args] });
+  chromium.launch({
+    executablePath: findBrowser(),
+    args: ['--disable-quic', `--disable-features=${UNWANTED_FEATURES}`, ...args],
+  });
