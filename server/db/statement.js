@@ -66,7 +66,7 @@ export async function insertRows(trx, table, rows) {
   const values =
     engineOf(trx) === PostgresIntrospector
       ? sql`${columns} from json_populate_recordset(null::${sql.table(table)}, ${json})`
-      : sql`${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from json_each(${json})`;
+      : sql`${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from jsonb_each(${json})`;
   await sql`insert into ${sql.table(table)} (${columns}) select ${values}`.execute(trx);
   if (rows.length > ROWS_PER_INSERT) await insertRows(trx, table, rows.slice(ROWS_PER_INSERT));
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { readingsOf } from '../../domain/typedDate.js';
 import { HttpError } from '../http/http-error.js';
+import { nameKeyOf } from '../members/name-key.js';
 import {
   expiryIn,
   goalIn,
@@ -89,6 +90,17 @@ export function readPeople({ columns, rows }, { region, dateOrder }) {
     const weeklyGoal = goalIn(textOf('weeklyGoal'));
     if (weeklyGoal === undefined) return skip('bad_goal', textOf('weeklyGoal'));
     const language = languageIn(textOf('language'));
-    return { row, names, fields: { phoneE164, visitsRemaining, expiresOn, weeklyGoal, language } };
+    return {
+      row,
+      names,
+      fields: {
+        nameKey: nameKeyOf(names),
+        phoneE164,
+        visitsRemaining,
+        expiresOn,
+        weeklyGoal,
+        language,
+      },
+    };
   });
 }

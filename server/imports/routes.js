@@ -12,7 +12,8 @@ import {
   text,
 } from '../http/reply-shapes.js';
 import { clubToday } from '../time.js';
-import { importPeople, planImport, readInThread } from './imports.js';
+import { importPeople, planImport } from './imports.js';
+import { readInThread } from './read-in-thread.js';
 
 const MEMBERS_IN_PREVIEW = 5;
 

@@ -11,7 +11,7 @@ import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
 import { removeOpenVisit } from '../visits/visits.js';
 import { lockClub, lockMember, requireMember } from './lock.js';
-import { nameKeyOf } from './search.js';
+import { nameKeyOf } from './name-key.js';
 
 const selectMember = (db, ...ids) =>
   db.selectFrom('members').selectAll().where('id', 'in', ids).executeTakeFirst();
@@ -39,7 +39,7 @@ const countMembers = (trx, clubId, change) =>
 
 const BLANK_MEMBER = { visitsRemaining: 0, expiresOn: null, weeklyGoal: null, language: null };
 
-/** Adds members to a club that this transaction has locked, and resolves to their rows. */
+/** Adds people, each with clean names and their `nameKey`, to a club that this transaction has locked, and resolves to their rows. */
 export async function insertMembers(trx, club, people, by) {
   if (club.memberCount + people.length > LIMITS.membersPerClub) throw new HttpError('club_full');
   const now = timestamp();
@@ -48,7 +48,6 @@ export async function insertMembers(trx, club, people, by) {
     clubId: club.id,
     ...BLANK_MEMBER,
     ...fields,
-    ...nameColumns(fields),
     salt: newSecret(12),
     createdAt: now,
     updatedAt: now,
@@ -64,7 +63,7 @@ export async function addMember(trx, clubId, { id = newId(), ...fields }) {
   const club = await lockClub(trx, clubId);
   const known = await selectMember(trx, id, id.toLowerCase(), id.toUpperCase());
   if (known) return ofClub(known, clubId);
-  return (await insertMembers(trx, club, [{ id, ...fields }], 'staff'))[0];
+  return (await insertMembers(trx, club, [{ id, ...fields, ...nameColumns(fields) }], 'staff'))[0];
 }
 
 const differs = (member, fields) => Object.keys(fields).some((key) => fields[key] !== member[key]);

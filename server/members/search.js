@@ -3,25 +3,14 @@ import { getCountryCallingCode } from 'libphonenumber-js/mobile';
 import { shiftDate } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { NOTICE_AT_DAYS, NOTICE_AT_VISITS } from '../../domain/membership.js';
-import { cleanInput, foldText } from '../../domain/names.js';
+import { cleanInput } from '../../domain/names.js';
 import { readPhone } from '../../domain/phone.js';
 import { readPage } from '../http/paging.js';
 import { clubToday } from '../time.js';
+import { PUNCTUATION, searchable } from './name-key.js';
 
-// Folding can multiply a name's length, and PostgreSQL limits an index entry to about 2,700 bytes.
-const KEY_CHARACTERS = 500;
 const MOST_WORDS = 8;
-const PUNCTUATION = /[\p{Pd}\p{Quotation_Mark}`ʻʼ.,()]/gu;
 const BY_NAME = { columns: ['nameKey', 'id'], direction: 'asc' };
-
-// An acute accent that stands for an apostrophe would otherwise fold into a space.
-const searchable = (text) => foldText(text.replaceAll('´', "'"));
-
-/** What members are sorted and searched by. Two spaces put "Ana Zapata" before "Ana Maria Abad". */
-export const nameKeyOf = ({ firstName, lastName }) =>
-  [...searchable(`${firstName}  ${lastName}`).replace(PUNCTUATION, '')]
-    .slice(0, KEY_CHARACTERS)
-    .join('');
 
 const contains = (column, part) =>
   sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { clubDate } from '../../../domain/calendar.js';
 import { newId } from '../../ids.js';
-import { nameKeyOf } from '../../members/search.js';
+import { nameKeyOf } from '../../members/name-key.js';
 import { timestamp } from '../../time.js';
 
 /** SQLite cannot change a check, so the table is made anew to allow the source `staff`. */
