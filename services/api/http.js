@@ -3,7 +3,8 @@ import { ApiError } from './ApiError';
 
 const PORTAL_STATUS = 511;
 
-export const http = axios.create({ validateStatus: null });
+// The server sets no cookie. Unless told so, axios waits for the browser's cookie store before every request.
+export const http = axios.create({ validateStatus: null, withXSRFToken: false });
 
 function checkResponse(response, { expectField, expectType }) {
   const { status, data, headers } = response;
