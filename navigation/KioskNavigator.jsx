@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Kiosk } from '../screens/kiosk/Kiosk';
 import { LAZY_SCREENS } from './lazyScreens';
+import { ThemedNavigation } from './ThemedNavigation';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,8 +15,10 @@ const LOCKED = {
 /** One route, so there is no stack to grow or to go back through. */
 export function KioskNavigator() {
   return (
-    <Stack.Navigator screenOptions={LOCKED}>
-      <Stack.Screen name="Kiosk">{() => <Kiosk lazyScreens={LAZY_SCREENS} />}</Stack.Screen>
-    </Stack.Navigator>
+    <ThemedNavigation>
+      <Stack.Navigator screenOptions={LOCKED}>
+        <Stack.Screen name="Kiosk">{() => <Kiosk lazyScreens={LAZY_SCREENS} />}</Stack.Screen>
+      </Stack.Navigator>
+    </ThemedNavigation>
   );
 }

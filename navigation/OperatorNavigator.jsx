@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useSelector } from 'react-redux';
+import { DoubleTapGuard } from '../components/layout/DoubleTapGuard';
 import { Toasts } from '../components/operator/Toasts';
 import { KEYS } from '../hooks/operator/queryKeys';
 import { useRequestAlerts } from '../hooks/operator/useRequests';
@@ -19,6 +20,7 @@ import { MemberList } from '../screens/operator/MemberList';
 import { OperatorHome } from '../screens/operator/OperatorHome';
 import { StaffSettings } from '../screens/operator/StaffSettings';
 import { interceptBack } from '../services/device/backGuard';
+import { ThemedNavigation } from './ThemedNavigation';
 
 const Stack = createNativeStackNavigator();
 
@@ -40,31 +42,39 @@ export function OperatorNavigator() {
   const hasClub = clubId !== undefined;
   const isOwner = useSelector(selectIsOwner);
   const needsNewPin = useSelector((state) => state.lock.needsNewPin);
+  const [screenChanges, countScreenChange] = useReducer((count) => count + 1, 0);
   useRequestAlerts(hasClub);
   return (
-    <Stack.Navigator
-      initialRouteName={hasClub && needsNewPin ? 'ReplacePin' : undefined}
-      screenOptions={{ headerShown: false }}
-      layout={(props) => <StackLayout {...props} />}
-    >
-      {hasClub ? (
-        // Pairing can change the club or the role under an open screen. A new key goes back to Home.
-        <Stack.Group navigationKey={`${clubId} ${isOwner}`}>
-          <Stack.Screen name="Home" component={OperatorHome} />
-          <Stack.Screen name="Members" component={MemberList} />
-          <Stack.Screen name="Member" component={MemberEdit} />
-          <Stack.Screen name="Settings" component={isOwner ? ClubSettings : StaffSettings} />
-          <Stack.Screen name="Import" component={MemberImport} />
-          <Stack.Screen name="Export" component={ClubExport} />
-          <Stack.Screen name="KioskLook" component={KioskLook} />
-          <Stack.Screen name="Devices" component={DeviceList} />
-          <Stack.Screen name="AddDevice" component={AddDevice} />
-          <Stack.Screen name="ChoosePin" component={ChoosePin} />
-          <Stack.Screen name="ReplacePin" component={ChoosePin} initialParams={{ next: 'Home' }} />
-        </Stack.Group>
-      ) : (
-        <Stack.Screen name="ClubSetup" component={ClubSettings} />
-      )}
-    </Stack.Navigator>
+    <ThemedNavigation onStateChange={countScreenChange}>
+      <Stack.Navigator
+        initialRouteName={hasClub && needsNewPin ? 'ReplacePin' : undefined}
+        screenOptions={{ headerShown: false }}
+        layout={(props) => <StackLayout {...props} />}
+      >
+        {hasClub ? (
+          // Pairing can change the club or the role under an open screen. A new key goes back to Home.
+          <Stack.Group navigationKey={`${clubId} ${isOwner}`}>
+            <Stack.Screen name="Home" component={OperatorHome} />
+            <Stack.Screen name="Members" component={MemberList} />
+            <Stack.Screen name="Member" component={MemberEdit} />
+            <Stack.Screen name="Settings" component={isOwner ? ClubSettings : StaffSettings} />
+            <Stack.Screen name="Import" component={MemberImport} />
+            <Stack.Screen name="Export" component={ClubExport} />
+            <Stack.Screen name="KioskLook" component={KioskLook} />
+            <Stack.Screen name="Devices" component={DeviceList} />
+            <Stack.Screen name="AddDevice" component={AddDevice} />
+            <Stack.Screen name="ChoosePin" component={ChoosePin} />
+            <Stack.Screen
+              name="ReplacePin"
+              component={ChoosePin}
+              initialParams={{ next: 'Home' }}
+            />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="ClubSetup" component={ClubSettings} />
+        )}
+      </Stack.Navigator>
+      <DoubleTapGuard key={screenChanges} />
+    </ThemedNavigation>
   );
 }

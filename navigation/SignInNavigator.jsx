@@ -5,6 +5,7 @@ import { selectServerUrl } from '../redux/slices/connection';
 import { OperatorSignIn } from '../screens/operator/OperatorSignIn';
 import { PairingCode } from '../screens/operator/PairingCode';
 import { ServerAddress } from '../screens/operator/ServerAddress';
+import { ThemedNavigation } from './ThemedNavigation';
 
 const Stack = createNativeStackNavigator();
 
@@ -12,13 +13,15 @@ export function SignInNavigator() {
   const t = useOperatorTexts();
   const hasServer = useSelector(selectServerUrl) !== null;
   return (
-    <Stack.Navigator
-      initialRouteName={hasServer ? 'OperatorSignIn' : 'ServerAddress'}
-      screenOptions={{ headerShown: false, title: t('signIn.title') }}
-    >
-      <Stack.Screen name="OperatorSignIn" component={OperatorSignIn} />
-      <Stack.Screen name="PairingCode" component={PairingCode} />
-      <Stack.Screen name="ServerAddress" component={ServerAddress} />
-    </Stack.Navigator>
+    <ThemedNavigation>
+      <Stack.Navigator
+        initialRouteName={hasServer ? 'OperatorSignIn' : 'ServerAddress'}
+        screenOptions={{ headerShown: false, title: t('signIn.title') }}
+      >
+        <Stack.Screen name="OperatorSignIn" component={OperatorSignIn} />
+        <Stack.Screen name="PairingCode" component={PairingCode} />
+        <Stack.Screen name="ServerAddress" component={ServerAddress} />
+      </Stack.Navigator>
+    </ThemedNavigation>
   );
 }
