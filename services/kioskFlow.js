@@ -4,6 +4,7 @@ import { INITIAL_FLOW, kioskReducer, mustPause, typedNumber } from '../domain/ki
 import { readPhone } from '../domain/phone.js';
 import { selectClub } from '../redux/slices/club';
 import { store } from '../redux/store';
+import { afterPaint } from '../utils/afterPaint';
 import { noticeFor } from '../utils/noticeFor';
 import { pause } from './api/timeout';
 import { attemptCheckIn, leaveNumberForStaff, takeBackCheckIn } from './attempt';
@@ -31,7 +32,7 @@ export function createKioskFlow() {
 
   function show(event, reply) {
     send(event, reply);
-    if (reply.outcome === 'ok') addToRoster(reply);
+    if (reply.outcome === 'ok') afterPaint(() => addToRoster(reply));
     signalOutcome(reply.goalReached ? 'goalReached' : reply.outcome);
   }
 

@@ -79,3 +79,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100, 100),
   };
 });
+
+// Jest paints nothing, so a frame takes no time.
+jest.mock('../utils/afterPaint', () => ({ afterPaint: (task) => void setTimeout(task) }));

@@ -4,6 +4,7 @@ import { TIMING } from '../../constants/timing';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeout } from '../../hooks/useTimeout';
 import { addControl, fingerDown, fingerUp } from '../../services/fingers';
+import { afterPaint } from '../../utils/afterPaint';
 import { controlHandlers } from '../../utils/touchHandlers';
 import { reportActivity } from '../../utils/userActivity';
 import { pressedStyle } from './AppPressable';
@@ -27,13 +28,16 @@ export function KioskPressable({
   const view = useRef(null);
   const id = useId();
   const [pressed, setPressed] = useState(false);
+  // A finger hides the key that it is on, so the digit is painted before the key's own look.
+  const showPressed = (isPressed) =>
+    onTouchDown ? afterPaint(() => setPressed(isPressed)) : setPressed(isPressed);
 
   const land = useEffectEvent(() => {
-    setPressed(true);
+    showPressed(true);
     if (onTouchDown) onPress();
   });
   const lift = useEffectEvent((wasTap) => {
-    setPressed(false);
+    showPressed(false);
     if (wasTap && !onTouchDown) onPress();
   });
   useLayoutEffect(() => {

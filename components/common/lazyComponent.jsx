@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TIMING } from '../../constants/timing';
-import { useHasPainted } from '../../hooks/useHasPainted';
 import { reportCrash } from '../../services/device/crashReports';
+import { AfterPaint } from './AfterPaint';
 import { Spinner } from './Spinner';
 
 const styles = StyleSheet.create({ waiting: { flex: 1 } });
@@ -38,8 +38,10 @@ export function lazyComponent(load, name, Fallback = Waiting) {
 /** The same for a costly part of a screen. The screen is always painted with the light `Fallback` first. */
 export function lazyAfterPaint(load, name, Fallback) {
   const Lazy = lazyComponent(load, name, Fallback);
-  function AfterPaint(props) {
-    return useHasPainted() ? <Lazy {...props} /> : <Fallback {...props} />;
-  }
-  return Object.assign(AfterPaint, { preload: Lazy.preload });
+  const Later = (props) => (
+    <AfterPaint fallback={<Fallback {...props} />}>
+      <Lazy {...props} />
+    </AfterPaint>
+  );
+  return Object.assign(Later, { preload: Lazy.preload });
 }

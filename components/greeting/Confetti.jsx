@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONFETTI_COLORS } from '../../constants/tokens';
-import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useTheme } from '../../hooks/useTheme';
 import { AnimatedView } from '../common/AnimatedView';
 
-const BURSTS = 6;
-const PIECES_IN_BURST = 11;
+const BURSTS = 4;
+const PIECES_IN_BURST = 14;
 const BURST_SHARE_OF_SCREEN = 0.42;
 const FLIGHT_MS = 3600;
 const BURST_INTERVAL_MS = 220;
@@ -62,11 +61,9 @@ const styles = StyleSheet.create({
   piece: { position: 'absolute', width: 13, height: 24, borderRadius: 3 },
 });
 
-/** It starts a moment after the greeting, so that the name is never kept waiting for it. */
 export const Confetti = memo(function Confetti() {
   const { height } = useTheme();
   const size = BURST_SHARE_OF_SCREEN * height;
-  if (!useDelayedFlag(true, 80)) return null;
   return (
     <View aria-hidden testID="confetti" style={styles.layer}>
       {ALL_BURSTS.map(({ corner, flight, pieces }, index) => (

@@ -2,27 +2,37 @@ import { View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AfterPaint } from '../common/AfterPaint';
 import { AppIcon } from '../common/AppIcon';
-import { AppText } from '../common/AppText';
+import { AppText, textStyleOf } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { GoalBar } from './GoalBar';
 
-const useStyles = themedStyles(({ scale, palette }) => ({
-  panel: { gap: scale(26) },
-  praise: { flexDirection: 'row', alignItems: 'center', gap: scale(10) },
-  praiseText: { flexShrink: 1 },
-  days: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { alignItems: 'center', gap: scale(8) },
-  disc: {
-    width: scale(60),
-    height: scale(60),
-    borderRadius: CORNER.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: palette.mutedFill,
-  },
-  visited: { backgroundColor: palette.fill },
-}));
+const useStyles = themedStyles((theme) => {
+  const { scale, palette } = theme;
+  const [disc, gap] = [scale(60), scale(8)];
+  return {
+    panel: { gap: scale(26) },
+    praise: { flexDirection: 'row', alignItems: 'center', gap: scale(10) },
+    praiseText: { flexShrink: 1 },
+    // The days are half of the greeting's views, so they follow the name. Their room is kept for them.
+    days: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      minHeight: disc + gap + textStyleOf('smallDetail', theme).lineHeight,
+    },
+    day: { alignItems: 'center', gap },
+    disc: {
+      width: disc,
+      height: disc,
+      borderRadius: CORNER.round,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.mutedFill,
+    },
+    visited: { backgroundColor: palette.fill },
+  };
+});
 
 export function WeekPanel({ summary, praise, count, goal, days, style }) {
   const t = useTexts();
@@ -51,16 +61,18 @@ export function WeekPanel({ summary, praise, count, goal, days, style }) {
         aria-label={t('greeting.visitedOn', { days: visitedNames.join(', ') })}
         style={styles.days}
       >
-        {days.map(({ name, visited, today }) => (
-          <View key={name} style={styles.day}>
-            <View style={[styles.disc, visited && styles.visited]}>
-              {visited && <AppIcon name="checkmark" size={scale(38)} color={palette.onFill} />}
+        <AfterPaint>
+          {days.map(({ name, visited, today }) => (
+            <View key={name} style={styles.day}>
+              <View style={[styles.disc, visited && styles.visited]}>
+                {visited && <AppIcon name="checkmark" size={scale(38)} color={palette.onFill} />}
+              </View>
+              <AppText as="smallDetail" soft={!today}>
+                {name}
+              </AppText>
             </View>
-            <AppText as="smallDetail" soft={!today}>
-              {name}
-            </AppText>
-          </View>
-        ))}
+          ))}
+        </AfterPaint>
       </View>
     </Panel>
   );

@@ -6,6 +6,7 @@ import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTimeout } from '../../hooks/useTimeout';
+import { AfterPaint } from '../common/AfterPaint';
 import { AnimatedView } from '../common/AnimatedView';
 import { AppText } from '../common/AppText';
 import { KioskPressable } from '../common/KioskPressable';
@@ -69,7 +70,7 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) 
       style={styles.screen}
       whilePressed={false}
     >
-      {backdrop}
+      {backdrop && <AfterPaint>{backdrop}</AfterPaint>}
       {corner && <View style={styles.corner}>{corner}</View>}
       <KioskLayout style={corner && styles.belowCorner}>
         <View role="alert" style={styles.result}>

@@ -4,7 +4,6 @@ import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { keyHaptic } from '../../services/device/feedback';
 import { AppIcon } from '../common/AppIcon';
-import { pressedStyle } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { KioskPressable } from '../common/KioskPressable';
 import { raisedSurface } from '../common/Panel';
@@ -30,7 +29,8 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     pointerEvents: 'box-only',
   },
-  pressed: { ...pressedStyle(theme), backgroundColor: theme.palette.tones.brand.border },
+  // A key only changes colour. To shrink or fade it, a browser would first sort the screen into new layers.
+  pressed: { backgroundColor: theme.palette.tones.brand.border, borderColor: theme.palette.brand },
 }));
 
 function Key({ value, press }) {

@@ -1,3 +1,4 @@
+import { Platform, StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { AppText, roleThatFits, textStyleOf } from '../common/AppText';
 import { Panel } from '../common/Panel';
@@ -8,18 +9,31 @@ const ROLES = ['key', 'heading', 'subheading', 'label', 'smallDetail', 'note'];
 const useStyles = themedStyles((theme) => ({
   display: {
     height: textStyleOf('key', theme).lineHeight + theme.scale(theme.landscape ? 52 : 24),
+  },
+  // Inside this box, a new digit does not make a browser lay out the rest of the screen again.
+  inside: {
+    ...StyleSheet.absoluteFill,
     justifyContent: 'center',
+    ...Platform.select({ web: { contain: 'strict' } }),
   },
 }));
 
-/** The number so far, in the largest type that fits it on a line. Its box never changes size. */
-export function NumberDisplay({ number }) {
+/** The box around a NumberText. It never changes size. */
+export function NumberDisplay({ children }) {
+  const styles = useStyles();
+  return (
+    <Panel aria-live="polite" style={styles.display}>
+      <View style={styles.inside}>{children}</View>
+    </Panel>
+  );
+}
+
+/** The number so far, in the largest type that fits it on a line. */
+export function NumberText({ number }) {
   const theme = useTheme();
   return (
-    <Panel aria-live="polite" style={useStyles().display}>
-      <AppText as={roleThatFits(ROLES, number.length, padColumnOf(theme), theme)} centred tabular>
-        {number}
-      </AppText>
-    </Panel>
+    <AppText as={roleThatFits(ROLES, number.length, padColumnOf(theme), theme)} centred tabular>
+      {number}
+    </AppText>
   );
 }

@@ -2,9 +2,9 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { CORNER, GAP, MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { foldText, initialOf } from '../../domain/names.js';
-import { useHasPainted } from '../../hooks/useHasPainted';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { AfterPaint } from '../common/AfterPaint';
 import { AppText } from '../common/AppText';
 import { KioskPressable } from '../common/KioskPressable';
 import { tonedSurface } from '../common/Panel';
@@ -54,12 +54,10 @@ export const LetterRow = memo(function LetterRow({ visits, onJump }) {
     maxWidth: Math.ceil(letters.length / rows) * PITCH,
     minHeight: rows * PITCH - GAP.tiny + GAP.small,
   };
-  // The names are painted first.
-  const hasPainted = useHasPainted();
   return (
     <View style={[styles.row, room]}>
-      {hasPainted &&
-        letters.map(([letter, place]) => (
+      <AfterPaint>
+        {letters.map(([letter, place]) => (
           <KioskPressable
             effect="harmless"
             key={letter}
@@ -73,6 +71,7 @@ export const LetterRow = memo(function LetterRow({ visits, onJump }) {
             </AppText>
           </KioskPressable>
         ))}
+      </AfterPaint>
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useStableList } from '../../hooks/useStableList';
@@ -28,11 +28,10 @@ const styles = StyleSheet.create({
 
 function Screenful({ visits, columns, cellHeight, drawTile }) {
   const rows = Math.ceil(useTheme().height / cellHeight) - 1;
+  const column = useMemo(() => ({ width: `${100 / columns}%` }), [columns]);
   return (
     <View style={styles.screenful}>
-      {visits
-        .slice(0, rows * columns)
-        .map((visit) => drawTile(visit, visit.id, { width: `${100 / columns}%` }))}
+      {visits.slice(0, rows * columns).map((visit) => drawTile(visit, visit.id, column))}
     </View>
   );
 }

@@ -5,9 +5,12 @@ import { selectPresent } from '../../redux/slices/roster';
 import { ignoreApiError, startPolling } from '../../services/background';
 import { serverNow } from '../../services/clock';
 import { refreshRoster, signOutVisit } from '../../services/roster';
+import { afterPaint } from '../../utils/afterPaint';
 import { useClockValue } from '../useClockValue';
 
 const NOBODY = [];
+
+const refreshOncePainted = () => new Promise(afterPaint).then(refreshRoster);
 
 /** Who is checked in, from what the tablet knows and then from the server, and signing one out. */
 export function useRoster({ sayGoodbye }) {
@@ -17,7 +20,7 @@ export function useRoster({ sayGoodbye }) {
   const [failed, setFailed] = useState(false);
   const leaving = useRef(false);
 
-  useEffect(() => startPolling(refreshRoster, () => TIMING.rosterInterval).stop, []);
+  useEffect(() => startPolling(refreshOncePainted, () => TIMING.rosterInterval).stop, []);
 
   // The same function each time, or every tile would be drawn again with the screen.
   const signOut = useCallback(

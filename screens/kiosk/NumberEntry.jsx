@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { keyGapOf } from '../../components/pad/Keypad';
-import { NumberDisplay } from '../../components/pad/NumberDisplay';
+import { NumberDisplay, NumberText } from '../../components/pad/NumberDisplay';
 import { padColumnOf, PadLayout } from '../../components/pad/PadLayout';
 import { CORNER } from '../../constants/tokens';
 import { useFlowValue } from '../../hooks/kiosk/useKioskFlow';
@@ -25,7 +25,7 @@ const useStyles = themedStyles((theme) => {
 // These two stand apart from the pad, so that a key or Submit draws nothing else again.
 
 function TypedNumber({ flow }) {
-  return <NumberDisplay number={useTypedNumber(flow)} />;
+  return <NumberText number={useTypedNumber(flow)} />;
 }
 
 function SubmitButton({ flow }) {
@@ -71,7 +71,9 @@ export function NumberEntry({ flow }) {
         </View>
       }
     >
-      <TypedNumber flow={flow} />
+      <NumberDisplay>
+        <TypedNumber flow={flow} />
+      </NumberDisplay>
     </PadLayout>
   );
 }
