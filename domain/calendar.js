@@ -10,13 +10,13 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 const QUARTER_MS = 15 * 60_000;
 const QUARTERS_IN_LONGEST_DAY = 27 * 4;
 
-/** Caches a pure function, because streaks and exports ask about the same dates and times again and again. */
+/** Caches a pure function of up to two values, because streaks and exports ask the same again and again. */
 function memoize(compute) {
   const known = new Map();
-  return (...args) => {
-    const key = args.join();
+  return (first, second) => {
+    const key = `${first} ${second}`;
     if (known.size > 20_000) known.clear();
-    if (!known.has(key)) known.set(key, compute(...args));
+    if (!known.has(key)) known.set(key, compute(first, second));
     return known.get(key);
   };
 }
@@ -100,3 +100,8 @@ export function isTimeZone(name) {
     return false;
   }
 }
+
+/** The week that holds `date` and those before it, `count` in all, newest first. The list is shared. */
+export const weeksUpTo = memoize((date, count) =>
+  Array.from({ length: count }, (_, weeksAgo) => weekOf(shiftDate(date, -7 * weeksAgo))),
+);

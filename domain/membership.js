@@ -1,4 +1,4 @@
-import { daysBetween, shiftDate, weekOf } from './calendar.js';
+import { daysBetween, shiftDate, weekOf, weeksUpTo } from './calendar.js';
 import { LIMITS } from './limits.js';
 
 export const NOTICE_AT_VISITS = 2;
@@ -36,16 +36,14 @@ export function weekProgress({ visitDates, today, goal }) {
 }
 
 /** The earliest date whose visit can count towards a streak. */
-export const streakStart = (today) => shiftDate(weekOf(today)[0], -7 * (LIMITS.streakWeeks - 1));
+export const streakStart = (today) => weeksUpTo(today, LIMITS.streakWeeks).at(-1)[0];
 
 /** The weeks in a row, this one included, with at least `goal` visits. */
 export function streakWeeks({ visitDates, today, goal }) {
   const visited = new Set(visitDates);
-  const metGoal = (weeksAgo) =>
-    weekOf(shiftDate(today, -7 * weeksAgo)).filter((date) => visited.has(date)).length >= goal;
-  let weeks = 0;
-  while (weeks < LIMITS.streakWeeks && metGoal(weeks)) weeks += 1;
-  return weeks;
+  const weeks = weeksUpTo(today, LIMITS.streakWeeks);
+  const missed = weeks.findIndex((week) => week.filter((date) => visited.has(date)).length < goal);
+  return missed < 0 ? weeks.length : missed;
 }
 
 /**

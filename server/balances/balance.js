@@ -5,7 +5,6 @@ import { endPendingLink } from '../renewals/pending-link.js';
 import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
 
-const NO_DETAILS = { visitId: null, visitDate: null, saleId: null };
 const ENTRY_COLUMNS = [
   'memberId',
   'serial',
@@ -16,7 +15,9 @@ const ENTRY_COLUMNS = [
   'change',
   'visitsLeft',
   'expiresOn',
-  ...Object.keys(NO_DETAILS),
+  'visitId',
+  'visitDate',
+  'saleId',
 ];
 
 const insertEntry = (db, $) => db.insertInto('entries').values(slotsFor($, ENTRY_COLUMNS));
@@ -61,6 +62,7 @@ export async function insertWithOpening(trx, members, by) {
  * `visitDate`, or `saleId`. It resolves to the member as they are afterwards.
  */
 export async function changeBalance(trx, member, { change, expiresOn = member.expiresOn, ...why }) {
+  const { kind, by, visitId = null, visitDate = null, saleId = null } = why;
   const after = {
     ...member,
     visitsRemaining: member.visitsRemaining + change,
@@ -69,15 +71,18 @@ export async function changeBalance(trx, member, { change, expiresOn = member.ex
     updatedAt: timestamp(),
   };
   const entry = {
-    ...NO_DETAILS,
-    ...why,
     memberId: member.id,
     serial: after.entryCount,
     clubId: member.clubId,
     at: after.updatedAt,
+    kind,
+    by,
     change,
     visitsLeft: after.visitsRemaining,
     expiresOn,
+    visitId,
+    visitDate,
+    saleId,
   };
   await applyEntry(trx, entry);
 

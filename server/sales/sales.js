@@ -51,7 +51,7 @@ export async function recordSale(
   });
   if (checkIn) {
     const arrival = await readArrival(trx, await findClub(trx, member.clubId), credited);
-    const greeting = await greetingFor(trx, arrival);
+    const greeting = greetingFor(arrival);
     if (arrival.visitId) {
       await holdVisit(trx, arrival.visitId);
     } else {

@@ -1,6 +1,5 @@
 // Reads a member's standing and builds the kiosk's answer. The caller holds the member's lock throughout.
 import { sql } from 'kysely';
-import { weekOf } from '../../domain/calendar.js';
 import { streakStart, streakWeeks, weeklyGoalOf, weekProgress } from '../../domain/membership.js';
 import { initialOf } from '../../domain/names.js';
 import { statement } from '../db/statement.js';
@@ -18,9 +17,6 @@ const selectDates = statement((db, $) =>
     .where('localDate', '>=', $.from),
 );
 
-const datesFrom = async (trx, memberId, from) =>
-  (await selectDates(trx, { memberId, from }))[0].dates?.split(' ') ?? [];
-
 const selectVisitId = statement((db, $) =>
   db
     .selectFrom('visits')
@@ -32,7 +28,8 @@ const selectVisitId = statement((db, $) =>
 /** A member's standing as they arrive. `visitId` is today's visit, if they have one already. */
 export async function readArrival(trx, club, member) {
   const today = clubToday(member);
-  const visitDates = await datesFrom(trx, member.id, weekOf(today)[0]);
+  const [{ dates }] = await selectDates(trx, { memberId: member.id, from: streakStart(today) });
+  const visitDates = dates?.split(' ') ?? [];
   const date = datesOfToday(today).find((each) => visitDates.includes(each));
   const [visit] = date ? await selectVisitId(trx, { memberId: member.id, date }) : [];
   return { member, today, visitDates, goal: weeklyGoalOf(member, club), visitId: visit?.id };
@@ -57,12 +54,12 @@ export const withNames = (answer, member) =>
         ...(answer.outcome === 'ok' && { lastInitial: initialOf(member.lastName) }),
       };
 
-/** The `ok` answer as it will stand once the visit is recorded. It writes nothing. */
-export async function greetingFor(trx, { member, today, visitDates, goal, visitId }) {
+/** The `ok` answer as it will stand once the visit is recorded. */
+export function greetingFor({ member, today, visitDates, goal, visitId }) {
   const isNew = !visitId;
-  const progress = weekProgress({ visitDates: [...visitDates, today], today, goal });
-  const goalReached = isNew && progress.goalReached;
-  const year = goalReached && [...(await datesFrom(trx, member.id, streakStart(today))), today];
+  const attendance = { visitDates: [...visitDates, today], today, goal };
+  const { weekDates, weekCount, goalReached } = weekProgress(attendance);
+  const celebrates = isNew && goalReached;
   return {
     outcome: 'ok',
     visitsLeft: member.visitsRemaining - (isNew ? 1 : 0),
@@ -71,8 +68,9 @@ export async function greetingFor(trx, { member, today, visitDates, goal, visitI
     language: member.language,
     visitId: visitId ?? newId(),
     localDate: today,
-    ...progress,
-    goalReached,
-    streakWeeks: year ? streakWeeks({ visitDates: year, today, goal }) : 0,
+    weekDates,
+    weekCount,
+    goalReached: celebrates,
+    streakWeeks: celebrates ? streakWeeks(attendance) : 0,
   };
 }

@@ -4,11 +4,11 @@ import { answerFor, greetingFor, readArrival, withNames } from './arrival.js';
 import { rememberAttempt, saveMemberLanguage } from './attempts.js';
 import { holdVisit, recordVisit } from './spending.js';
 
-async function decide(trx, arrival) {
+function decide(arrival) {
   const { member, today, visitId } = arrival;
   const outcome = checkInOutcome({ member, today, visitedToday: Boolean(visitId) });
   if (outcome === 'not_found') return { outcome };
-  if (outcome === 'ok') return greetingFor(trx, arrival);
+  if (outcome === 'ok') return greetingFor(arrival);
   const answer = answerFor(outcome, arrival);
   return outcome === 'needs_renewal' ? { ...answer, memberId: member.id } : answer;
 }
@@ -17,7 +17,7 @@ async function decide(trx, arrival) {
 export async function checkIn(trx, club, { phoneE164, attemptId, language }) {
   const member = await lockMemberByPhone(trx, club.id, phoneE164);
   const arrival = member ? await readArrival(trx, club, member) : {};
-  const answer = await decide(trx, arrival);
+  const answer = decide(arrival);
   const choseAnother = member && language && language !== member.language;
   if (choseAnother) Object.assign(answer, { language, languageBefore: member.language });
 

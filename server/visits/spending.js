@@ -16,15 +16,16 @@ const addVisit = bothStatements(endMissedRequest, insertVisit);
 
 /** Adds the visit `{ id, localDate, source }` and spends one for it. Resolves to `{ visit, member }`. */
 export async function recordVisit(trx, member, fields) {
+  const now = timestamp();
   const visit = {
     clubId: member.clubId,
     memberId: member.id,
-    signedInAt: timestamp(),
+    signedInAt: now,
     signedOutAt: null,
     status: 'open',
     ...fields,
   };
-  await addVisit(trx, { ...visit, endedAt: timestamp() });
+  await addVisit(trx, { endedAt: now, ...visit });
   const entry = {
     kind: 'visit',
     by: RECORDED_BY[visit.source],
