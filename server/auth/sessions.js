@@ -1,5 +1,6 @@
 import { findClub } from '../clubs/clubs.js';
-import { locking, statement } from '../db/statement.js';
+import { batchedRead } from '../db/batched-statement.js';
+import { locking } from '../db/statement.js';
 import { updateDevice } from '../devices/devices.js';
 import { HttpError } from '../http/http-error.js';
 import { digest, newId, newSecret } from '../ids.js';
@@ -92,7 +93,7 @@ export function refreshDevice(database, refreshToken) {
 export const signOutDevice = (database, refreshToken) =>
   database.write((trx) => endSession(trx, 'refreshHash', digest(refreshToken)));
 
-const selectCaller = statement((db, $) =>
+const selectCaller = batchedRead((db, $) =>
   db
     .selectFrom('tokens')
     .innerJoin('devices', 'devices.id', 'tokens.deviceId')

@@ -1,6 +1,7 @@
 // The only code that writes a member's visits and expiry, and the only code that writes history.
 import { needsRenewal } from '../../domain/membership.js';
-import { bothStatements, insertRows, slotsFor } from '../db/statement.js';
+import { batchedInsert } from '../db/batched-statement.js';
+import { insertRows } from '../db/statement.js';
 import { endPendingLink } from '../renewals/pending-link.js';
 import { endRequests } from '../requests/requests.js';
 import { clubToday, timestamp } from '../time.js';
@@ -20,8 +21,6 @@ const ENTRY_COLUMNS = [
   'saleId',
 ];
 
-const insertEntry = (db, $) => db.insertInto('entries').values(slotsFor($, ENTRY_COLUMNS));
-
 const updateMember = (db, $) =>
   db
     .updateTable('members')
@@ -33,7 +32,7 @@ const updateMember = (db, $) =>
     })
     .where('id', '=', $.memberId);
 
-const applyEntry = bothStatements(updateMember, insertEntry);
+const applyEntry = batchedInsert('entries', ENTRY_COLUMNS, { alsoUpdate: updateMember });
 
 /** Inserts new members' rows, each with its `opening` entry. */
 export async function insertWithOpening(trx, members, by) {

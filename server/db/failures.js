@@ -13,6 +13,8 @@ export function isOutage({ code = '', message }) {
   );
 }
 
+export const isLockTimeout = ({ code }) => code === '55P03';
+
 export const isDuplicate = ({ code }) => code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
 
 /** Whether SQLite cannot read a file as a database. */

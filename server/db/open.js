@@ -6,7 +6,8 @@ import { MIGRATIONS } from './migrate.js';
 /**
  * Opens the configured database at the newest format, or with null for `migrations`, as it is. Resolves to:
  * - `db`: Kysely, for reads;
- * - `write(work)`: runs `work(trx)` in a transaction and resolves once that is on disk;
+ * - `write(work, touches)`: runs `work(trx)` in a transaction and resolves once that is on disk. It may
+ *   share that with others if `touches` has a name for each thing that it locks or claims;
  * - `advisoryLock(trx, name)`: keeps other transactions that give the same name waiting;
  * - `dropErased()`: removes from the files what has been erased from the tables;
  * - `hasFailedWrite`: set when a write meets an outage;
@@ -17,8 +18,8 @@ export async function openDatabase(config, migrations = MIGRATIONS) {
     ? (await import('./postgres.js')).openPostgres
     : (await import('./sqlite.js')).openSqlite;
   const { write, ...database } = await open(config, migrations);
-  database.write = (work) =>
-    write(work).catch((error) => {
+  database.write = (work, touches) =>
+    write(work, touches).catch((error) => {
       if (isOutage(error)) database.hasFailedWrite = true;
       throw error;
     });

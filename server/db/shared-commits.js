@@ -1,42 +1,57 @@
+// Writes that share a transaction share one sync to disk. Each is answered only after that commit. If any
+// fails, all are rolled back and run again alone, so a write must have no effect outside the database.
+import { inBatches } from './batches.js';
+import { isLockTimeout, isOutage } from './failures.js';
 import { whenFree } from './when-free.js';
 
-const MOST_PER_COMMIT = 256;
-
-/**
- * Lets the writes that arrive in one turn of the event loop share a transaction, and so one sync
- * to disk. Each is answered only after that commit. If any fails, all are rolled back and run
- * again alone, so a write must have no effect outside the database.
- */
-export function shareCommits(db) {
-  const waiting = [];
-
-  async function commit(writes) {
+/** SQLite's `write(work)`. Those that arrive together run one after another. */
+export function writeInTurn(db) {
+  async function commit(works) {
     try {
-      const results = await whenFree(() =>
+      return await whenFree(() =>
         db.transaction().execute(async (trx) => {
-          const done = [];
-          for (const { work } of writes) done.push(await work(trx));
-          return done;
+          const results = [];
+          for (const work of works) results.push(await work(trx));
+          return results;
         }),
       );
-      writes.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
       // If another process holds the lock, retrying each write alone would only repeat the wait.
-      if (writes.length === 1 || error.code === 'SQLITE_BUSY') {
-        writes.forEach(({ reject }) => reject(error));
-      } else {
-        for (const write of writes) await commit([write]);
-      }
+      if (works.length === 1 || error.code === 'SQLITE_BUSY') throw error;
+      return works.map(async (work) => (await commit([work]))[0]);
     }
   }
+  return inBatches(commit);
+}
 
-  function flush() {
-    commit(waiting.splice(0, MOST_PER_COMMIT));
-    if (waiting.length > 0) setImmediate(flush);
-  }
+/**
+ * PostgreSQL's `write(work, touches)`. Writes that name what they touch run side by side, so that their
+ * batched statements travel together. Locks do not keep one transaction's writes apart, so two that give
+ * the same name never share one. `impatientDb` gives up on a lock soon, or one locked row would hold up all.
+ */
+export function writeSideBySide(db, impatientDb) {
+  const touched = new Set();
 
-  return (work) =>
-    new Promise((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
+  const alone = (work) => db.transaction().execute(work);
+  const commit = (works) =>
+    impatientDb.transaction().execute(async (trx) => {
+      const results = works.map(async (work) => work(trx));
+      // A write that was still running after the rollback would be outside the transaction.
+      await Promise.allSettled(results);
+      return Promise.all(results);
     });
+  const together = inBatches(commit);
+
+  return async (work, touches) => {
+    if (!touches || touches.some((name) => touched.has(name))) return alone(work);
+    touches.forEach((name) => touched.add(name));
+    try {
+      return await together(work);
+    } catch (error) {
+      if (isOutage(error) && !isLockTimeout(error)) throw error;
+      return alone(work);
+    } finally {
+      touches.forEach((name) => touched.delete(name));
+    }
+  };
 }

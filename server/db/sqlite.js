@@ -5,7 +5,7 @@ import { backUpBeforeUpgrade } from '../backups/copies.js';
 import { fileChecker, refuseLostDatabase } from '../backups/lost-database.js';
 import { createPrivateFile, databaseFile, lockDataFolder, logBytesIn } from './data-folder.js';
 import { migrate } from './migrate.js';
-import { shareCommits } from './shared-commits.js';
+import { writeInTurn } from './shared-commits.js';
 import { LOCK_WAIT, whenFree } from './when-free.js';
 
 const PAGE_BYTES = 4096;
@@ -84,7 +84,7 @@ export async function openSqlite(config, migrations) {
   }
   return {
     db,
-    write: shareCommits(db),
+    write: writeInTurn(db),
     advisoryLock,
     dropErased: () => dropOldPages(db),
     checkFile,

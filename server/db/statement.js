@@ -16,6 +16,8 @@ function engineOf(db) {
   return engines.get(db);
 }
 
+export const isPostgres = (db) => engineOf(db) === PostgresIntrospector;
+
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 /**
@@ -34,39 +36,17 @@ export function statement(build) {
   };
 }
 
-/** Two statements that write to different tables and share their values. PostgreSQL gets them in one round trip. */
-export function bothStatements(first, second) {
-  const apart = [first, second].map(statement);
-  const together = [
-    statement((db, $) =>
-      second(
-        db.with('first', () => first(db, $)),
-        $,
-      ),
-    ),
-  ];
-  return async (trx, values) => {
-    for (const run of engineOf(trx) === PostgresIntrospector ? together : apart)
-      await run(trx, values);
-  };
-}
-
-/** The `values` of an insert whose slots are named after their columns. */
-export const slotsFor = ($, columns) => Object.fromEntries(columns.map((name) => [name, $[name]]));
-
 /** Locks the selected rows until the commit. On SQLite a write already has the whole database. */
-export const locking = (db, select) =>
-  engineOf(db) === PostgresIntrospector ? select.forNoKeyUpdate() : select;
+export const locking = (db, select) => (isPostgres(db) ? select.forNoKeyUpdate() : select);
 
 /** Inserts any number of rows that have the same columns. They travel as one JSON value, which both engines unpack. */
 export async function insertRows(trx, table, rows) {
   const names = Object.keys(rows[0]);
   const columns = sql.join(names.map((name) => sql.ref(name)));
   const json = JSON.stringify(rows.slice(0, ROWS_PER_INSERT));
-  const values =
-    engineOf(trx) === PostgresIntrospector
-      ? sql`${columns} from json_populate_recordset(null::${sql.table(table)}, ${json})`
-      : sql`${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from jsonb_each(${json})`;
+  const values = isPostgres(trx)
+    ? sql`${columns} from json_populate_recordset(null::${sql.table(table)}, ${json})`
+    : sql`${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from jsonb_each(${json})`;
   await sql`insert into ${sql.table(table)} (${columns}) select ${values}`.execute(trx);
   if (rows.length > ROWS_PER_INSERT) await insertRows(trx, table, rows.slice(ROWS_PER_INSERT));
 }

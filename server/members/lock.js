@@ -1,4 +1,5 @@
-import { locking, statement } from '../db/statement.js';
+import { batchedRead } from '../db/batched-statement.js';
+import { locking } from '../db/statement.js';
 import { orNotFound } from '../http/http-error.js';
 
 export const requireMember = (member) => orNotFound(member?.deletedAt === null && member);
@@ -6,7 +7,7 @@ export const requireMember = (member) => orNotFound(member?.deletedAt === null &
 // Two transactions that lock the same rows in different orders would deadlock. So each one locks
 // the member's row before any visit, attempt or renewal row.
 function lockBy(column) {
-  const lock = statement((db, $) =>
+  const lock = batchedRead((db, $) =>
     locking(db, db.selectFrom('members'))
       .selectAll()
       // The zone is read here, as it may have changed since the request's token was checked.

@@ -2,14 +2,14 @@
 import { sql } from 'kysely';
 import { streakStart, streakWeeks, weeklyGoalOf, weekProgress } from '../../domain/membership.js';
 import { initialOf } from '../../domain/names.js';
-import { statement } from '../db/statement.js';
+import { batchedRead } from '../db/batched-statement.js';
 import { newId } from '../ids.js';
 import { clubToday } from '../time.js';
 import { datesOfToday } from './midnight.js';
 
 // The dates come back joined in one string, because fetching a year of rows is several times
 // slower.
-const selectDates = statement((db, $) =>
+const selectDates = batchedRead((db, $) =>
   db
     .selectFrom('visits')
     .select(sql`string_agg("localDate", ' ')`.as('dates'))
@@ -17,7 +17,7 @@ const selectDates = statement((db, $) =>
     .where('localDate', '>=', $.from),
 );
 
-const selectVisitId = statement((db, $) =>
+const selectVisitId = batchedRead((db, $) =>
   db
     .selectFrom('visits')
     .select('id')

@@ -1,4 +1,4 @@
-import { slotsFor, statement } from '../db/statement.js';
+import { batchedInsert } from '../db/batched-statement.js';
 import { HttpError } from '../http/http-error.js';
 import { digest } from '../ids.js';
 import { lockMember } from '../members/lock.js';
@@ -11,12 +11,10 @@ const FORGOTTEN_PER_COMMIT = 1000;
 
 const BLANK = { numberHash: null, memberId: null, visitId: null, answer: null, withdrawnAt: null };
 
-const insertAttempt = statement((db, $) =>
-  db
-    .insertInto('attempts')
-    .values(slotsFor($, ['clubId', 'id', 'createdAt', ...Object.keys(BLANK)]))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+const insertAttempt = batchedInsert(
+  'attempts',
+  ['clubId', 'id', 'createdAt', ...Object.keys(BLANK)],
+  { unlessTaken: ['id', 'clubId'] },
 );
 
 /**

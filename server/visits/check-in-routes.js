@@ -37,7 +37,8 @@ export async function checkInRoutes(app, { database }) {
         attemptId: body.attemptId?.toLowerCase(),
         language: body.language,
       };
-      return database.write((trx) => checkIn(trx, club, attempt));
+      const touches = [`${club.id} ${phoneE164}`, attempt.attemptId].filter(Boolean);
+      return database.write((trx) => checkIn(trx, club, attempt), touches);
     },
   });
 

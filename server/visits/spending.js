@@ -1,18 +1,17 @@
 // Spending a visit and giving it back. The caller holds the member's lock.
 import { changeBalance } from '../balances/balance.js';
-import { bothStatements, slotsFor, statement } from '../db/statement.js';
+import { batchedInsert } from '../db/batched-statement.js';
+import { statement } from '../db/statement.js';
 import { endMissedRequest } from '../requests/requests.js';
 import { timestamp } from '../time.js';
 
 const RECORDED_BY = { kiosk: 'kiosk', renewal: 'payment', staff: 'staff' };
 
-const insertVisit = (db, $) =>
-  db.insertInto('visits').values({
-    ...slotsFor($, ['id', 'clubId', 'memberId', 'localDate', 'signedInAt', 'source', 'status']),
-    holders: 1,
-  });
-
-const addVisit = bothStatements(endMissedRequest, insertVisit);
+const addVisit = batchedInsert(
+  'visits',
+  ['id', 'clubId', 'memberId', 'localDate', 'signedInAt', 'source', 'status', 'holders'],
+  { alsoUpdate: endMissedRequest },
+);
 
 /** Adds the visit `{ id, localDate, source }` and spends one for it. Resolves to `{ visit, member }`. */
 export async function recordVisit(trx, member, fields) {
@@ -25,7 +24,7 @@ export async function recordVisit(trx, member, fields) {
     status: 'open',
     ...fields,
   };
-  await addVisit(trx, { endedAt: now, ...visit });
+  await addVisit(trx, { holders: 1, endedAt: now, ...visit });
   const entry = {
     kind: 'visit',
     by: RECORDED_BY[visit.source],
