@@ -1,4 +1,4 @@
-import { daysBetween, shiftDate, weekOf, weeksUpTo } from './calendar.js';
+import { shiftDate, weekOf, weeksUpTo } from './calendar.js';
 import { LIMITS } from './limits.js';
 
 export const NOTICE_AT_VISITS = 2;
@@ -15,7 +15,7 @@ export const needsRenewal = ({ visitsRemaining, expiresOn }, today) =>
 
 export const renewalIsNear = ({ visitsLeft, expiresOn }, today) =>
   visitsLeft <= NOTICE_AT_VISITS ||
-  (expiresOn !== null && daysBetween(today, expiresOn) <= NOTICE_AT_DAYS);
+  (expiresOn !== null && expiresOn <= shiftDate(today, NOTICE_AT_DAYS));
 
 /** "Already" comes before "renew", so whoever spent their last visit today is not asked to pay. */
 export function checkInOutcome({ member, visitedToday, today }) {

@@ -63,12 +63,14 @@ export function useThemeOf({ accent, theme }, screen) {
 
 export const useTheme = () => use(ThemeContext);
 
-/** Makes a hook that gives `build(theme)` as a style sheet, built once for each theme. */
+/** Makes a hook that gives `build(theme, size)` as a style sheet, built once for each theme and any size given. */
 export function themedStyles(build) {
-  const sheets = new WeakMap();
-  return function useStyles() {
+  const byTheme = new WeakMap();
+  return function useStyles(size) {
     const theme = useTheme();
-    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(build(theme)));
-    return sheets.get(theme);
+    if (!byTheme.has(theme)) byTheme.set(theme, new Map());
+    const sheets = byTheme.get(theme);
+    if (!sheets.has(size)) sheets.set(size, StyleSheet.create(build(theme, size)));
+    return sheets.get(size);
   };
 }

@@ -28,16 +28,15 @@ export function KioskPressable({
   const view = useRef(null);
   const id = useId();
   const [pressed, setPressed] = useState(false);
-  // A finger hides the key that it is on, so the digit is painted before the key's own look.
-  const showPressed = (isPressed) =>
-    onTouchDown ? afterPaint(() => setPressed(isPressed)) : setPressed(isPressed);
 
+  // What a touch does comes first, and the control's own look follows it.
   const land = useEffectEvent(() => {
-    showPressed(true);
-    if (onTouchDown) onPress();
+    if (!onTouchDown) return setPressed(true);
+    afterPaint(() => setPressed(true));
+    onPress();
   });
   const lift = useEffectEvent((wasTap) => {
-    showPressed(false);
+    afterPaint(() => setPressed(false));
     if (wasTap && !onTouchDown) onPress();
   });
   useLayoutEffect(() => {

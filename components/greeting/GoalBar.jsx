@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/useTheme';
+import { AfterPaint } from '../common/AfterPaint';
 import { AnimatedView } from '../common/AnimatedView';
 
 const useStyles = themedStyles(({ scale, palette }) => ({
@@ -45,10 +46,12 @@ export function GoalBar({ count, goal, label }) {
       aria-valuenow={filled}
       style={styles.track}
     >
-      <AnimatedView
-        animation={grows && growthTo(filled)}
-        style={[styles.fill, { width: `${(100 * filled) / goal}%` }]}
-      />
+      <AfterPaint>
+        <AnimatedView
+          animation={grows && growthTo(filled)}
+          style={[styles.fill, { width: `${(100 * filled) / goal}%` }]}
+        />
+      </AfterPaint>
     </View>
   );
 }

@@ -83,7 +83,11 @@ export function TimedScreen({ ms, spoken, onDone, backdrop, corner, children }) 
         </KioskPressable>
       </KioskLayout>
 
-      {!prefersReducedMotion && <AnimatedView animation={countdown} style={styles.timerBar} />}
+      {!prefersReducedMotion && (
+        <AfterPaint>
+          <AnimatedView animation={countdown} style={styles.timerBar} />
+        </AfterPaint>
+      )}
       <ResultKeys onDone={onDone} />
     </KioskPressable>
   );

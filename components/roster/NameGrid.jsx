@@ -15,7 +15,7 @@ const LETTERS_IN_TILE = 9.5;
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  screenful: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  shortList: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   more: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -26,17 +26,20 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
 });
 
-function Screenful({ visits, columns, cellHeight, drawTile }) {
-  const rows = Math.ceil(useTheme().height / cellHeight) - 1;
+function ShortList({ visits, columns, drawTile }) {
   const column = useMemo(() => ({ width: `${100 / columns}%` }), [columns]);
   return (
-    <View style={styles.screenful}>
-      {visits.slice(0, rows * columns).map((visit) => drawTile(visit, visit.id, column))}
-    </View>
+    <View style={styles.shortList}>{visits.map((visit) => drawTile(visit, visit.id, column))}</View>
   );
 }
 
-const LongList = lazyAfterPaint(() => import('./ScrollingNames'), 'ScrollingNames', Screenful);
+/** The top of a long list. The title, the letters and the hint take the room of about two rows. */
+function FirstRows({ visits, cellHeight, ...list }) {
+  const rows = Math.floor(useTheme().height / cellHeight) - 2;
+  return <ShortList visits={visits.slice(0, Math.max(rows, 1) * list.columns)} {...list} />;
+}
+
+const LongList = lazyAfterPaint(() => import('./ScrollingNames'), 'ScrollingNames', FirstRows);
 
 export const preloadLongList = LongList.preload;
 
@@ -55,7 +58,7 @@ export function NameGrid({ visits, height, onPick }) {
     Math.floor(theme.width / (LETTERS_IN_TILE * textSizeOf('subheading', theme))),
   );
   const overflows = Math.ceil(shown.length / columns) * cellHeight > height;
-  const Names = overflows ? LongList : Screenful;
+  const Names = overflows ? LongList : ShortList;
 
   const jumpTo = useCallback(
     (place) =>

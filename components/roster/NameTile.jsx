@@ -22,6 +22,7 @@ const useStyles = themedStyles((theme) => ({
     gap: theme.scale(18),
     paddingHorizontal: theme.scale(20),
   },
+  wholeName: { flex: 1 },
   name: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
   firstName: { flexShrink: 1, minWidth: 0 },
   initial: { flexShrink: 0 },
@@ -32,21 +33,43 @@ const ROLES = ['subheading', 'label'];
 /** What of a cell's width is not the name's: its share of the margins, the padding and the avatar. */
 const AROUND_NAME = 172;
 
-export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress, style }) {
+function TileName({ visit, columns }) {
   const styles = useStyles();
   const theme = useTheme();
   const { firstName } = visit;
-  const initial = shortName(visit).slice(firstName.length);
+  const name = shortName(visit);
+  const roleFor = (letters) =>
+    roleThatFits(ROLES, letters, theme.width / columns - theme.scale(AROUND_NAME), theme);
+  if (roleFor(name.length) === ROLES[0]) {
+    return (
+      <AppText as={ROLES[0]} style={styles.wholeName}>
+        {name}
+      </AppText>
+    );
+  }
+
+  // The initial is a text of its own, so that a long first name is cut and not the initial.
+  const initial = name.slice(firstName.length);
   const longestLine = Math.max(
     firstName.length / 2,
     ...firstName.split(' ').map((word) => word.length),
   );
-  const role = roleThatFits(
-    ROLES,
-    longestLine + initial.length,
-    theme.width / columns - theme.scale(AROUND_NAME),
-    theme,
+  const role = roleFor(longestLine + initial.length);
+  return (
+    <View style={styles.name}>
+      <AppText as={role} numberOfLines={2} style={styles.firstName}>
+        {firstName}
+      </AppText>
+      <AppText as={role} style={styles.initial}>
+        {initial}
+      </AppText>
+    </View>
   );
+}
+
+export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress, style }) {
+  const styles = useStyles();
+  const theme = useTheme();
   return (
     <View style={[styles.cell, disabled && styles.disabled, style]}>
       <KioskPressable
@@ -56,16 +79,8 @@ export const NameTile = memo(function NameTile({ visit, columns, disabled, onPre
         onPress={() => onPress(visit)}
         style={styles.tile}
       >
-        <AppAvatar name={firstName} size={theme.scale(72)} />
-        {/* The initial is a text of its own, so that a long first name is cut and not the initial. */}
-        <View style={styles.name}>
-          <AppText as={role} numberOfLines={2} style={styles.firstName}>
-            {firstName}
-          </AppText>
-          <AppText as={role} style={styles.initial}>
-            {initial}
-          </AppText>
-        </View>
+        <AppAvatar name={visit.firstName} size={theme.scale(72)} />
+        <TileName visit={visit} columns={columns} />
       </KioskPressable>
     </View>
   );

@@ -1,3 +1,4 @@
+import { startTransition, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { TIMING } from '../../constants/timing';
 import { typedNumber } from '../../domain/kioskFlow.js';
@@ -11,6 +12,16 @@ import { useFlowValue } from './useKioskFlow';
 export function useTypedNumber(flow) {
   const region = useSelector(selectClub)?.region;
   return formatTypedPhone(useFlowValue(flow, typedNumber), region);
+}
+
+/** Whether a number is being sent. `useFlowValue` would draw that before the request has left. */
+export function useIsBusy({ subscribe, getState }) {
+  const [isBusy, setBusy] = useState(false);
+  useEffect(
+    () => subscribe(() => startTransition(() => setBusy(getState().busy))),
+    [subscribe, getState],
+  );
+  return isBusy;
 }
 
 /**

@@ -4,8 +4,7 @@ import { keyGapOf } from '../../components/pad/Keypad';
 import { NumberDisplay, NumberText } from '../../components/pad/NumberDisplay';
 import { padColumnOf, PadLayout } from '../../components/pad/PadLayout';
 import { CORNER } from '../../constants/tokens';
-import { useFlowValue } from '../../hooks/kiosk/useKioskFlow';
-import { usePadNotice, useTypedNumber } from '../../hooks/kiosk/useNumberEntry';
+import { useIsBusy, usePadNotice, useTypedNumber } from '../../hooks/kiosk/useNumberEntry';
 import { useTexts } from '../../hooks/useTexts';
 import { themedStyles } from '../../hooks/useTheme';
 
@@ -31,7 +30,7 @@ function TypedNumber({ flow }) {
 function SubmitButton({ flow }) {
   const t = useTexts();
   const styles = useStyles();
-  const busy = useFlowValue(flow, (state) => state.busy);
+  const busy = useIsBusy(flow);
   return (
     <Button
       effect="types"
