@@ -105,6 +105,18 @@ test('a tile never moves under a finger', async (t) => {
   await eventually(() => tilesOf(page), ['Ana M.', 'Bea T.']);
 });
 
+test('when a long list moves, the focus does not pass to another name', async (t) => {
+  const others = present([...'BCDEFGHIJKLMNOPQRSTUVWXYZ'].map((letter) => `${letter}an Lee`));
+  const { page, api } = await openKiosk(t, { members: [ana(), ...others] });
+  await tap(page, 'Sign Out');
+  await tap(page, 'Z');
+  await button(page, 'Yan L.').focus();
+  const before = await centreOf(button(page, 'Yan L.'));
+  await api.post('/kiosk/checkin', { phoneE164: ANA });
+  await eventually(async () => (await centreOf(button(page, 'Yan L.'))).x === before.x, false);
+  assert.equal(await page.locator('button:focus').filter({ hasNotText: 'Yan L.' }).count(), 0);
+});
+
 test('a long list has letters to jump by; scrolling is input, and never a tap', async (t) => {
   const members = present(
     [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap((letter) =>

@@ -25,20 +25,24 @@ function followFinger(setHeld) {
 /**
  * Gives `latest` as a list that is safe to aim at. It holds still while a finger is on it or it is
  * scrolling, and for a moment after. When a change does move tiles it is briefly `settling`, and
- * takes no taps, since a finger already on its way would land on somebody else.
+ * takes no taps, since a finger already on its way would land on somebody else. `moves` counts those changes.
  */
 export function useStableList(latest) {
   const [shown, setShown] = useState(latest);
   const [held, setHeld] = useState(false);
+  const [moves, setMoves] = useState(0);
   const [settling, startSettling] = useBriefFlag(TIMING.tileSettle);
 
   if (latest !== shown && !held) {
     setShown(latest);
-    if (shown.some(({ id }, place) => latest[place] && latest[place].id !== id)) startSettling();
+    if (shown.some(({ id }, place) => latest[place] && latest[place].id !== id)) {
+      setMoves(moves + 1);
+      startSettling();
+    }
   }
 
   const [{ touchProps, onScroll, stop }] = useState(() => followFinger(setHeld));
   useEffect(() => stop, [stop]);
 
-  return { shown, settling, touchProps, onScroll };
+  return { shown, moves, settling, touchProps, onScroll };
 }

@@ -63,14 +63,14 @@ export function useThemeOf({ accent, theme }, screen) {
 
 export const useTheme = () => use(ThemeContext);
 
-/** Makes a hook that gives `build(theme, size)` as a style sheet, built once for each theme and any size given. */
+/** Makes a hook that gives `build(theme, variant)` as a style sheet, built once for each theme and any variant given. */
 export function themedStyles(build) {
   const byTheme = new WeakMap();
-  return function useStyles(size) {
+  return function useStyles(variant) {
     const theme = useTheme();
     if (!byTheme.has(theme)) byTheme.set(theme, new Map());
     const sheets = byTheme.get(theme);
-    if (!sheets.has(size)) sheets.set(size, StyleSheet.create(build(theme, size)));
-    return sheets.get(size);
+    if (!sheets.has(variant)) sheets.set(variant, StyleSheet.create(build(theme, variant)));
+    return sheets.get(variant);
   };
 }

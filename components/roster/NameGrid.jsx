@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useStableList } from '../../hooks/useStableList';
@@ -26,17 +26,14 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
 });
 
-function ShortList({ visits, columns, drawTile }) {
-  const column = useMemo(() => ({ width: `${100 / columns}%` }), [columns]);
-  return (
-    <View style={styles.shortList}>{visits.map((visit) => drawTile(visit, visit.id, column))}</View>
-  );
+function ShortList({ visits, drawTile }) {
+  return <View style={styles.shortList}>{visits.map((visit) => drawTile(visit, visit.id))}</View>;
 }
 
 /** The top of a long list. The title, the letters and the hint take the room of about two rows. */
-function FirstRows({ visits, cellHeight, ...list }) {
+function FirstRows({ visits, columns, cellHeight, drawTile }) {
   const rows = Math.floor(useTheme().height / cellHeight) - 2;
-  return <ShortList visits={visits.slice(0, Math.max(rows, 1) * list.columns)} {...list} />;
+  return <ShortList visits={visits.slice(0, Math.max(rows, 1) * columns)} drawTile={drawTile} />;
 }
 
 const LongList = lazyAfterPaint(() => import('./ScrollingNames'), 'ScrollingNames', FirstRows);
@@ -48,7 +45,7 @@ export function NameGrid({ visits, height, onPick }) {
   const t = useTexts();
   const theme = useTheme();
   const list = useRef(null);
-  const { shown, settling, touchProps, onScroll } = useStableList(visits);
+  const { shown, moves, settling, touchProps, onScroll } = useStableList(visits);
 
   const [isAtEnd, setAtEnd] = useState(false);
 
@@ -69,23 +66,19 @@ export function NameGrid({ visits, height, onPick }) {
     [columns, cellHeight],
   );
   const drawTile = useCallback(
-    (visit, key, style) => (
-      <NameTile
-        key={key}
-        style={style}
-        visit={visit}
-        columns={columns}
-        disabled={settling}
-        onPress={onPick}
-      />
+    (visit, key) => (
+      <NameTile key={key} visit={visit} columns={columns} disabled={settling} onPress={onPick} />
     ),
     [columns, settling, onPick],
   );
 
-  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement, contentSize } }) {
-    onScroll();
-    setAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < cellHeight / 2);
-  }
+  const followScroll = useCallback(
+    ({ nativeEvent: { contentOffset, layoutMeasurement, contentSize } }) => {
+      onScroll();
+      setAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < cellHeight / 2);
+    },
+    [onScroll, cellHeight],
+  );
 
   if (shown.length === 0)
     return <EmptyMessage icon="people-outline" as="subheading" text={t('roster.empty')} />;
@@ -97,6 +90,7 @@ export function NameGrid({ visits, height, onPick }) {
         visits={shown}
         columns={columns}
         cellHeight={cellHeight}
+        moves={moves}
         drawTile={drawTile}
         onScroll={followScroll}
       />

@@ -11,8 +11,8 @@ import { raisedSurface } from '../common/Panel';
 export const cellHeightOf = (theme) =>
   2 * textStyleOf('subheading', theme).lineHeight + theme.scale(48);
 
-const useStyles = themedStyles((theme) => ({
-  cell: { height: cellHeightOf(theme), padding: theme.scale(9) },
+const useStyles = themedStyles((theme, columns) => ({
+  cell: { width: `${100 / columns}%`, height: cellHeightOf(theme), padding: theme.scale(9) },
   disabled: { pointerEvents: 'none' },
   tile: {
     ...raisedSurface(theme),
@@ -34,7 +34,7 @@ const ROLES = ['subheading', 'label'];
 const AROUND_NAME = 172;
 
 function TileName({ visit, columns }) {
-  const styles = useStyles();
+  const styles = useStyles(columns);
   const theme = useTheme();
   const { firstName } = visit;
   const name = shortName(visit);
@@ -67,11 +67,11 @@ function TileName({ visit, columns }) {
   );
 }
 
-export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress, style }) {
-  const styles = useStyles();
+export const NameTile = memo(function NameTile({ visit, columns, disabled, onPress }) {
+  const styles = useStyles(columns);
   const theme = useTheme();
   return (
-    <View style={[styles.cell, disabled && styles.disabled, style]}>
+    <View style={[styles.cell, disabled && styles.disabled]}>
       <KioskPressable
         effect="signsOut"
         // A browser joins the two texts into a name by itself.
