@@ -19,6 +19,27 @@ test('"4 of 3" has a full bar and no celebration', async (t) => {
   assert.equal(await text(page, /goal reached|renew soon/).count(), 0);
 });
 
+test('the name and the count are painted first, and nothing moves when the days follow', async (t) => {
+  const { page } = await openKiosk(t, { now: WEDNESDAY, members: [ana()] });
+  await page.evaluate(() => {
+    // A check-in that waited for the browser's cookies would now never be sent.
+    window.cookieStore.get = () => new Promise(() => {});
+    window.readGreeting = () => ({
+      words: document.querySelector('[role=alert]')?.textContent,
+      barTop: document.querySelector('[role=alert] [role=progressbar]')?.getBoundingClientRect()
+        .top,
+    });
+    new MutationObserver(() => {
+      if (!window.firstFrame?.barTop) window.firstFrame = window.readGreeting();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await checkIn(page, ANA);
+  await see(page, 'Sun');
+  const [first, whole] = await page.evaluate(() => [window.firstFrame, window.readGreeting()]);
+  assert.match(first.words, /Welcome, Ana.*visits left.*this week$/s);
+  assert.equal(whole.barTop, first.barTop);
+});
+
 test('the bar grows, and the renewal notice shows for few visits or few days', async (t) => {
   const members = [ana({ visitsRemaining: 2 }), bea({ expiresOn: '2027-01-09' })];
   const { page } = await openKiosk(t, { now: WEDNESDAY, members });

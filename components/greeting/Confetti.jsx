@@ -20,8 +20,9 @@ const scatter = (index, seed) => (index * Math.sqrt(seed)) % 1;
  */
 function burst(index) {
   const side = index % 2 ? -1 : 1;
-  const across = side * (10 + 130 * scatter(index + 1, 2));
-  const up = -(170 + 90 * scatter(index + 1, 3));
+  const wave = Math.floor(index / 2);
+  const across = side * (40 + 50 * wave);
+  const up = -(175 + 55 * wave);
   const at = (x, y, degrees, scale) => ({
     transform: [
       { translateX: `${x}%` },
@@ -39,7 +40,7 @@ function burst(index) {
         to: at(across * 1.25, 60, 280, 1.3),
       },
       animationDuration: FLIGHT_MS + 900 * scatter(index, 5),
-      animationDelay: Math.floor(index / 2) * BURST_INTERVAL_MS,
+      animationDelay: wave * BURST_INTERVAL_MS,
     },
     pieces: Array.from({ length: PIECES_IN_BURST }, (_, place) => {
       const piece = index * PIECES_IN_BURST + place;
