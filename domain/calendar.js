@@ -90,6 +90,11 @@ export const weekOf = memoize((date) => {
   return Array.from({ length: 7 }, (_, day) => dateOf(addDays(monday, day)));
 });
 
+/** The week that holds `date` and those before it, `count` in all, newest first. The list is shared. */
+export const weeksUpTo = memoize((date, count) =>
+  Array.from({ length: count }, (_, weeksAgo) => weekOf(shiftDate(date, -7 * weeksAgo))),
+);
+
 /** An IANA name. A bare offset is refused, as it would never change its clocks. */
 export function isTimeZone(name) {
   if (!/^[A-Za-z][\w+/-]{1,63}$/.test(name)) return false;
@@ -100,8 +105,3 @@ export function isTimeZone(name) {
     return false;
   }
 }
-
-/** The week that holds `date` and those before it, `count` in all, newest first. The list is shared. */
-export const weeksUpTo = memoize((date, count) =>
-  Array.from({ length: count }, (_, weeksAgo) => weekOf(shiftDate(date, -7 * weeksAgo))),
-);

@@ -56,6 +56,16 @@ test('Clear and a held Delete digit empty the number, and a stray + can be delet
   expectText('77');
 });
 
+test('two slow presses of Delete digit, with no frame between them, are not a hold', async () => {
+  await typeOnPad('201555');
+  for (let press = 0; press < 2; press += 1) {
+    const lift = fingerOn(button('Delete digit'));
+    await wait(400);
+    lift();
+  }
+  expectText('(201) 5');
+});
+
 test('a screen reader can press the keys', () => {
   for (const name of [...'2019', 'Delete digit', '5']) {
     fireEvent(screen.getByLabelText(name), 'accessibilityAction', {

@@ -2,7 +2,6 @@ import { useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { TIMING } from '../../constants/timing';
 import { useTheme } from '../../hooks/useTheme';
-import { useTimeout } from '../../hooks/useTimeout';
 import { addControl, fingerDown, fingerUp } from '../../services/fingers';
 import { afterPaint } from '../../utils/afterPaint';
 import { controlHandlers } from '../../utils/touchHandlers';
@@ -26,24 +25,36 @@ export function KioskPressable({
 }) {
   const theme = useTheme();
   const view = useRef(null);
+  const holdTimer = useRef(null);
   const id = useId();
   const [pressed, setPressed] = useState(false);
 
   // What a touch does comes first, and the control's own look follows it.
   const land = useEffectEvent(() => {
+    clearTimeout(holdTimer.current);
+    if (onHold) holdTimer.current = setTimeout(onHold, TIMING.hold);
     if (!onTouchDown) return setPressed(true);
     afterPaint(() => setPressed(true));
     onPress();
   });
   const lift = useEffectEvent((wasTap) => {
+    clearTimeout(holdTimer.current);
     afterPaint(() => setPressed(false));
     if (wasTap && !onTouchDown) onPress();
   });
   useLayoutEffect(() => {
     const box = () => view.current.getBoundingClientRect();
-    return addControl(id, { effect, box, land: () => land(), lift: (wasTap) => lift(wasTap) });
+    const remove = addControl(id, {
+      effect,
+      box,
+      land: () => land(),
+      lift: (wasTap) => lift(wasTap),
+    });
+    return () => {
+      clearTimeout(holdTimer.current);
+      remove();
+    };
   }, [id, effect]);
-  useTimeout(pressed && onHold ? TIMING.hold : null, () => onHold());
 
   const handlers = controlHandlers({
     onDown: (finger) => fingerDown(id, finger),
